@@ -1,0 +1,90 @@
+import { spawnSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+export const root = path.resolve(import.meta.dirname, '../..');
+
+/** Keeps the build tools from phoning home or waiting for a network. */
+export const offlineEnv = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_NO_DEPENDENCY_VALIDATION: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  SENTRYCLI_SKIP_DOWNLOAD: '1',
+};
+
+/**
+ * @param {string} advice
+ * @returns {never}
+ */
+export function stopWith(advice) {
+  console.error(advice);
+  process.exit(1);
+}
+
+/**
+ * Installers write to stderr, because some tasks promise what their stdout holds.
+ * @param {string} command
+ * @param {string[]} commandArguments
+ */
+export function runInstaller(command, commandArguments) {
+  return spawnSync(command, commandArguments, { cwd: root, stdio: ['ignore', 2, 2] }).status === 0;
+}
+
+/** @param {string} program */
+export function findOnPath(program) {
+  return (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .map((folder) => path.join(folder, program))
+    .find(existsSync);
+}
+
+/** @param {string} folder */
+export function putOnPath(folder) {
+  process.env.PATH = folder + path.delimiter + process.env.PATH;
+}
+
+/**
+ * Installs a conda-forge package under .tools/ once, and returns its bin folder.
+ * @param {string} name
+ * @param {string} packageSpec
+ * @param {string} advice What to tell a user who has no micromamba.
+ */
+export function installFromConda(name, packageSpec, advice) {
+  const prefix = path.join(root, '.tools', name);
+  const stamp = path.join(prefix, '.installed');
+  if (!existsSync(stamp)) {
+    if (!findOnPath('micromamba')) stopWith(advice);
+    console.error(`Installing ${packageSpec} into .tools/${name}`);
+    if (!runInstaller('micromamba', ['create', '-qy', '-p', prefix, '-c', 'conda-forge', packageSpec]))
+      stopWith(advice);
+    writeFileSync(stamp, packageSpec);
+  }
+  return path.join(prefix, 'bin');
+}
+
+/** @param {string} folder A folder with a lockfile. */
+export function ensurePackages(folder = root) {
+  const stamp = path.join(folder, 'node_modules/.installed');
+  const lockHash = createHash('sha256')
+    .update(readFileSync(path.join(folder, 'package-lock.json')))
+    .digest('hex');
+  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === lockHash) return;
+
+  console.error('Installing packages');
+  const verb = existsSync(path.dirname(stamp)) ? ['install', '--no-save'] : ['ci'];
+  if (
+    !runInstaller('npm', [
+      ...verb,
+      '--prefix',
+      folder,
+      '--include=dev',
+      '--ignore-scripts',
+      '--loglevel=error',
+    ])
+  ) {
+    stopWith(`The packages did not install. Run: npm ci --prefix ${folder}`);
+  }
+  writeFileSync(stamp, lockHash);
+}

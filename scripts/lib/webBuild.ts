@@ -1,0 +1,37 @@
+import { createHash } from 'node:crypto';
+import { existsSync, globSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { root } from './bootstrap.js';
+import { runTool } from './run.ts';
+
+export const webRoot = path.join(root, 'dist/web');
+const stamp = path.join(root, 'dist/web.hash');
+
+const inputs = [
+  'package*.json',
+  'app/*.{ts,js,json}',
+  '{app/{src,terminal,assets,public},contract/src,scripts/lib}/**/*.*',
+];
+
+function hashInputs(): string {
+  const hash = createHash('sha256').update(process.env.SENTRY_DSN ?? '');
+  for (const file of globSync(inputs, { cwd: root, exclude: ['**/*.test.*', '**/*.generated.*'] }).sort()) {
+    hash.update(file).update(readFileSync(path.join(root, file)));
+  }
+  return hash.digest('hex');
+}
+
+export async function exportApp(platform: 'web' | 'ios' | 'android', output: string): Promise<void> {
+  await runTool('expo', ['export', '--platform', platform, '--output-dir', output], {
+    folder: 'app',
+    env: { CI: '1' },
+  });
+}
+
+/** Builds the web app into dist/web, unless it was built from the same sources. */
+export async function ensureWebBuild(): Promise<void> {
+  const sourceHash = hashInputs();
+  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === sourceHash) return;
+  await exportApp('web', webRoot);
+  writeFileSync(stamp, sourceHash);
+}

@@ -1,0 +1,50 @@
+import path from 'node:path';
+import { root } from './lib/bootstrap.js';
+import { ensureChromium, ensureHerokuCli, ensureOldRuby, ensureRedis, ensureRuby } from './lib/programs.ts';
+import { runTool } from './lib/run.ts';
+import { ensureWebBuild, exportApp } from './lib/webBuild.ts';
+
+const codeFolders = ['app', 'bench', 'contract', 'e2e', 'sandbox', 'scripts', 'server', 'tests'];
+
+/** `npm test -- <step> [arguments]` runs one of these, and passes the arguments to its runner. */
+const steps: Record<string, (extra: string[]) => Promise<unknown>> = {
+  lint: () =>
+    Promise.all([
+      runTool('eslint', ['--max-warnings', '0', '.']),
+      runTool('prettier', ['--check', '--log-level', 'warn', '.']),
+      runTool('depcruise', codeFolders),
+    ]),
+  types: () => Promise.all([runTool('tsc', []), runTool('tsc', ['-p', 'app'])]),
+  async bundles() {
+    await ensureWebBuild();
+    await exportApp('ios', path.join(root, 'dist/ios'));
+    await exportApp('android', path.join(root, 'dist/android'));
+  },
+  app: (extra) => runTool('jest', extra, { folder: 'app' }),
+  async node(extra) {
+    ensureRuby();
+    ensureOldRuby();
+    ensureRedis();
+    ensureHerokuCli();
+    await runTool('vitest', ['run', ...extra]);
+  },
+  async browser(extra) {
+    ensureRuby();
+    ensureOldRuby();
+    await ensureChromium();
+    await ensureWebBuild();
+    await runTool('playwright', ['test', ...extra]);
+  },
+};
+
+const [only, ...extra] = process.argv.slice(2);
+if (only && !steps[only])
+  throw new Error(`No test step is called ${only}. Steps: ${Object.keys(steps).join(', ')}`);
+
+for (const [name, step] of Object.entries(steps)) {
+  if (only && only !== name) continue;
+  const started = performance.now();
+  console.log(`\n== ${name}`);
+  await step(extra);
+  console.log(`== ${name} passed in ${Math.round((performance.now() - started) / 1000)} s`);
+}
