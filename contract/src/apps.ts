@@ -1,0 +1,77 @@
+import * as z from 'zod';
+
+/** The most that a user may set. Heroku may report more, and that is shown as it is. */
+export const MAX_QUANTITY = 100;
+
+/** An app's id or name. Nothing that matches can leave its place in a URL's path. */
+export const AppReference = z.string().regex(/^[a-z0-9][a-z0-9-]{0,63}$/i, 'That is not an app name or id');
+
+export const App = z.object({
+  id: z.string(),
+  name: z.string(),
+  region: z.string(),
+  stack: z.string(),
+  webUrl: z.string().nullable(),
+  maintenance: z.boolean(),
+  releasedAt: z.string().nullable(),
+  updatedAt: z.string(),
+});
+export type App = z.infer<typeof App>;
+
+export const FormationEntry = z.object({
+  id: z.string(),
+  appId: z.string(),
+  type: z.string(),
+  quantity: z.int(),
+  size: z.string(),
+  command: z.string(),
+  updatedAt: z.string(),
+});
+export type FormationEntry = z.infer<typeof FormationEntry>;
+
+export const FormationUpdate = z
+  .strictObject({
+    type: z.string().min(1).max(128),
+    quantity: z.int().min(0).max(MAX_QUANTITY).optional(),
+    size: z.string().min(1).max(64).optional(),
+  })
+  .refine(({ quantity, size }) => quantity !== undefined || size !== undefined, 'Give a quantity or a size');
+export type FormationUpdate = z.infer<typeof FormationUpdate>;
+
+export const DynoSize = z.object({ name: z.string(), memoryGb: z.number().nullable() });
+export type DynoSize = z.infer<typeof DynoSize>;
+
+export const Dyno = z.object({
+  id: z.string(),
+  appId: z.string(),
+  name: z.string(),
+  type: z.string(),
+  /** Usually starting, up, idle, crashed or down, but Heroku has more. */
+  state: z.string(),
+  command: z.string(),
+  createdAt: z.string(),
+  /** When the state last changed. */
+  updatedAt: z.string(),
+});
+export type Dyno = z.infer<typeof Dyno>;
+
+export const Release = z.object({
+  id: z.string(),
+  appId: z.string(),
+  version: z.int(),
+  description: z.string(),
+  userEmail: z.string(),
+  /** Usually pending, succeeded or failed, but Heroku has more. */
+  status: z.string(),
+  current: z.boolean(),
+  eligibleForRollback: z.boolean(),
+  createdAt: z.string(),
+});
+export type Release = z.infer<typeof Release>;
+
+export const AppDetail = App.extend({
+  formation: z.array(FormationEntry),
+  dynos: z.array(Dyno),
+  currentRelease: Release.nullable(),
+});
+export type AppDetail = z.infer<typeof AppDetail>;

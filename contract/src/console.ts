@@ -1,0 +1,40 @@
+import * as z from 'zod';
+
+export const ConsoleStatus = z.enum(['connecting', 'connected', 'closed', 'error']);
+export type ConsoleStatus = z.infer<typeof ConsoleStatus>;
+
+export const ConsoleRequest = z.strictObject({
+  command: z.string().trim().min(1, 'Enter a command').max(4096, 'A command is at most 4,096 characters'),
+  cols: z.int().min(1).max(1000),
+  rows: z.int().min(1).max(1000),
+});
+export type ConsoleRequest = z.infer<typeof ConsoleRequest>;
+
+export const ConsoleSession = z.object({
+  id: z.string(),
+  appId: z.string(),
+  command: z.string(),
+  /** A path on this backend, never Heroku's address. */
+  attachUrl: z.string().regex(/^\/[^/\\]/),
+  status: ConsoleStatus,
+  startedAt: z.string(),
+  endedAt: z.string().nullable(),
+});
+export type ConsoleSession = z.infer<typeof ConsoleSession>;
+
+export const ConsoleQuery = z.object({ from: z.coerce.number().int().min(0).default(0) });
+
+/** What a console socket sends, besides the ping and end frames of every socket. */
+export const ConsoleFrame = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('status'), status: ConsoleStatus, replayEnd: z.int() }),
+  z.object({ type: z.literal('output'), data: z.string(), offset: z.int() }),
+  z.object({ type: z.literal('gap') }),
+]);
+export type ConsoleFrame = z.infer<typeof ConsoleFrame>;
+
+/** What the app sends on a console socket. */
+export const ConsoleClientFrame = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('input'), data: z.string() }),
+  z.object({ type: z.literal('ack'), offset: z.int().min(0) }),
+]);
+export type ConsoleClientFrame = z.infer<typeof ConsoleClientFrame>;

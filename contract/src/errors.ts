@@ -1,0 +1,35 @@
+import * as z from 'zod';
+
+/** Every way that the backend can fail a call, with the status that it answers. */
+export const errorStatus = {
+  invalid: 400,
+  wrong_credentials: 400,
+  wrong_code: 400,
+  too_many_attempts: 400,
+  account_locked: 400,
+  browser_required: 400,
+  session_expired: 401,
+  forbidden: 403,
+  not_found: 404,
+  conflict: 409,
+  too_large: 413,
+  refused: 422,
+  rate_limited: 429,
+  internal: 500,
+  platform_unavailable: 502,
+  store_unavailable: 503,
+  timeout: 504,
+} as const;
+
+export type ErrorKind = keyof typeof errorStatus;
+
+export const ErrorDetail = z.object({
+  kind: z.enum(Object.keys(errorStatus) as ErrorKind[]),
+  message: z.string(),
+  /** With `wrong_code`: how many more codes this challenge takes. */
+  triesLeft: z.int().optional(),
+});
+export type ErrorDetail = z.infer<typeof ErrorDetail>;
+
+export const ErrorBody = z.object({ error: ErrorDetail });
+export type ErrorBody = z.infer<typeof ErrorBody>;

@@ -1,0 +1,12 @@
+import * as z from 'zod';
+
+export const LogsQuery = z.object({ after: z.string().max(2048).optional() });
+export type LogsQuery = z.infer<typeof LogsQuery>;
+
+/** What a log socket sends, besides the ping and end frames of every socket. */
+export const LogFrame = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('ready'), history: z.boolean() }),
+  z.object({ type: z.literal('lines'), lines: z.array(z.string()), cursor: z.string() }),
+  z.object({ type: z.literal('gap'), dropped: z.int().optional() }),
+]);
+export type LogFrame = z.infer<typeof LogFrame>;
