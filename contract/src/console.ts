@@ -19,14 +19,34 @@ export const ConsoleSession = z.object({
   status: ConsoleStatus,
   startedAt: z.string(),
   endedAt: z.string().nullable(),
+  appName: z.string(),
+  /** Heroku fixes the terminal's size when the dyno starts, so every later view must keep it. */
+  cols: z.int(),
+  rows: z.int(),
+  /** When the dyno's time limit ends it. */
+  expiresAt: z.string(),
+  /** A command is running, or the backend cannot tell that none is. */
+  busy: z.boolean(),
 });
 export type ConsoleSession = z.infer<typeof ConsoleSession>;
+
+export const CONSOLE_SOCKET_PATH = '/apps/:id/console/:consoleId';
+
+/** What a program prints to ask the terminal where its cursor is. */
+export const CURSOR_QUERY = '\x1b[6n';
 
 export const ConsoleQuery = z.object({ from: z.coerce.number().int().min(0).default(0) });
 
 /** What a console socket sends, besides the ping and end frames of every socket. */
 export const ConsoleFrame = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('status'), status: ConsoleStatus, replayEnd: z.int() }),
+  z.object({
+    type: z.literal('status'),
+    status: ConsoleStatus,
+    replayEnd: z.int(),
+    /** The replay ends in a cursor query that no terminal has answered, and the program waits for it. */
+    awaitsCursor: z.boolean().optional(),
+  }),
+  z.object({ type: z.literal('activity'), busy: z.boolean() }),
   z.object({ type: z.literal('output'), data: z.string(), offset: z.int() }),
   z.object({ type: z.literal('gap') }),
 ]);

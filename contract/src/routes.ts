@@ -68,6 +68,7 @@ export const routes = {
   startConsole: { method: 'POST', path: '/apps/:id/console', body: ConsoleRequest, answer: ConsoleSession },
   getConsole: { method: 'GET', path: '/apps/:id/console', answer: ConsoleSession },
   endConsole: { method: 'DELETE', path: '/apps/:id/console' },
+  listConsoles: { method: 'GET', path: '/consoles', answer: z.array(ConsoleSession) },
 } as const satisfies Record<string, Route>;
 
 export const LOGS_SOCKET_PATH = '/apps/:id/logs';
