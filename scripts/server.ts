@@ -1,0 +1,3 @@
+import { runBackend } from '../server/src/index.ts';
+
+await runBackend();

@@ -1,0 +1,18 @@
+import type { FastifyInstance } from 'fastify';
+import type { AddRoute } from './http/routes.ts';
+import type { AddSocket } from './http/sockets.ts';
+import type { Services } from './services.ts';
+import type { Sessions } from './session/sessions.ts';
+
+/** What a feature is given to plug itself in with. */
+export interface Backend extends Services {
+  sessions: Sessions;
+  route: AddRoute;
+  socket: AddSocket;
+  /** For what is not a call of the contract, such as a page. */
+  http: FastifyInstance;
+  /** The origin that phones use. Known once the backend listens. */
+  publicUrl(): string;
+  /** Runs once new calls are refused, while sockets are open and Heroku can still be reached. */
+  onShutdown(hook: () => void | Promise<void>): void;
+}

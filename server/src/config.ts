@@ -1,0 +1,155 @@
+import { isIP } from 'node:net';
+import envPaths from 'env-paths';
+import * as z from 'zod';
+import { isLoopback } from './loopback.ts';
+
+export class ConfigError extends Error {}
+
+export interface Config {
+  host: string;
+  port: number;
+  /** An origin. Unset, the backend is reached at its loopback address. */
+  publicUrl?: string;
+  /** Lower-case emails, `@domain` or `*`. */
+  allowedAccounts: string[];
+  /** How many proxies stand in front, or their addresses. */
+  trustProxy: number | string[];
+  dataDir: string;
+  redisUrl?: string;
+  herokuApiUrl: string;
+  herokuIdUrl: string;
+  oauth?: { id: string; secret: string };
+  consoleGraceMs: number;
+  consoleMaxSeconds: number;
+  corsOrigins: string[];
+  /** Where the web app may send crash reports. */
+  sentryOrigin?: string;
+  logLevel: string;
+  /** The folder of the built web app. Unset, only the API is served. */
+  webRoot?: string;
+}
+
+function wholeNumber(min: number, max: number): z.ZodType<number, string> {
+  const error = `must be a whole number from ${min} to ${max}`;
+  return z
+    .string()
+    .regex(/^\d+$/, error)
+    .transform(Number)
+    .pipe(z.number(error).min(min, error).max(max, error));
+}
+
+const commaList = z.string().transform((text) =>
+  text
+    .toLowerCase()
+    .split(/[\s,]+/)
+    .filter(Boolean),
+);
+
+const webUrl = z
+  .url({ protocol: /^https?$/, error: 'must be an address that starts with https://' })
+  .transform((text) => new URL(text));
+
+const bareUrl = webUrl.refine((url) => url.href === `${url.origin}/`, 'must be an address with no path');
+
+const origin = bareUrl.transform((url) => url.origin);
+
+const herokuOrigin = bareUrl
+  .refine(
+    (url) => url.protocol === 'https:' || isLoopback(url.hostname),
+    'may use plain http for loopback only',
+  )
+  .transform((url) => url.origin);
+
+const proxyHops: Record<string, number> = { off: 0, false: 0, no: 0, on: 1, true: 1, yes: 1 };
+
+function isAddressRange(entry: string): boolean {
+  const [, address = '', bits = '1'] = /^([^/]*)(?:\/([1-9]\d*))?$/.exec(entry) ?? [];
+  const version = isIP(address);
+  return entry === 'loopback' || (version !== 0 && Number(bits) <= (version === 4 ? 32 : 128));
+}
+
+const trustProxy = commaList
+  .transform((entries) => {
+    const word = entries.join();
+    return /^\d$/.test(word) ? Number(word) : Object.hasOwn(proxyHops, word) ? proxyHops[word]! : entries;
+  })
+  .refine(
+    (trust) => typeof trust === 'number' || trust.every(isAddressRange),
+    'must be on, off, the number of proxies, or their addresses with commas',
+  );
+
+const logLevels = ['debug', 'info', 'warn', 'error', 'silent'];
+
+const Settings = z.object({
+  HOST: z
+    .union([z.ipv6(), z.hostname()], 'must be an address to listen on, such as 127.0.0.1 or 0.0.0.0')
+    .default('127.0.0.1'),
+  PORT: wholeNumber(0, 65_535).default(8787),
+  PUBLIC_URL: origin.optional(),
+  ALLOWED_ACCOUNTS: commaList
+    .refine(
+      (entries) => entries.every((entry) => /^(\*|[^@*]*@[^@*]+)$/.test(entry)),
+      'must be emails, @domain or *, with commas',
+    )
+    .default([]),
+  TRUST_PROXY: trustProxy.default(0),
+  DATA_DIR: z.string().default(() => envPaths('heroku-management', { suffix: '' }).data),
+  REDIS_URL: z.url({ protocol: /^rediss?$/, error: 'must start with redis:// or rediss://' }).optional(),
+  HEROKU_API_URL: herokuOrigin.default('https://api.heroku.com'),
+  HEROKU_ID_URL: herokuOrigin.default('https://id.heroku.com'),
+  HEROKU_OAUTH_ID: z.string().optional(),
+  HEROKU_OAUTH_SECRET: z.string().optional(),
+  CONSOLE_GRACE_SECONDS: wholeNumber(0, 86_400).default(300),
+  CONSOLE_MAX_SECONDS: wholeNumber(1, 86_400).default(14_400),
+  CORS_ORIGINS: commaList.pipe(z.array(origin)).default([]),
+  SENTRY_DSN: webUrl.optional(),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(logLevels, `must be one of ${logLevels.join(', ')}`))
+    .default('info'),
+});
+
+/** Messages name the setting and never quote its value, which may be a secret. */
+export function readConfig(env: Record<string, string | undefined>): Config {
+  const given = Object.keys(Settings.shape).map((name) => [name, env[name]?.trim() || undefined]);
+  const result = Settings.safeParse(Object.fromEntries(given));
+  if (!result.success) {
+    const faults = result.error.issues.map((issue) => `${String(issue.path[0])} ${issue.message}.`);
+    throw new ConfigError([...new Set(faults)].join('\n'));
+  }
+  const settings = result.data;
+
+  const { HEROKU_OAUTH_ID: id, HEROKU_OAUTH_SECRET: secret } = settings;
+  if (!id !== !secret) throw new ConfigError('HEROKU_OAUTH_ID and HEROKU_OAUTH_SECRET must be set together.');
+
+  const othersCanReach = !isLoopback(settings.HOST) || isPublic(settings.PUBLIC_URL);
+  if (othersCanReach && settings.ALLOWED_ACCOUNTS.length === 0) {
+    throw new ConfigError(
+      'ALLOWED_ACCOUNTS is required, because HOST or PUBLIC_URL lets others reach this backend. ' +
+        'Give emails, @domain or *, with commas.',
+    );
+  }
+
+  return {
+    host: settings.HOST,
+    port: settings.PORT,
+    publicUrl: settings.PUBLIC_URL,
+    allowedAccounts: settings.ALLOWED_ACCOUNTS.length > 0 ? settings.ALLOWED_ACCOUNTS : ['*'],
+    trustProxy: settings.TRUST_PROXY,
+    dataDir: settings.DATA_DIR,
+    redisUrl: settings.REDIS_URL,
+    herokuApiUrl: settings.HEROKU_API_URL,
+    herokuIdUrl: settings.HEROKU_ID_URL,
+    oauth: id && secret ? { id, secret } : undefined,
+    consoleGraceMs: settings.CONSOLE_GRACE_SECONDS * 1000,
+    consoleMaxSeconds: settings.CONSOLE_MAX_SECONDS,
+    corsOrigins: settings.CORS_ORIGINS,
+    sentryOrigin: settings.SENTRY_DSN?.origin,
+    logLevel: settings.LOG_LEVEL,
+  };
+}
+
+export function isPublic(publicUrl: string | undefined): boolean {
+  return publicUrl !== undefined && !isLoopback(new URL(publicUrl).hostname);
+}

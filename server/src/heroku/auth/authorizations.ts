@@ -1,0 +1,103 @@
+import type { ErrorKind, PasswordCredentials } from '@heroku-management/contract';
+import * as z from 'zod';
+import { ApiError } from '../../errors.ts';
+import { HerokuClient, herokuPath } from '../client.ts';
+import { HerokuRefusal } from '../errors.ts';
+import type { HerokuTransport } from '../transport.ts';
+
+const AUTHORIZATION_SECONDS = 30 * 24 * 60 * 60;
+
+export const Account = z.object({ id: z.string(), email: z.string() });
+export type Account = z.infer<typeof Account>;
+
+/** What lets the backend act for an account. */
+export const Grant = z.object({
+  account: Account,
+  accessToken: z.string(),
+  expiresAt: z.string().nullable(),
+  /** Only where the backend made the authorization, and so may revoke it. */
+  authorizationId: z.string().optional(),
+});
+export type Grant = z.infer<typeof Grant>;
+
+const WireAuthorization = z
+  .object({
+    id: z.string(),
+    user: Account,
+    access_token: z.object({ token: z.string(), expires_in: z.number().nullish() }),
+  })
+  .transform(({ id, user, access_token: { token, expires_in } }): Grant => ({
+    account: user,
+    accessToken: token,
+    expiresAt: expires_in ? new Date(Date.now() + expires_in * 1000).toISOString() : null,
+    authorizationId: id,
+  }));
+
+const signInKinds = new Map<string, ErrorKind>([
+  ['unauthorized', 'wrong_credentials'],
+  ['invalid_two_factor_code', 'wrong_code'],
+  ['suspended', 'account_locked'],
+  ['password_expired', 'account_locked'],
+  ['vaas_enrolled', 'browser_required'],
+  ['mfa_required', 'browser_required'],
+  ['device_trust_required', 'browser_required'],
+]);
+
+function failSignIn(error: unknown): never {
+  const kind = error instanceof HerokuRefusal && signInKinds.get(error.id);
+  throw kind ? new ApiError(kind, error.message) : error;
+}
+
+function clientFor(transport: HerokuTransport, authorization: string): HerokuClient {
+  return new HerokuClient(transport, { authorization: () => authorization });
+}
+
+/** Heroku has no challenge of its own: a code is sent with the whole request again. */
+export async function authorizePassword(
+  transport: HerokuTransport,
+  { email, password }: PasswordCredentials,
+  code?: string,
+): Promise<Grant | 'code needed'> {
+  try {
+    return await clientFor(
+      transport,
+      `Basic ${Buffer.from(`${email}:${password}`).toString('base64')}`,
+    ).request(
+      {
+        method: 'POST',
+        path: '/oauth/authorizations',
+        headers: code === undefined ? {} : { 'heroku-two-factor-code': code },
+        body: { scope: ['global'], description: 'Heroku Management', expires_in: AUTHORIZATION_SECONDS },
+        harmless: true,
+      },
+      WireAuthorization,
+    );
+  } catch (error) {
+    if (error instanceof HerokuRefusal && error.id === 'two_factor') return 'code needed';
+    failSignIn(error);
+  }
+}
+
+export async function authorizeKey(transport: HerokuTransport, apiKey: string): Promise<Grant> {
+  if (/[^\x20-\x7e]/.test(apiKey)) {
+    throw new ApiError(
+      'wrong_credentials',
+      'That key holds a line break or a special character. Copy it again.',
+    );
+  }
+  const account = await clientFor(transport, `Bearer ${apiKey}`).get('/account', Account).catch(failSignIn);
+  return { account, accessToken: apiKey, expiresAt: null };
+}
+
+/** A pasted key is the user's own, and is left alone. */
+export async function revoke(transport: HerokuTransport, grant: Grant, limitMs?: number): Promise<void> {
+  if (!grant.authorizationId) return;
+  try {
+    await clientFor(transport, `Bearer ${grant.accessToken}`)
+      .withDeadline(limitMs)
+      .perform({ method: 'DELETE', path: herokuPath`/oauth/authorizations/${grant.authorizationId}` });
+  } catch (error) {
+    const alreadyGone = error instanceof HerokuRefusal && (error.unauthorized || error.status === 404);
+    if (!alreadyGone) throw error;
+  }
+}

@@ -1,0 +1,89 @@
+import { setMaxListeners } from 'node:events';
+import * as z from 'zod';
+import { HerokuRefusal, unanswered } from './errors.ts';
+import { isWrite, type HerokuAnswer, type HerokuCall, type HerokuTransport } from './transport.ts';
+
+export { herokuPath } from './transport.ts';
+
+const ALL_ROWS = 'id ..; max=1000';
+
+export interface HerokuCredential {
+  /** The value of the Authorization header. */
+  authorization(): string | Promise<string>;
+  /**
+   * Told when Heroku calls `authorization` unauthorized, which also means that it did nothing. Returning says
+   * that there is a new one, and the call is made again, once. It may throw an error of its own.
+   */
+  onUnauthorized?(authorization: string, isLastTry: boolean): Promise<void>;
+}
+
+function read<T>(schema: z.ZodType<T>, body: unknown, call: HerokuCall): T {
+  const result = schema.safeParse(body);
+  if (result.success) return result.data;
+  throw unanswered('platform_unavailable', 'Heroku gave an answer that cannot be read.', isWrite(call));
+}
+
+/** The Platform API as one account sees it. Every failure is an `ApiError`. */
+export class HerokuClient {
+  readonly #transport: HerokuTransport;
+  readonly #credential: HerokuCredential;
+  readonly #deadline?: AbortSignal;
+
+  constructor(transport: HerokuTransport, credential: HerokuCredential, deadline?: AbortSignal) {
+    this.#transport = transport;
+    this.#credential = credential;
+    this.#deadline = deadline;
+  }
+
+  /** A client whose calls all share one deadline, from now. Otherwise each call has its own. */
+  withDeadline(limitMs = this.#transport.deadlineMs): HerokuClient {
+    const deadline = AbortSignal.timeout(limitMs);
+    setMaxListeners(0, deadline);
+    return new HerokuClient(this.#transport, this.#credential, deadline);
+  }
+
+  async request<T>(call: HerokuCall, schema: z.ZodType<T>): Promise<T> {
+    return read(schema, (await this.#exchange(call)).body, call);
+  }
+
+  get<T>(path: string, schema: z.ZodType<T>): Promise<T> {
+    return this.request({ method: 'GET', path }, schema);
+  }
+
+  /** For a call whose answer is empty, or an empty object. */
+  async perform(call: HerokuCall): Promise<void> {
+    await this.#exchange(call);
+  }
+
+  /** Asks for a further page only when the caller does. */
+  async *pages<T>(path: string, row: z.ZodType<T>, firstRange: string): AsyncGenerator<T[]> {
+    const asked = new Set<string>();
+    let range: string | undefined = firstRange;
+    while (range !== undefined) {
+      if (asked.has(range)) throw unanswered('platform_unavailable', 'Heroku’s list does not end.', false);
+      asked.add(range);
+      const call: HerokuCall = { method: 'GET', path, headers: { range } };
+      const answer = await this.#exchange(call);
+      yield read(z.array(row), answer.body, call);
+      range = answer.nextRange;
+    }
+  }
+
+  async list<T>(path: string, row: z.ZodType<T>): Promise<T[]> {
+    return (await Array.fromAsync(this.pages(path, row, ALL_ROWS))).flat();
+  }
+
+  async #exchange(call: HerokuCall): Promise<HerokuAnswer> {
+    const deadline = this.#deadline ?? AbortSignal.timeout(this.#transport.deadlineMs);
+    for (let isLastTry = false; ; isLastTry = true) {
+      const authorization = await this.#credential.authorization();
+      try {
+        return await this.#transport.send(call, authorization, deadline);
+      } catch (error) {
+        if (!(error instanceof HerokuRefusal && error.unauthorized)) throw error;
+        await this.#credential.onUnauthorized?.(authorization, isLastTry);
+        if (isLastTry || !this.#credential.onUnauthorized) throw error;
+      }
+    }
+  }
+}

@@ -1,0 +1,96 @@
+import { finished } from 'node:stream/promises';
+import { IDEMPOTENCY_HEADER, type Route, type RouteAnswer } from '@heroku-management/contract';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { parseInput } from '../errors.ts';
+import type { HerokuClient } from '../heroku/client.ts';
+import type { Services } from '../services.ts';
+import type { ActiveSession, Sessions } from '../session/sessions.ts';
+import { failure, sendAnswer, type Answer } from './answers.ts';
+import { writeOnce } from './idempotency.ts';
+import type { RateLimits } from './rateLimits.ts';
+import { appInPath, bearerToken, type Parsed } from './requests.ts';
+
+/** A sign-in's answer is sealed under its key and its password, so a key that can be guessed is not used. */
+const MIN_SIGN_IN_KEY_LENGTH = 16;
+
+interface SignedIn {
+  session: ActiveSession;
+  /** Shares one deadline between all of its calls. What outlives the request uses `session.heroku`. */
+  heroku: HerokuClient;
+}
+
+export type Call<R extends Route> = {
+  /** The app's id or name, as the path has it. */
+  app: string;
+  body: Parsed<R['body']>;
+  query: Parsed<R['query']>;
+  request: FastifyRequest;
+} & (R extends { open: true } ? unknown : SignedIn);
+
+export type AddRoute = <R extends Route>(
+  route: R,
+  handle: (call: Call<R>) => RouteAnswer<R> | Promise<RouteAnswer<R>>,
+) => void;
+
+export interface Routes {
+  /** Serves a route of the contract: rate limit, session, input checks, and a write at most once. */
+  add: AddRoute;
+  running: ReadonlySet<Promise<unknown>>;
+}
+
+export function createRoutes(
+  http: FastifyInstance,
+  services: Services,
+  sessions: Sessions,
+  limits: RateLimits,
+): Routes {
+  const running = new Set<Promise<unknown>>();
+
+  const add: AddRoute = (route, handle) => {
+    async function serve(request: FastifyRequest): Promise<Answer> {
+      const token = bearerToken(request);
+      const session = route.open ? undefined : await sessions.authenticate(token);
+      const call = {
+        app: appInPath(request),
+        body: route.body && parseInput(route.body, request.body),
+        query: route.query && parseInput(route.query, request.query),
+        request,
+        session,
+        heroku: session?.heroku.withDeadline(),
+      };
+      const answer = (): Promise<Answer> =>
+        Promise.try(handle, call as Call<typeof route>).then(
+          (body) => (route.answer ? { status: 200, body } : { status: 204 }),
+          (error: unknown) => failure(services.log, error),
+        );
+
+      const key = request.headers[IDEMPOTENCY_HEADER];
+      if (route.method === 'GET' || !key || (route.open && key.length < MIN_SIGN_IN_KEY_LENGTH))
+        return answer();
+      return writeOnce(
+        services,
+        [route.open ? call.body : token, route.method, route.path, call.app, key],
+        answer,
+      );
+    }
+
+    async function handler(request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
+      const served = serve(request);
+      // A write goes on when its caller hangs up, so shutdown waits for both the work and the reply.
+      const done: Promise<unknown> = Promise.allSettled([served, finished(reply.raw)]).then(() =>
+        running.delete(done),
+      );
+      running.add(done);
+      return sendAnswer(reply, await served);
+    }
+
+    http.route({
+      method: route.method,
+      url: route.path,
+      onRequest: route.open ? limits.signIn : limits.calls,
+      handler,
+    });
+  };
+
+  return { add, running };
+}

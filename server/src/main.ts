@@ -1,0 +1,27 @@
+import { ConfigError, readConfig } from './config.ts';
+import { startBackend, type RunningBackend, type StartOptions } from './start.ts';
+
+interface RunOptions extends StartOptions {
+  /** Gives the folder of the web app. Called once the settings are known to be good, since it may build. */
+  webRoot?: () => string | Promise<string>;
+}
+
+/** Runs the backend as this process's one job, with the settings of its environment. */
+export async function runBackend({ webRoot, ...options }: RunOptions = {}): Promise<RunningBackend> {
+  try {
+    const config = readConfig(process.env);
+    const backend = await startBackend({ ...config, webRoot: await webRoot?.() }, options);
+
+    // A signal comes twice when both a process group and its launcher pass it on. The second must not cut the first short.
+    const exit = (): void => void backend.close().then(() => process.exit(0));
+    process.on('SIGTERM', exit).on('SIGINT', exit).on('SIGHUP', exit);
+
+    const elsewhere = config.publicUrl ? ` (listening on ${backend.url})` : '';
+    console.log(`Heroku Management is at ${config.publicUrl ?? backend.url}${elsewhere}`);
+    return backend;
+  } catch (error) {
+    if (!(error instanceof ConfigError)) throw error;
+    console.error(error.message);
+    process.exit(1);
+  }
+}

@@ -1,0 +1,6 @@
+export function isAllowed(allowedAccounts: string[], email: string): boolean {
+  const address = email.toLowerCase();
+  return allowedAccounts.some(
+    (entry) => entry === '*' || entry === address || (entry.startsWith('@') && address.endsWith(entry)),
+  );
+}

@@ -1,0 +1,26 @@
+import { ApiError } from '../errors.ts';
+
+export interface Counter {
+  count: number;
+  /** What is left of the counter's life. */
+  ttlMs: number;
+}
+
+/** All that the backend remembers. Every key expires, and every method is atomic, also between instances. */
+export interface Store {
+  get(key: string): Promise<string | undefined>;
+  /** Reads a key and gives it a new life of `ttlMs`. */
+  renew(key: string, ttlMs: number): Promise<string | undefined>;
+  /** Reads a key and deletes it, so that only one caller gets its value. */
+  take(key: string): Promise<string | undefined>;
+  /** Writes a key unless it exists, and says whether it did. */
+  add(key: string, value: string, ttlMs: number): Promise<boolean>;
+  /** Writes a key only while it holds `expected`, and says whether it did. The key keeps its expiry. */
+  replace(key: string, expected: string, value: string): Promise<boolean>;
+  /** Counts from 1. The counter lives for `ttlMs` from its first count. */
+  increment(key: string, ttlMs: number): Promise<Counter>;
+  close(): Promise<void>;
+}
+
+export const storeUnavailable = (): ApiError =>
+  new ApiError('store_unavailable', 'The backend cannot reach its session store. Try again shortly.');

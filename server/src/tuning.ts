@@ -1,0 +1,21 @@
+import { DEAD_LINK_MS, PING_INTERVAL_MS, REQUEST_TIMEOUT_MS } from '@heroku-management/contract';
+
+const MINUTE_MS = 60_000;
+
+/** Timings and limits that are not settings. Tests and benchmarks pass their own to `startBackend`. */
+export const defaultTuning = {
+  /** For all the calls to Heroku that one request makes, bodies included. */
+  herokuDeadlineMs: REQUEST_TIMEOUT_MS - 3_000,
+  pingIntervalMs: PING_INTERVAL_MS,
+  deadLinkMs: DEAD_LINK_MS,
+  sessionIdleMs: 30 * 24 * 60 * MINUTE_MS,
+  challengeMs: 10 * MINUTE_MS,
+  idempotencyMs: 5 * MINUTE_MS,
+  /** How long sign-out and shutdown wait for their hooks. */
+  hooksMs: 6_000,
+  socketsPerSession: 32,
+  signInCallsPerMinute: 30,
+  callsPerMinute: 600,
+};
+
+export type Tuning = typeof defaultTuning;
