@@ -1,0 +1,53 @@
+import { once } from 'node:events';
+import { createServer, type AddressInfo, type Socket } from 'node:net';
+import { TLSSocket } from 'node:tls';
+import { LOOPBACK } from '../http/server.ts';
+import { certificate } from './certificate.ts';
+
+/** `silent` is a firewall that drops packets: the connection gets no answer at all. */
+export type RendezvousFault = 'reset' | 'silent' | 'untrustedCertificate';
+
+const MAX_SECRET_BYTES = 1024;
+
+export interface Rendezvous {
+  port: number;
+  close: () => void;
+}
+
+/** Listens for TLS clients, and hands each over, paused, with the secret that its first line holds. */
+export async function startRendezvous(
+  currentFault: () => RendezvousFault | null,
+  onClient: (secret: string, client: TLSSocket) => void,
+): Promise<Rendezvous> {
+  const connections = new Set<Socket>();
+
+  const server = createServer({ noDelay: true, pauseOnConnect: true }, async (connection) => {
+    connections.add(connection);
+    connection.on('close', () => connections.delete(connection)).on('error', () => connection.destroy());
+    const fault = currentFault();
+    if (fault === 'reset') return connection.resetAndDestroy();
+    if (fault === 'silent') return connection.resume();
+
+    const { context } = await certificate(fault === 'untrustedCertificate' ? 'stranger' : 'sandbox');
+    const client = new TLSSocket(connection, { isServer: true, secureContext: context });
+    let received = Buffer.alloc(0);
+    const readSecret = (chunk: Buffer): void => {
+      received = Buffer.concat([received, chunk]);
+      const lineEnd = received.indexOf('\n');
+      if (lineEnd < 0) return void (received.length > MAX_SECRET_BYTES && client.destroy());
+      client.off('data', readSecret).pause();
+      client.unshift(received.subarray(lineEnd + 1));
+      onClient(received.toString('utf8', 0, lineEnd).replace(/\r$/, ''), client);
+    };
+    return client.on('data', readSecret).on('error', () => client.destroy());
+  });
+
+  await once(server.listen(0, LOOPBACK), 'listening');
+  return {
+    port: (server.address() as AddressInfo).port,
+    close() {
+      server.close();
+      for (const connection of connections) connection.destroy();
+    },
+  };
+}
