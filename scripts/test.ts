@@ -2,6 +2,7 @@ import path from 'node:path';
 import { root } from './lib/bootstrap.js';
 import { ensureChromium, ensureHerokuCli, ensureOldRuby, ensureRedis, ensureRuby } from './lib/programs.ts';
 import { runTool } from './lib/run.ts';
+import { buildTerminalPage } from './lib/terminalBuild.ts';
 import { ensureWebBuild, exportApp } from './lib/webBuild.ts';
 
 const codeFolders = ['app', 'bench', 'contract', 'e2e', 'sandbox', 'scripts', 'server', 'tests'];
@@ -40,6 +41,9 @@ const steps: Record<string, (extra: string[]) => Promise<unknown>> = {
 const [only, ...extra] = process.argv.slice(2);
 if (only && !steps[only])
   throw new Error(`No test step is called ${only}. Steps: ${Object.keys(steps).join(', ')}`);
+
+// The app imports this page, so the linter, the type checker and Jest all need it.
+buildTerminalPage();
 
 for (const [name, step] of Object.entries(steps)) {
   if (only && only !== name) continue;

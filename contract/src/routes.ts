@@ -68,6 +68,7 @@ export const routes = {
   startConsole: { method: 'POST', path: '/apps/:id/console', body: ConsoleRequest, answer: ConsoleSession },
   getConsole: { method: 'GET', path: '/apps/:id/console', answer: ConsoleSession },
   endConsole: { method: 'DELETE', path: '/apps/:id/console' },
+  /** The open consoles that signing out would end. */
   listConsoles: { method: 'GET', path: '/consoles', answer: z.array(ConsoleSession) },
 } as const satisfies Record<string, Route>;
 

@@ -3,6 +3,7 @@ import { existsSync, globSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { root } from './bootstrap.js';
 import { runTool } from './run.ts';
+import { buildTerminalPage } from './terminalBuild.ts';
 
 export const webRoot = path.join(root, 'dist/web');
 const stamp = path.join(root, 'dist/web.hash');
@@ -15,13 +16,17 @@ const inputs = [
 
 function hashInputs(): string {
   const hash = createHash('sha256').update(process.env.SENTRY_DSN ?? '');
-  for (const file of globSync(inputs, { cwd: root, exclude: ['**/*.test.*', '**/*.generated.*'] }).sort()) {
+  for (const file of globSync(inputs, {
+    cwd: root,
+    exclude: ['**/*.test.*', '**/*.generated.*', 'app/public/terminal.html'],
+  }).sort()) {
     hash.update(file).update(readFileSync(path.join(root, file)));
   }
   return hash.digest('hex');
 }
 
 export async function exportApp(platform: 'web' | 'ios' | 'android', output: string): Promise<void> {
+  buildTerminalPage();
   await runTool('expo', ['export', '--platform', platform, '--output-dir', output], {
     folder: 'app',
     env: { CI: '1' },

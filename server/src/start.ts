@@ -5,6 +5,7 @@ import manifest from '../../package.json' with { type: 'json' };
 import { registerApps } from './apps/routes.ts';
 import type { Backend } from './backend.ts';
 import { ConfigError, type Config } from './config.ts';
+import { registerConsole } from './console/routes.ts';
 import { ApiError } from './errors.ts';
 import { HerokuTransport } from './heroku/transport.ts';
 import { sendAnswer } from './http/answers.ts';
@@ -28,6 +29,7 @@ const features: Feature[] = [
   registerHealth,
   registerSession,
   registerApps,
+  registerConsole,
   // Each feature adds its routes and sockets here.
 ];
 

@@ -13,6 +13,11 @@ export const defaultTuning = {
   idempotencyMs: 5 * MINUTE_MS,
   /** How long sign-out and shutdown wait for their hooks. */
   hooksMs: 6_000,
+  consoleConnectMs: 15_000,
+  /** As long as Heroku's own clients wait for a one-off dyno. */
+  consoleBootMs: 2 * MINUTE_MS,
+  consoleStallMs: 10_000,
+  consoleStopRetryMs: 500,
   socketsPerSession: 32,
   signInCallsPerMinute: 30,
   callsPerMinute: 600,

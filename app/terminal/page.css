@@ -1,0 +1,72 @@
+@import '@xterm/xterm/css/xterm.css';
+
+@font-face {
+  font-family: 'Terminal Mono';
+  src: url('@expo-google-fonts/jetbrains-mono/400Regular/JetBrainsMono_400Regular.ttf');
+}
+
+html,
+body {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  font-family: 'Terminal Mono', monospace;
+  /* Ruby's => and != must look like the characters that they are. */
+  font-variant-ligatures: none;
+  -webkit-text-size-adjust: none;
+  text-size-adjust: none;
+}
+
+#scroller {
+  height: 100%;
+  overflow: auto;
+  overflow-anchor: none;
+  overscroll-behavior: contain;
+  scrollbar-gutter: stable;
+  scrollbar-width: thin;
+  scrollbar-color: gray transparent;
+}
+
+#content {
+  position: relative;
+  overflow: hidden;
+  border: 8px solid transparent;
+}
+
+#screen {
+  position: absolute;
+}
+
+#screen .xterm-viewport,
+#screen .scrollbar {
+  display: none;
+}
+
+#text {
+  position: absolute;
+  top: calc(var(--first-row) * var(--row-height));
+  width: 100%;
+  color: transparent;
+  line-height: var(--row-height);
+  white-space: pre-wrap;
+}
+
+#text span {
+  display: inline-block;
+  width: 100%;
+  height: var(--row-height);
+  vertical-align: top;
+  white-space: pre;
+}
+
+#text ::selection {
+  color: transparent;
+  background: color-mix(in srgb, var(--selection) 35%, transparent);
+}
+
+#ruler {
+  position: absolute;
+  top: 0;
+  visibility: hidden;
+  white-space: pre;
+}

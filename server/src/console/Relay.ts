@@ -1,0 +1,174 @@
+import type { Duplex } from 'node:stream';
+import type { ConsoleClientFrame, ConsoleStatus } from '@heroku-management/contract';
+import { ApiError } from '../errors.ts';
+import { Backlog } from './Backlog.ts';
+import { PromptWatcher } from './PromptWatcher.ts';
+import { Viewer, type ViewerSocket } from './Viewer.ts';
+
+/** Input that a dyno has not read is held in memory, so only this much of it is. */
+const MAX_UNREAD_INPUT = 2 * 1024 * 1024;
+
+const TAKEN_OVER = new ApiError('conflict', 'This console was opened on another device or tab.');
+const INPUT_UNREAD = new ApiError('too_large', 'The dyno is not reading its input, so no more was sent.');
+
+export interface RelayTimes {
+  /** How long a console waits at a prompt with no socket. */
+  graceMs: number;
+  /** How long a socket that draws nothing may hold the dyno up. */
+  stallMs: number;
+}
+
+/** What a socket may do once it is attached. All of it is ignored after another socket has taken over. */
+export interface Attachment {
+  receive(frame: ConsoleClientFrame): void;
+  detach(): void;
+}
+
+/** Carries a terminal's traffic between one dyno and whichever socket is attached, if any is. */
+export class Relay {
+  readonly #times: RelayTimes;
+  readonly #onAbandoned: () => void;
+  readonly #backlog = new Backlog();
+  readonly #prompt = new PromptWatcher();
+  #status: ConsoleStatus = 'connecting';
+  #error: unknown;
+  #dyno: Duplex | undefined;
+  #viewer: Viewer | undefined;
+  #replayEnd = 0;
+  #reportedBusy: boolean | undefined;
+  #lastTrafficAt = Date.now();
+  #graceTimer: NodeJS.Timeout | undefined;
+  #stallTimer: NodeJS.Timeout | undefined;
+
+  constructor(times: RelayTimes, onAbandoned: () => void) {
+    this.#times = times;
+    this.#onAbandoned = onAbandoned;
+  }
+
+  get status(): ConsoleStatus {
+    return this.#status;
+  }
+
+  get isOpen(): boolean {
+    return this.#status === 'connecting' || this.#status === 'connected';
+  }
+
+  get busy(): boolean {
+    return this.isOpen && this.#prompt.busy;
+  }
+
+  get silentMs(): number {
+    return Date.now() - this.#lastTrafficAt;
+  }
+
+  connect(dyno: Duplex): void {
+    this.#dyno = dyno;
+    this.#status = 'connected';
+    this.#sendStatus();
+    dyno.setEncoding('utf8').on('data', (text: string) => this.#output(text));
+    this.#settle();
+  }
+
+  attach(socket: ViewerSocket, from: number): Attachment {
+    this.#dismiss((old) => old.end(TAKEN_OVER));
+    const viewer = (this.#viewer = new Viewer(socket, this.#backlog, from));
+    this.#replayEnd = this.#backlog.end;
+    this.#reportedBusy = undefined;
+    this.#sendStatus();
+    if (from < this.#backlog.start) socket.send({ type: 'gap' });
+    viewer.flush();
+    if (this.isOpen) this.#settle();
+    else this.#dismiss(() => socket.end(this.#error));
+
+    return {
+      receive: (frame) => {
+        if (this.#viewer !== viewer) return;
+        if (frame.type === 'input') this.#input(frame.data);
+        else if (viewer.acknowledge(frame.offset)) this.#stallTimer?.refresh();
+        this.#settle();
+      },
+      detach: () => {
+        if (this.#viewer === viewer) this.#dismiss(() => {});
+      },
+    };
+  }
+
+  /** Hangs up on the dyno. The output stays, for sockets that come later. */
+  close(error?: unknown): void {
+    this.#status = error ? 'error' : 'closed';
+    this.#error = error;
+    this.#dyno?.destroy();
+    this.#dyno = undefined;
+    this.#viewer?.flush();
+    this.#sendStatus();
+    this.#dismiss((socket) => socket.end(error));
+  }
+
+  #output(text: string): void {
+    if (!this.isOpen) return;
+    this.#lastTrafficAt = Date.now();
+    this.#backlog.append(text);
+    this.#prompt.sawOutput(text);
+    this.#viewer?.outputArrived();
+    // A job that draws its progress in # or > looks like a prompt, so only a quiet one counts.
+    this.#graceTimer?.refresh();
+    this.#settle();
+  }
+
+  #input(text: string): void {
+    if (!this.#dyno || text === '') return;
+    if (this.#dyno.writableLength > MAX_UNREAD_INPUT)
+      return this.#dismiss((socket) => socket.end(INPUT_UNREAD));
+    this.#dyno.write(text);
+    this.#lastTrafficAt = Date.now();
+    this.#prompt.sawInput(text);
+    this.#viewer?.expectEcho();
+  }
+
+  #sendStatus(): void {
+    const awaitsCursor = this.isOpen && this.#prompt.awaitsCursor;
+    this.#viewer?.socket.send({
+      type: 'status',
+      status: this.#status,
+      replayEnd: this.#replayEnd,
+      ...(awaitsCursor && { awaitsCursor }),
+    });
+  }
+
+  #dismiss(farewell: (socket: ViewerSocket) => void): void {
+    const viewer = this.#viewer;
+    this.#viewer = undefined;
+    viewer?.release();
+    if (viewer) farewell(viewer.socket);
+    this.#settle();
+  }
+
+  /** Brings the dyno's flow, both timers and the socket's idea of `busy` into line with the present state. */
+  #settle(): void {
+    const behind = this.#viewer?.isBehind ?? false;
+    if (behind) this.#dyno?.pause();
+    else this.#dyno?.resume();
+    this.#stallTimer = keepTimer(this.#stallTimer, behind, this.#times.stallMs, () =>
+      this.#dismiss((socket) => socket.drop()),
+    );
+
+    const unwatched = this.isOpen && !this.#viewer && this.#prompt.atPrompt;
+    this.#graceTimer = keepTimer(this.#graceTimer, unwatched, this.#times.graceMs, this.#onAbandoned);
+
+    if (this.#viewer && this.#dyno && this.busy !== this.#reportedBusy) {
+      this.#reportedBusy = this.busy;
+      this.#viewer.socket.send({ type: 'activity', busy: this.busy });
+    }
+  }
+}
+
+function keepTimer(
+  timer: NodeJS.Timeout | undefined,
+  wanted: boolean,
+  delayMs: number,
+  action: () => void,
+): NodeJS.Timeout | undefined {
+  if (wanted) return timer ?? setTimeout(action, delayMs);
+  clearTimeout(timer);
+  return undefined;
+}
