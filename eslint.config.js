@@ -8,7 +8,12 @@ export default defineConfig(
   {
     ignores: ['.tools', '**/dist', '**/.expo', '**/*.generated.*', 'app/android', 'app/ios', 'test-results'],
   },
-  { files: ['app/**'], extends: [expo] },
+  {
+    files: ['app/**'],
+    extends: [expo],
+    // A schema and its type share a name, and tsc catches real redeclarations.
+    rules: { '@typescript-eslint/no-redeclare': 'off' },
+  },
   js.configs.recommended,
   typescript.configs.recommended,
   {
@@ -19,7 +24,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['app/**/*.test.*', 'app/testing/**'],
+    files: ['app/**/*.test.*', 'app/testing/**', 'app/*.config.js'],
     languageOptions: { globals: globals.jest },
     // Jest hoists its mock factories above imports, so they can only require.
     rules: { '@typescript-eslint/no-require-imports': 'off' },

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 /** The most that a user may set. Heroku may report more, and that is shown as it is. */
 export const MAX_QUANTITY = 100;
+export const Quantity = z.int().min(0).max(MAX_QUANTITY);
 
 /** An app's id or name. Nothing that matches can leave its place in a URL's path. */
 export const AppReference = z.string().regex(/^[a-z0-9][a-z0-9-]{0,63}$/i, 'That is not an app name or id');
@@ -32,7 +33,7 @@ export type FormationEntry = z.infer<typeof FormationEntry>;
 export const FormationUpdate = z
   .strictObject({
     type: z.string().min(1).max(128),
-    quantity: z.int().min(0).max(MAX_QUANTITY).optional(),
+    quantity: Quantity.optional(),
     size: z.string().min(1).max(64).optional(),
   })
   .refine(({ quantity, size }) => quantity !== undefined || size !== undefined, 'Give a quantity or a size');

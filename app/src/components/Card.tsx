@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { makeStyles, radius, space, usePalette } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface CardProps extends ViewProps {
+  title?: string;
+  icon?: IconName;
+  /** Drawn at the end of the title's row. */
+  accessory?: ReactNode;
+}
+
+export function Card({ title, icon, accessory, style, children, ...props }: CardProps): ReactNode {
+  const styles = useStyles();
+  const palette = usePalette();
+  return (
+    <View {...props} style={[styles.card, style]}>
+      {title !== undefined && (
+        <View style={styles.titleRow}>
+          {icon && <Icon name={icon} color={palette.accentText} />}
+          <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+            {title}
+          </Text>
+          {accessory}
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((palette) => ({
+  card: {
+    gap: space.md,
+    padding: space.lg,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: palette.cardBorder,
+    backgroundColor: palette.card,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text, type TextColor } from './Text';
+
+interface FigureProps {
+  label: string;
+  value: string | number;
+  note?: string | undefined;
+  color?: TextColor;
+}
+
+/** A big number under its name. */
+export function Figure({ label, value, note, color }: FigureProps): ReactNode {
+  return (
+    <View accessible style={styles.figure}>
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+      <Text variant="figure" color={color}>
+        {value}
+      </Text>
+      {note !== undefined && (
+        <Text variant="caption" color="muted">
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ figure: { flexGrow: 1, gap: 2 } });

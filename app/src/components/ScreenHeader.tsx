@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { makeStyles, space, TOUCH_TARGET } from '../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface ScreenHeaderProps {
+  title: string;
+  /** A string, or a row of your own such as a status. */
+  subtitle?: ReactNode;
+  hideBack?: boolean;
+  /** Buttons at the end of the bar. */
+  children?: ReactNode;
+}
+
+export function ScreenHeader({ title, subtitle, hideBack, children }: ScreenHeaderProps): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <View style={[styles.bar, hideBack && styles.withoutBack]}>
+      {!hideBack && <IconButton icon="chevron-left" label="Back" onPress={() => navigation.goBack()} />}
+      <View style={styles.titles}>
+        <Text
+          role="heading"
+          aria-level={1}
+          variant={subtitle ? 'heading' : 'title'}
+          numberOfLines={1}
+          ellipsizeMode="middle"
+        >
+          {title}
+        </Text>
+        {typeof subtitle === 'string' ? (
+          <Text variant="caption" color="muted" numberOfLines={1} ellipsizeMode="middle">
+            {subtitle}
+          </Text>
+        ) : (
+          subtitle
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((palette) => ({
+  bar: {
+    minHeight: TOUCH_TARGET + space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    backgroundColor: palette.page,
+  },
+  withoutBack: { paddingLeft: space.lg },
+  titles: { flex: 1, paddingRight: space.xs },
+}));

@@ -1,0 +1,8 @@
+import { useFonts } from 'expo-font';
+import { fonts } from '../theme/fonts';
+
+/** Native text keeps the font it was first drawn in, so the first frame waits for them. */
+export function useFontsReady(): boolean {
+  const [loaded, error] = useFonts(fonts);
+  return loaded || error !== null;
+}

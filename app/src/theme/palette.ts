@@ -1,0 +1,64 @@
+export type ColorScheme = 'light' | 'dark';
+
+export type Tone = 'neutral' | 'caution' | 'danger' | 'healthy';
+
+/** Every pair of text and ground named here has a contrast of at least 4.5. */
+export interface Palette {
+  page: string;
+  card: string;
+  cardBorder: string;
+  divider: string;
+  field: string;
+  scrim: string;
+  text: string;
+  muted: string;
+  mutedOnField: string;
+  accent: string;
+  onAccent: string;
+  accentText: string;
+  /** `text` reads on `fill`, and on the page and cards too. `dot` is for marks that carry no text. */
+  tones: Record<Tone, { text: string; fill: string; dot: string }>;
+}
+
+export const palettes: Record<ColorScheme, Palette> = {
+  light: {
+    page: '#F9F9F9',
+    card: '#FFFFFF',
+    cardBorder: '#E5E7EB',
+    divider: '#E5E7EB',
+    field: '#F3F4F6',
+    scrim: 'rgba(17, 24, 39, 0.45)',
+    text: '#111827',
+    muted: '#6B7280',
+    mutedOnField: '#4B5563',
+    accent: '#05E6F2',
+    onAccent: '#111827',
+    accentText: '#0E7490',
+    tones: {
+      neutral: { text: '#1E40AF', fill: '#DBEAFE', dot: '#2563EB' },
+      caution: { text: '#92400E', fill: '#FEF3C7', dot: '#D97706' },
+      danger: { text: '#B91C1C', fill: '#FEE2E2', dot: '#DC2626' },
+      healthy: { text: '#166534', fill: '#DCFCE7', dot: '#16A34A' },
+    },
+  },
+  dark: {
+    page: '#121212',
+    card: '#1A1A1E',
+    cardBorder: '#1A1A1E',
+    divider: '#2A2A2E',
+    field: '#2A2A2E',
+    scrim: 'rgba(0, 0, 0, 0.65)',
+    text: '#FFFFFF',
+    muted: '#A1A1AA',
+    mutedOnField: '#A1A1AA',
+    accent: '#05E6F2',
+    onAccent: '#111827',
+    accentText: '#05E6F2',
+    tones: {
+      neutral: { text: '#BFDBFE', fill: '#1E3A8A', dot: '#60A5FA' },
+      caution: { text: '#FBBF24', fill: '#78350F', dot: '#FBBF24' },
+      danger: { text: '#FECACA', fill: '#7F1D1D', dot: '#F87171' },
+      healthy: { text: '#86EFAC', fill: '#14532D', dot: '#4ADE80' },
+    },
+  },
+};
