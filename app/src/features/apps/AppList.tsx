@@ -1,0 +1,103 @@
+import { useMemo, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { SearchField } from '../../components/SearchField';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { space, useLayout } from '../../theme';
+import { isOld, NothingLoaded, RefreshButton, StaleBanner } from '../requests/ReadStatus';
+import { usePullToRefresh } from '../requests/usePullToRefresh';
+import { useRead } from '../requests/useRead';
+import { AccountFigures } from './AccountFigures';
+import { AppCard } from './AppCard';
+import { searchChanged } from './appsSlice';
+import { loadAppList } from './appThunks';
+import { searchApps } from './searchApps';
+
+interface AppListProps {
+  chosenApp: string | undefined;
+  onOpen: (appName: string) => void;
+}
+
+export function AppList({ chosenApp, onOpen }: AppListProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const { short } = useLayout();
+  const list = useAppSelector((state) => state.apps.list);
+  const search = useAppSelector((state) => state.apps.search);
+  const read = useRead('list:apps', loadAppList(), () => isOld(list?.cachedAt));
+  const refreshControl = usePullToRefresh(read);
+  const found = useMemo(() => searchApps(list?.apps ?? [], search), [list, search]);
+
+  if (!list) return <NothingLoaded read={read} subject="your apps" />;
+  const hasApps = list.apps.length > 0;
+
+  return (
+    <>
+      <View style={styles.top}>
+        <StaleBanner read={read} cachedAt={list.cachedAt} />
+        {hasApps && (
+          <View style={styles.searchRow}>
+            <SearchField
+              label="Search apps"
+              value={search}
+              onChangeText={(text) => dispatch(searchChanged(text))}
+              boxStyle={styles.search}
+            />
+            <RefreshButton read={read} label="Refresh apps" />
+          </View>
+        )}
+      </View>
+      <FlatList
+        testID="app-list"
+        data={found}
+        keyExtractor={(app) => app.id}
+        renderItem={({ item }) => <AppCard app={item} chosen={item.name === chosenApp} onOpen={onOpen} />}
+        extraData={chosenApp}
+        windowSize={5}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.cards}
+        ListHeaderComponent={
+          hasApps && search === '' && !short ? <AccountFigures apps={list.apps} /> : undefined
+        }
+        ListEmptyComponent={
+          hasApps ? (
+            <EmptyState
+              icon="search"
+              title="No app has that in its name"
+              message="Check the spelling, or clear the search."
+            />
+          ) : (
+            <EmptyState
+              icon="inbox"
+              title="No apps on this account yet"
+              message="Apps that you own or collaborate on show here."
+            >
+              <Button
+                label="Refresh"
+                icon="refresh-cw"
+                busy={read.loading}
+                disabled={read.rateLimited}
+                onPress={read.refresh}
+              />
+            </EmptyState>
+          )
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginRight: -space.sm },
+  search: { flex: 1 },
+  cards: {
+    flexGrow: 1,
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.lg,
+  },
+});

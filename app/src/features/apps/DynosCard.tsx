@@ -1,0 +1,56 @@
+import type { AppDetail, Dyno } from '@heroku-management/contract';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Row } from '../../components/Row';
+import { StatusDot } from '../../components/StatusDot';
+import { Text } from '../../components/Text';
+import { formatAge } from '../../services/time';
+import { useNow } from '../../services/useNow';
+import { makeStyles } from '../../theme';
+import { inReadingOrder, scalableProcesses, toneOf } from './dynoHealth';
+
+export function DynosCard({ detail }: { detail: AppDetail }): ReactNode {
+  const styles = useStyles();
+  const now = useNow();
+  const processes = scalableProcesses(detail.formation);
+  return (
+    <Card title="Dynos" icon="cpu">
+      {detail.dynos.length === 0 && <Text color="muted">No dynos are running.</Text>}
+      {inReadingOrder(detail.dynos).map((dyno) => (
+        <DynoRow key={dyno.id} dyno={dyno} now={now} />
+      ))}
+      {processes.length > 0 && <View style={styles.rule} />}
+      {processes.map(({ type, quantity, size }) => (
+        <Row key={type} spread accessible testID={`formation-${type}`}>
+          <Text color="muted">{type}</Text>
+          <Text variant="label">{`${quantity} × ${size}`}</Text>
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+function DynoRow({ dyno, now }: { dyno: Dyno; now: number }): ReactNode {
+  const styles = useStyles();
+  const tone = toneOf(dyno);
+  return (
+    <Row accessible testID={`dyno-${dyno.name}`}>
+      <StatusDot tone={tone} />
+      <Text variant="label" style={styles.name}>
+        {dyno.name}
+      </Text>
+      <Text variant="caption" color="muted">
+        {formatAge(dyno.updatedAt, now)}
+      </Text>
+      <Text variant="label" color={tone ?? 'muted'}>
+        {dyno.state}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles((palette) => ({
+  rule: { height: 1, backgroundColor: palette.divider },
+  name: { flexGrow: 1, flexShrink: 1 },
+}));

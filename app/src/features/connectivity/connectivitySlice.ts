@@ -1,0 +1,16 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+/** `backendDown` is a network without the backend. */
+export type Reach = 'online' | 'offline' | 'backendDown';
+
+export const connectivitySlice = createSlice({
+  name: 'connectivity',
+  initialState: { reach: 'online' as Reach },
+  reducers: {
+    reachChanged(state, { payload }: PayloadAction<Reach>) {
+      state.reach = payload;
+    },
+  },
+});
+
+export const { reachChanged } = connectivitySlice.actions;

@@ -1,0 +1,74 @@
+import { routes } from '@heroku-management/contract';
+import NetInfo from '@react-native-community/netinfo';
+import type { Store } from '@reduxjs/toolkit';
+import type { PlatformApi } from '../../services/api/PlatformApi';
+import { isInForeground, onForegroundChange } from '../../services/foreground';
+import type { RootState } from '../../store/rootReducer';
+import { failureOf } from '../../services/api/ApiError';
+import { reachChanged, type Reach } from './connectivitySlice';
+
+const RETRY_MS = 3000;
+
+/**
+ * Keeps `connectivity.reach` true to life. NetInfo and failed calls only raise a doubt: the backend's
+ * own answer settles it, so a false "offline" never blocks an action. Returns the way to stop.
+ */
+export function watchConnectivity(store: Store<RootState>, api: PlatformApi): () => void {
+  let hasNetwork = true;
+  let probing = false;
+  let retry: ReturnType<typeof setTimeout> | undefined;
+  let watchedUrl = '';
+  let stopNetInfo = (): void => {};
+
+  function settle(reach: Reach): void {
+    clearTimeout(retry);
+    if (reach !== 'online' && watchedUrl) retry = setTimeout(probe, RETRY_MS);
+    if (reach !== store.getState().connectivity.reach) store.dispatch(reachChanged(reach));
+  }
+
+  async function probe(): Promise<void> {
+    if (probing || !watchedUrl || !isInForeground()) return;
+    probing = true;
+    const failure = await api.health().then(() => undefined, failureOf);
+    probing = false;
+    if (failure?.kind === 'superseded') return probe();
+    if (failure) settle(hasNetwork ? 'backendDown' : 'offline');
+  }
+
+  function followBackendAddress(): void {
+    const { backendUrl } = store.getState().session;
+    if (backendUrl === watchedUrl) return;
+    watchedUrl = backendUrl;
+    stopNetInfo();
+    if (!backendUrl) return;
+    // NetInfo would otherwise ask a third party whether the internet is there.
+    NetInfo.configure({
+      reachabilityUrl: backendUrl + routes.health.path,
+      reachabilityMethod: 'GET',
+      reachabilityTest: async (response) => response.ok,
+      reachabilityShouldRun: isInForeground,
+      useNativeReachability: false,
+    });
+    stopNetInfo = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+      hasNetwork = isConnected !== false;
+      const inDoubt =
+        !hasNetwork || isInternetReachable === false || store.getState().connectivity.reach !== 'online';
+      if (inDoubt) void probe();
+    });
+  }
+
+  const stops = [
+    store.subscribe(followBackendAddress),
+    onForegroundChange(() => void probe()),
+    api.onOutcome((failure) => {
+      if (!failure) settle('online');
+      else if (failure.kind === 'unreachable' || failure.kind === 'timeout') void probe();
+    }),
+  ];
+
+  return () => {
+    watchedUrl = '';
+    clearTimeout(retry);
+    [...stops, stopNetInfo].forEach((stop) => stop());
+  };
+}

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { Toggle } from '../../components/Toggle';
+import { useAppDispatch } from '../../store/hooks';
+import { useScheme } from '../../theme';
+import { preferencesChanged } from './preferencesSlice';
+
+/** Switching back to the system's own scheme follows the system again. */
+export function ThemeSwitch(): ReactNode {
+  const dispatch = useAppDispatch();
+  const systemIsDark = useColorScheme() === 'dark';
+  const isDark = useScheme() === 'dark';
+
+  function choose(dark: boolean): void {
+    const chosen = dark ? 'dark' : 'light';
+    dispatch(preferencesChanged({ colorScheme: dark === systemIsDark ? null : chosen }));
+  }
+
+  return <Toggle label="Dark theme" icon={isDark ? 'moon' : 'sun'} value={isDark} onChange={choose} />;
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { AppList } from '../features/apps/AppList';
+import { BrandHeader } from './BrandHeader';
+import { goTo } from './goTo';
+import { TabBar, type TabName } from './TabBar';
+
+const openApp = (appName: string): void => goTo({ name: 'AppDetail', params: { appName } });
+
+/** The app list between the header and the tabs: the first screen when compact, the side pane when regular. */
+export function HomePane({
+  activeTab,
+  chosenApp,
+}: {
+  activeTab: TabName;
+  chosenApp?: string | undefined;
+}): ReactNode {
+  return (
+    <>
+      <BrandHeader />
+      <AppList chosenApp={chosenApp} onOpen={openApp} />
+      <TabBar activeTab={activeTab} />
+    </>
+  );
+}

@@ -1,0 +1,118 @@
+import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { lazy, Suspense, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { EmptyState } from '../components/EmptyState';
+import { AppDetailScreen } from '../screens/AppDetailScreen';
+import { AppsScreen } from '../screens/AppsScreen';
+import { ReleasesScreen } from '../screens/ReleasesScreen';
+import { ScaleScreen } from '../screens/ScaleScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { onLinkOpened } from '../services/links';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { makeStyles, useLayout } from '../theme';
+import { goTo, shellNavigation } from './goTo';
+import { HomePane } from './HomePane';
+import { screenShown } from './placeSlice';
+import { linkConfig, pathOfState, placeAt, stateForPath, type Place, type ShellRoutes } from './routes';
+import { useNavigationTheme } from './useNavigationTheme';
+
+const LogsScreen = lazy(async () => ({ default: (await import('../screens/LogsScreen')).LogsScreen }));
+const ConsoleScreen = lazy(async () => ({
+  default: (await import('../screens/ConsoleScreen')).ConsoleScreen,
+}));
+
+const Stack = createNativeStackNavigator<ShellRoutes>();
+
+/** Keeps the browser's address and history in step. Links on a phone go through `goTo` instead. */
+const linking: LinkingOptions<ShellRoutes> = {
+  prefixes: [],
+  config: linkConfig,
+  getStateFromPath: stateForPath,
+  getActionFromState: () => undefined,
+  getInitialURL: () => null,
+  subscribe: () => undefined,
+};
+
+const APP_NAME = 'Heroku Management';
+
+function whileLoading({ children }: { children: ReactNode }): ReactElement {
+  return <Suspense fallback={<EmptyState title="Loading" />}>{children}</Suspense>;
+}
+
+/** The signed-in app: one stack, mounted once, with the app list beside it where there is room. */
+export function Shell(): ReactNode {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { regular, short } = useLayout();
+  const path = useAppSelector((state) => state.place.path);
+  const [initialState] = useState(() => stateForPath(path));
+  const [place, setPlace] = useState(() => placeAt(path));
+  const takesWholeWindow = short && (place?.name === 'Logs' || place?.name === 'Console');
+
+  useEffect(
+    () =>
+      onLinkOpened((linkPath) => {
+        const linked = placeAt(linkPath);
+        if (linked) goTo(linked);
+      }),
+    [],
+  );
+
+  return (
+    <NavigationContainer
+      ref={shellNavigation}
+      theme={useNavigationTheme()}
+      linking={linking}
+      initialState={initialState}
+      documentTitle={{ formatter: (_, route) => (route as Place | undefined)?.params?.appName ?? APP_NAME }}
+      onStateChange={(state) => {
+        if (!state) return;
+        setPlace(state.routes.at(-1) as Place);
+        dispatch(screenShown(pathOfState(state)));
+      }}
+    >
+      <View role="main" style={styles.panes}>
+        {regular && (
+          <View style={[styles.listPane, takesWholeWindow && styles.hidden]}>
+            <HomePane
+              activeTab={place?.name === 'Settings' ? 'Settings' : 'Apps'}
+              chosenApp={place?.params?.appName}
+            />
+          </View>
+        )}
+        <View style={styles.stackPane}>
+          <Stack.Navigator
+            screenLayout={whileLoading}
+            screenOptions={{ headerShown: false, headerBackButtonMenuEnabled: false }}
+          >
+            <Stack.Screen name="Apps" component={AppsScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} options={{ animation: 'none' }} />
+            <Stack.Screen
+              name="AppDetail"
+              component={AppDetailScreen}
+              options={{ animation: regular ? 'none' : 'default' }}
+            />
+            <Stack.Screen name="Logs" component={LogsScreen} />
+            <Stack.Screen name="Console" component={ConsoleScreen} />
+            <Stack.Screen name="Scale" component={ScaleScreen} />
+            <Stack.Screen name="Releases" component={ReleasesScreen} />
+          </Stack.Navigator>
+        </View>
+      </View>
+    </NavigationContainer>
+  );
+}
+
+const useStyles = makeStyles((palette) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  listPane: {
+    width: '34%',
+    minWidth: 300,
+    maxWidth: 380,
+    borderRightWidth: 1,
+    borderRightColor: palette.divider,
+  },
+  hidden: { display: 'none' },
+  stackPane: { flex: 1 },
+}));

@@ -1,0 +1,19 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { placeAt } from './routes';
+
+/** The path of the screen in view. It outlives an expired session, so that signing in again leads back to it. */
+export const placeSlice = createSlice({
+  name: 'place',
+  initialState: { path: '/' },
+  reducers: {
+    screenShown(state, { payload: path }: PayloadAction<string>) {
+      state.path = path;
+    },
+    /** For links that arrive before the shell is there to follow them. */
+    linkOpened(state, { payload: path }: PayloadAction<string>) {
+      if (placeAt(path)) state.path = path;
+    },
+  },
+});
+
+export const { screenShown, linkOpened } = placeSlice.actions;

@@ -1,0 +1,61 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { ScreenHeader } from '../components/ScreenHeader';
+import { useColumnStyle } from '../components/useColumnStyle';
+import { AppActions } from '../features/apps/AppActions';
+import { loadDetail, loadDynos } from '../features/apps/appThunks';
+import { healthOf, isStarting } from '../features/apps/dynoHealth';
+import { DynosCard } from '../features/apps/DynosCard';
+import { MaintenanceCard } from '../features/apps/MaintenanceCard';
+import { ReleaseFigures } from '../features/apps/ReleaseFigures';
+import { TitleCard } from '../features/apps/TitleCard';
+import { useApp, useCachedDetail } from '../features/apps/useApp';
+import { usePendingRelease } from '../features/releases/usePendingRelease';
+import { NothingLoaded, RefreshButton, StaleBanner } from '../features/requests/ReadStatus';
+import { usePolling } from '../features/requests/usePolling';
+import { usePullToRefresh } from '../features/requests/usePullToRefresh';
+import { useRead } from '../features/requests/useRead';
+import type { ScreenProps } from '../navigation/routes';
+import { useAppSelector } from '../store/hooks';
+import { useLayout } from '../theme';
+
+export function AppDetailScreen({ route, navigation }: ScreenProps<'AppDetail'>): ReactNode {
+  const { appName } = route.params;
+  const app = useApp(appName);
+  const detail = useCachedDetail(appName);
+  const awaitsChange = useAppSelector((state) => state.apps.awaitedChange?.appName === appName);
+  // A link may open a screen above this one, which still needs to know the app.
+  const read = useRead(`detail:${appName}`, loadDetail(appName), () => true, useIsFocused() || !app);
+
+  usePolling(`dynos:${appName}`, loadDynos(appName), awaitsChange || Boolean(detail?.dynos.some(isStarting)));
+  usePendingRelease(appName);
+
+  return (
+    <>
+      <ScreenHeader title={app?.name ?? appName} hideBack={useLayout().regular}>
+        <RefreshButton read={read} label="Refresh app" />
+      </ScreenHeader>
+      <ScrollView refreshControl={usePullToRefresh(read)} contentContainerStyle={useColumnStyle()}>
+        {detail && <StaleBanner read={read} cachedAt={detail.cachedAt} />}
+        {app && <TitleCard app={app} health={detail && healthOf(detail)} />}
+        {app && (
+          <AppActions
+            appName={appName}
+            app={app}
+            onOpen={(screen) => navigation.navigate(screen, { appName })}
+          />
+        )}
+        {detail ? (
+          <>
+            <ReleaseFigures detail={detail} />
+            <DynosCard detail={detail} />
+            <MaintenanceCard appName={appName} app={detail} />
+          </>
+        ) : (
+          <NothingLoaded read={read} subject="this app" />
+        )}
+      </ScrollView>
+    </>
+  );
+}

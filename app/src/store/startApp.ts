@@ -1,0 +1,28 @@
+import { watchConnectivity } from '../features/connectivity/watchConnectivity';
+import { expireSession, restoreSession } from '../features/session/sessionThunks';
+import { linkOpened } from '../navigation/placeSlice';
+import type { PlatformApi } from '../services/api/PlatformApi';
+import { onLinkOpened, readLaunchPath } from '../services/links';
+import { toastFailure } from '../services/toast';
+import type { AppStore } from './createStore';
+import { restorePreferences, saveChanges } from './persistence';
+
+/** Restores what the device remembers, and starts all that runs as long as the app. Returns the way to stop it. */
+export function startApp(store: AppStore, api: PlatformApi): () => void {
+  const stops = [
+    saveChanges(store, () => toastFailure('This device could not save that setting.')),
+    watchConnectivity(store, api),
+    onLinkOpened((path) => store.dispatch(linkOpened(path))),
+    api.onOutcome((failure) => {
+      if (failure?.kind === 'session_expired') void store.dispatch(expireSession());
+    }),
+  ];
+  void restore(store);
+  return () => stops.forEach((stop) => stop());
+}
+
+async function restore({ dispatch }: AppStore): Promise<void> {
+  const [launchPath] = await Promise.all([readLaunchPath(), dispatch(restorePreferences())]);
+  if (launchPath) dispatch(linkOpened(launchPath));
+  await dispatch(restoreSession());
+}

@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { render } from '@testing-library/react-native';
+import { App } from '../src/App';
+import { linkOpened } from '../src/navigation/placeSlice';
+import { createStore } from '../src/store/createStore';
+import { account } from './inMemoryData';
+import { InMemoryPlatformApi } from './inMemoryPlatformApi';
+import { keychain } from './secureStoreMock';
+
+beforeEach(async () => {
+  keychain.clear();
+  await AsyncStorage.clear();
+});
+
+/** Draws the whole app on the in-memory backend, signed in unless told otherwise. */
+export async function renderApp({ path = '/', signedIn = true, api = new InMemoryPlatformApi() } = {}) {
+  if (signedIn) {
+    const session = await api.signIn({ apiKey: account.apiKey });
+    const saved = {
+      ...session,
+      version: 1,
+      backendUrl: 'https://backend.example.com',
+      createdAt: '2026-03-14T03:00:00Z',
+    };
+    keychain.set('session', JSON.stringify(saved));
+  }
+  const store = createStore(api);
+  store.dispatch(linkOpened(path));
+  return { api, store, view: await render(<App api={api} store={store} />) };
+}
