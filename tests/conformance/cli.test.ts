@@ -1,15 +1,9 @@
 import { once } from 'node:events';
-import { describe, expect, test as base } from 'vitest';
-import { startSandbox } from '../../sandbox/src/index.ts';
+import { describe, expect } from 'vitest';
+import { test as base } from '../sandbox/fixtures.ts';
 import { cliEnvironment, runHerokuCli, spawnHerokuCli } from '../support/herokuCli.ts';
 
 const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern
-  async sandbox({}, use) {
-    const sandbox = await startSandbox({ timings: { dynoBootMs: Infinity } });
-    await use(sandbox);
-    await sandbox.close();
-  },
   target: ({ sandbox }, use) => use({ ...sandbox, apiKey: sandbox.accounts.twoFactor.apiKey }),
   heroku: ({ target }, use) =>
     use(async (command) => {

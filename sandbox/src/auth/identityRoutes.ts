@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import formBody from '@fastify/formbody';
 import type { FastifyInstance } from 'fastify';
-import { HerokuError } from '../http/errors.ts';
+import { fail, HerokuError, notFound } from '../http/errors.ts';
 import type { Account, Accounts } from './accounts.ts';
 import { secondsLeft } from './authorizations.ts';
 import { codePage, passwordPage } from './loginPage.ts';
@@ -48,6 +48,12 @@ export function identityRoutes(host: FastifyInstance, accounts: Accounts, oauth:
       }
     },
   );
+
+  // Not Heroku's: it stands in for the user's authenticator app. The password is still needed.
+  host.get<{ Params: { email: string } }>('/code/:email', ({ params }, reply) => {
+    const account = accounts.find(params.email) ?? fail(notFound('account'));
+    return reply.headers({ refresh: '5', 'cache-control': 'no-store' }).send(`${account.currentCode()}\n`);
+  });
 
   host.post<Form>('/oauth/token', ({ body }) => {
     const { accessToken, refreshToken, account } = oauth.exchange({
