@@ -8,5 +8,7 @@ export const LogFrame = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready'), history: z.boolean() }),
   z.object({ type: z.literal('lines'), lines: z.array(z.string()), cursor: z.string() }),
   z.object({ type: z.literal('gap'), dropped: z.int().optional() }),
+  // Sent only when the backend's own link to Heroku stays down for a while, and again once it is back.
+  z.object({ type: z.literal('link'), up: z.boolean() }),
 ]);
 export type LogFrame = z.infer<typeof LogFrame>;

@@ -16,6 +16,7 @@ import { createHttpServer } from './http/server.ts';
 import { createSockets } from './http/sockets.ts';
 import { registerWebApp } from './http/webApp.ts';
 import { createLog } from './log.ts';
+import { registerLogs } from './logs/routes.ts';
 import type { Services } from './services.ts';
 import { registerSession } from './session/routes.ts';
 import { Sessions } from './session/sessions.ts';
@@ -30,6 +31,7 @@ const features: Feature[] = [
   registerSession,
   registerApps,
   registerConsole,
+  registerLogs,
   // Each feature adds its routes and sockets here.
 ];
 

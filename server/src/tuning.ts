@@ -1,4 +1,5 @@
 import { DEAD_LINK_MS, PING_INTERVAL_MS, REQUEST_TIMEOUT_MS } from '@heroku-management/contract';
+import type { LogTiming } from './logs/timing.ts';
 
 const MINUTE_MS = 60_000;
 
@@ -21,6 +22,7 @@ export const defaultTuning = {
   socketsPerSession: 32,
   signInCallsPerMinute: 30,
   callsPerMinute: 600,
+  logs: {} as Partial<LogTiming>,
 };
 
 export type Tuning = typeof defaultTuning;

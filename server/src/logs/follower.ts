@@ -1,0 +1,145 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { ApiError, errorDetail } from '../errors.ts';
+import { HISTORY_LINES, type OpenLog } from '../heroku/logs/connection.ts';
+import { Leg, type LinesListener } from './leg.ts';
+import { Outbox, type SendFrame } from './outbox.ts';
+import { Overlap } from './overlap.ts';
+import { fromCursor } from './place.ts';
+import { Splicer } from './splicer.ts';
+import type { LogTiming } from './timing.ts';
+
+const OPENING_LINES = 100;
+const MOST_FRUITLESS_TRIES = 6;
+
+/** Follows one app's log for one socket, over as many connections to Heroku as that takes. */
+export class Follower {
+  readonly #open: OpenLog;
+  readonly #send: SendFrame;
+  readonly #timing: LogTiming;
+  readonly #signal: AbortSignal;
+  readonly #outbox: Outbox;
+  readonly #splicer: Splicer;
+  #overlap?: Overlap;
+  /** Tries since a connection last held for a while. They set the wait before the next. */
+  #tries = 0;
+  /** Tries since a connection last held or brought a new line. Too many end the stream. */
+  #fruitlessTries = 0;
+
+  constructor(open: OpenLog, send: SendFrame, timing: LogTiming, signal: AbortSignal) {
+    this.#open = open;
+    this.#send = send;
+    this.#timing = timing;
+    this.#signal = signal;
+    this.#outbox = new Outbox(send, timing);
+    this.#splicer = new Splicer(this.#outbox, timing.settleMs);
+  }
+
+  /** Runs until the signal aborts, or rejects with why it cannot go on. */
+  async follow(after: string | undefined): Promise<void> {
+    try {
+      let leg = await this.#openLeg(after === undefined ? OPENING_LINES : HISTORY_LINES);
+      this.#send({ type: 'ready', history: leg.history });
+      if (after !== undefined) this.#splicer.resumeAt(fromCursor(after), leg.history);
+      for (;;) leg = await this.#readUntilReplaced(leg);
+    } catch (error) {
+      if (this.#signal.aborted) return;
+      this.#outbox.flush();
+      throw error;
+    } finally {
+      this.#splicer.suspend();
+      this.#outbox.close();
+    }
+  }
+
+  async #readUntilReplaced(leg: Leg): Promise<Leg> {
+    const startedAt = performance.now();
+    const deliveredBefore = this.#splicer.delivered;
+    const ended = leg.listen(this.#onLines);
+
+    const renewalDue = Promise.withResolvers<boolean>();
+    const renewal = setTimeout(renewalDue.resolve, this.#timing.renewMs, true);
+    const renewing = await Promise.race([renewalDue.promise, ended.then(() => false)]);
+    clearTimeout(renewal);
+
+    const held = renewing || performance.now() - startedAt >= this.#timing.steadyMs;
+    if (held) this.#tries = 0;
+    if (held || this.#splicer.delivered > deliveredBefore) this.#fruitlessTries = 0;
+    if (!renewing) this.#splicer.suspend();
+
+    return this.#replace(leg, ended);
+  }
+
+  /** The old connection, if it still works, is read until the new one can take over. */
+  async #replace(old: Leg, oldEnded: Promise<void>): Promise<Leg> {
+    const splicer = this.#splicer;
+    const deliveredBefore = splicer.delivered;
+    const leg = await this.#reconnect(oldEnded);
+    if (leg.history || old.isClosed) {
+      old.close();
+      splicer.rejoin(leg.history, splicer.delivered - deliveredBefore);
+      return leg;
+    }
+
+    return new Promise((resolve) => {
+      // The switch is one synchronous step, so that no line can arrive in the middle of it.
+      const overlap = new Overlap(splicer.trail, this.#timing.settleMs, (handover) => {
+        old.close();
+        this.#overlap = undefined;
+        splicer.takeOver(handover, splicer.delivered - deliveredBefore);
+        void leg.listen(this.#onLines);
+        resolve(leg);
+      });
+      this.#overlap = overlap;
+      void oldEnded.then(() => overlap.oldEnded());
+      void leg.listen((lines) => overlap.newSent(lines)).then(() => overlap.finish());
+    });
+  }
+
+  readonly #onLines: LinesListener = (lines) => {
+    const wait = this.#splicer.accept(lines);
+    this.#overlap?.oldSent(lines);
+    return wait;
+  };
+
+  async #reconnect(oldEnded: Promise<void>): Promise<Leg> {
+    const outage = new AbortController();
+    let saidDown = false;
+    oldEnded
+      .then(() => sleep(this.#timing.outageMs, undefined, { signal: outage.signal }))
+      .then(() => {
+        saidDown = true;
+        this.#send({ type: 'link', up: false });
+      }, ignoreAbort);
+
+    try {
+      const leg = await this.#openWithRetries();
+      if (saidDown) this.#send({ type: 'link', up: true });
+      return leg;
+    } finally {
+      outage.abort();
+    }
+  }
+
+  async #openWithRetries(): Promise<Leg> {
+    let failure: unknown = new ApiError('platform_unavailable', 'Heroku keeps closing the log stream.');
+    while (this.#fruitlessTries++ < MOST_FRUITLESS_TRIES) {
+      // Each try spends one of the account's calls, and writes a line in the app's log.
+      const waitMs = this.#tries === 0 ? 0 : this.#timing.retryMs * 2 ** Math.min(this.#tries - 1, 4);
+      this.#tries++;
+      await sleep(waitMs, undefined, { signal: this.#signal });
+      try {
+        return await this.#openLeg(HISTORY_LINES);
+      } catch (error) {
+        if (!['platform_unavailable', 'timeout'].includes(errorDetail(error).kind)) throw error;
+        failure = error;
+      }
+    }
+    throw failure;
+  }
+
+  #openLeg(historyLines: number): Promise<Leg> {
+    return Leg.open(this.#open, historyLines, this.#timing.stallMs, this.#signal);
+  }
+}
+
+function ignoreAbort(): void {}

@@ -1,0 +1,84 @@
+import { LineQueue, MOST_HELD } from './lineQueue.ts';
+import type { Trail } from './trail.ts';
+
+export interface Handover {
+  /** What the new connection has sent so far. */
+  held: string[];
+  /** How many of those the reader already has: `seek` to search for the place, `unknown` if there is no telling. */
+  seen: number | 'seek' | 'unknown';
+}
+
+/**
+ * Renews a stream that has no history. The old and the new connection are both read until their lines show
+ * where they meet, or until a quiet log shows that there was nothing to miss.
+ */
+export class Overlap {
+  #onDone?: (handover: Handover) => void;
+  #trail: Trail;
+  #settleMs: number;
+  #held = new LineQueue();
+  #oldIsAlive = false;
+  #oldLines = 0;
+  #settle?: NodeJS.Timeout;
+
+  /** `trail` is the old connection's, and goes on growing. */
+  constructor(trail: Trail, settleMs: number, onDone: (handover: Handover) => void) {
+    this.#trail = trail;
+    this.#settleMs = settleMs;
+    this.#onDone = onDone;
+  }
+
+  oldSent(lines: readonly string[]): void {
+    this.#oldIsAlive = true;
+    this.#oldLines += lines.length;
+    if (lines.length > 0) this.#settle?.refresh();
+    this.#check();
+  }
+
+  newSent(lines: readonly string[]): void {
+    if (lines.length === 0) return;
+    if (this.#held.lines.length === 0) this.#settle?.refresh();
+    this.#held.push(lines);
+    if (this.#held.size > MOST_HELD) this.finish();
+    else this.#check();
+  }
+
+  oldEnded(): void {
+    if (!this.#onDone) return;
+    clearTimeout(this.#settle);
+    this.#settle = setTimeout(() => this.finish(), this.#settleMs);
+  }
+
+  finish(): void {
+    if (!this.#onDone) return;
+    const held = this.#held.lines;
+    const seen = held.findLastIndex((_, index) => this.#isOldEnding(held, index + 1)) + 1;
+    const nothingToMiss = held.length === 0 && this.#oldIsAlive && this.#oldLines === 0;
+    this.#resolve({ held, seen: seen > 0 || nothingToMiss ? seen : 'unknown' });
+  }
+
+  #resolve(handover: Handover): void {
+    clearTimeout(this.#settle);
+    const onDone = this.#onDone;
+    this.#onDone = undefined;
+    this.#held = new LineQueue();
+    onDone?.(handover);
+  }
+
+  #isOldEnding(held: string[], count: number): boolean {
+    return this.#trail.linesSince(held[count - 1]!) === 1 && this.#trail.endsWith(held.slice(0, count));
+  }
+
+  #check(): void {
+    const held = this.#held.lines;
+    const { span } = this.#trail.place();
+    if (held[0] !== undefined && span > 0 && this.#trail.linesSince(held[0]) >= span) {
+      this.#resolve({ held, seen: 'seek' });
+      return;
+    }
+    this.#settle ??= setTimeout(() => {
+      // Lines that only the old one has sent may still be on their way through the new one.
+      if (this.#oldLines === 0 || this.#held.lines.length > 0) this.finish();
+    }, this.#settleMs);
+  }
+}
