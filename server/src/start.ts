@@ -20,6 +20,7 @@ import { registerLogs } from './logs/routes.ts';
 import type { Services } from './services.ts';
 import { registerSession } from './session/routes.ts';
 import { Sessions } from './session/sessions.ts';
+import { openRedisStore } from './store/redis.ts';
 import { openSqliteStore } from './store/sqlite.ts';
 import { defaultTuning, type Tuning } from './tuning.ts';
 import { settleWithin } from './waiting.ts';
@@ -64,7 +65,9 @@ function urlOf({ address, port }: AddressInfo): string {
 export async function startBackend(config: Config, options: StartOptions = {}): Promise<RunningBackend> {
   const tuning = { ...defaultTuning, ...options.tuning };
   const log = createLog(config.logLevel, options.logTo);
-  const store = openSqliteStore(config.dataDir, log);
+  const store = config.redisUrl
+    ? await openRedisStore(config.redisUrl, log)
+    : openSqliteStore(config.dataDir, log);
   const transport = new HerokuTransport(config.herokuApiUrl, tuning.herokuDeadlineMs);
   const services: Services = { config, tuning, log, store, transport };
 
@@ -90,6 +93,7 @@ export async function startBackend(config: Config, options: StartOptions = {}): 
     await settleWithin(tuning.hooksMs, hooks);
     await Promise.all([sockets.endAll(), settleWithin(tuning.herokuDeadlineMs, calls.running)]);
     await http.close();
+    sessions.close();
     await Promise.all([transport.close(), store.close()]);
   }
   const close = (): Promise<void> => (closing ??= shutDown());

@@ -10,6 +10,8 @@ export const defaultTuning = {
   pingIntervalMs: PING_INTERVAL_MS,
   deadLinkMs: DEAD_LINK_MS,
   sessionIdleMs: 30 * 24 * 60 * MINUTE_MS,
+  /** How often a session with an open socket or console is looked up again. */
+  sessionCheckMs: 30_000,
   challengeMs: 10 * MINUTE_MS,
   idempotencyMs: 5 * MINUTE_MS,
   /** How long sign-out and shutdown wait for their hooks. */

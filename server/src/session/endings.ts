@@ -1,7 +1,11 @@
+import * as z from 'zod';
+import { parseJson } from '../json.ts';
 import type { Services } from '../services.ts';
 import { settleWithin } from '../waiting.ts';
 
-export type EndReason = 'signed_out' | 'expired';
+const Ending = z.object({ sessionId: z.string(), reason: z.enum(['signed_out', 'expired']) });
+
+export type EndReason = z.infer<typeof Ending>['reason'];
 export type EndListener = (reason: EndReason) => void | Promise<void>;
 
 /** Longer than any request that began before its session ended. */
@@ -12,9 +16,19 @@ export class SessionEndings {
   readonly #services: Services;
   readonly #listeners = new Map<string, Set<EndListener>>();
   readonly #recent = new Map<string, EndReason>();
+  readonly #checks: NodeJS.Timeout;
 
   constructor(services: Services) {
     this.#services = services;
+    this.#checks = setInterval(() => void this.#checkHeld(), services.tuning.sessionCheckMs).unref();
+    services.store.onBroadcast(async (message) => {
+      const ending = Ending.safeParse(parseJson(message)).data;
+      if (ending) await this.#endHere(ending.sessionId, ending.reason);
+    });
+  }
+
+  close(): void {
+    clearInterval(this.#checks);
   }
 
   listen(sessionId: string, listener: EndListener): () => void {
@@ -30,7 +44,27 @@ export class SessionEndings {
     };
   }
 
+  /** Settles once the listeners on every instance have had their turn. */
   async announce(sessionId: string, reason: EndReason): Promise<void> {
+    const { store, tuning, log } = this.#services;
+    await Promise.all([
+      this.#endHere(sessionId, reason),
+      store
+        .broadcast(JSON.stringify({ sessionId, reason }), tuning.hooksMs)
+        .catch((error: unknown) => log.warn({ error }, 'other instances were not told that a session ended')),
+    ]);
+  }
+
+  /** Catches an ending whose broadcast was missed, and counts an open socket as use. A store fault ends nothing. */
+  async #checkHeld(): Promise<void> {
+    const { store, tuning } = this.#services;
+    for (const sessionId of [...this.#listeners.keys()]) {
+      const record = await store.renew(sessionId, tuning.sessionIdleMs).catch(() => 'unknown');
+      if (record === undefined) void this.#endHere(sessionId, 'expired');
+    }
+  }
+
+  async #endHere(sessionId: string, reason: EndReason): Promise<void> {
     if (this.#recent.has(sessionId)) return;
     this.#recent.set(sessionId, reason);
     setTimeout(() => this.#recent.delete(sessionId), REMEMBER_MS).unref();

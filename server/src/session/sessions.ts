@@ -34,6 +34,10 @@ export class Sessions {
     this.#endings = new SessionEndings(services);
   }
 
+  close(): void {
+    this.#endings.close();
+  }
+
   requireAllowed(email: string): void {
     if (isAllowed(this.#services.config.allowedAccounts, email)) return;
     throw new ApiError('forbidden', 'This backend does not let that account in. Ask whoever runs it.');

@@ -81,6 +81,9 @@ export function openSqliteStore(dataDir: string, log: Log): Store {
       const row = (await increment({ key, ttlMs }))!;
       return { count: Number(row.value), ttlMs: row.expires - Date.now() };
     },
+    // A file serves one instance, so there is no one to tell.
+    broadcast: async () => {},
+    onBroadcast: () => {},
     async close() {
       clearInterval(sweeper);
       database.close();

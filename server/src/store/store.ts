@@ -19,6 +19,10 @@ export interface Store {
   replace(key: string, expected: string, value: string): Promise<boolean>;
   /** Counts from 1. The counter lives for `ttlMs` from its first count. */
   increment(key: string, ttlMs: number): Promise<Counter>;
+  /** Tells the other instances, and settles once each has dealt with it or `waitMs` is over. */
+  broadcast(message: string, waitMs: number): Promise<void>;
+  /** A message that is sent while this instance is cut off from the store is lost. */
+  onBroadcast(listener: (message: string) => Promise<void>): void;
   close(): Promise<void>;
 }
 

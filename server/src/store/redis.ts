@@ -1,0 +1,114 @@
+import { randomUUID } from 'node:crypto';
+import { EventEmitter, on } from 'node:events';
+import type { Redis } from 'ioredis';
+import * as z from 'zod';
+import { ConfigError } from '../config.ts';
+import { parseJson } from '../json.ts';
+import type { Log } from '../log.ts';
+import { storeUnavailable, type Store } from './store.ts';
+
+/** The layout's version is part of every key. */
+const PREFIX = 'heroku-management:1:';
+const CHANNEL = `${PREFIX}broadcasts`;
+const COMMAND_TIMEOUT_MS = 2_000;
+
+const REPLACE = `
+  if redis.call('GET', KEYS[1]) ~= ARGV[1] then return 0 end
+  redis.call('SET', KEYS[1], ARGV[2], 'KEEPTTL')
+  return 1`;
+
+const INCREMENT = `
+  local count = redis.call('INCR', KEYS[1])
+  if count == 1 then redis.call('PEXPIRE', KEYS[1], ARGV[1]) end
+  return {count, redis.call('PTTL', KEYS[1])}`;
+
+/** One with no message says that an instance has dealt with the broadcast of that id. */
+const Envelope = z.object({ id: z.uuid(), message: z.string().optional() });
+
+async function connect(url: string, log: Log): Promise<Redis> {
+  // Loaded here, since most backends use SQLite and need not pay for it at each start.
+  const { Redis } = await import('ioredis');
+  const redis = new Redis(url, {
+    lazyConnect: true,
+    keyPrefix: PREFIX,
+    // While the server is away, a command fails at once, and none is kept or sent again later.
+    enableOfflineQueue: false,
+    autoResendUnfulfilledCommands: false,
+    maxRetriesPerRequest: 0,
+    commandTimeout: COMMAND_TIMEOUT_MS,
+    socketTimeout: 2 * COMMAND_TIMEOUT_MS,
+    keepAlive: 15_000,
+    retryStrategy: (attempt) => Math.min(attempt * 50, 1_000),
+    // After a failover, the old primary still answers, but refuses writes.
+    reconnectOnError: (error) => error.message.startsWith('READONLY'),
+  });
+
+  let fault: NodeJS.ErrnoException | undefined;
+  redis.on('ready', () => (fault = undefined));
+  redis.on('error', (error) => {
+    if (!fault) log.warn({ error }, 'the connection to Redis failed');
+    fault = error;
+  });
+  await redis.connect().catch(() => {
+    redis.disconnect();
+    throw new ConfigError(`REDIS_URL: cannot connect: ${fault?.code ?? fault?.message ?? 'no answer'}.`);
+  });
+  return redis;
+}
+
+export async function openRedisStore(url: string, log: Log): Promise<Store> {
+  const redis = await connect(url, log);
+  const subscriber = await connect(url, log);
+  await subscriber.subscribe(CHANNEL);
+
+  async function run<T>(command: Promise<T>): Promise<NonNullable<T> | undefined> {
+    try {
+      return (await command) ?? undefined;
+    } catch (error) {
+      if (redis.status === 'ready') log.error({ error }, 'a Redis command failed');
+      throw storeUnavailable();
+    }
+  }
+
+  const publish = (envelope: z.infer<typeof Envelope>): Promise<number | undefined> =>
+    run(redis.publish(CHANNEL, JSON.stringify(envelope)));
+  const receipts = new EventEmitter();
+  const listeners: ((message: string) => Promise<void>)[] = [];
+
+  subscriber.on('message', async (_channel: string, text: string) => {
+    const envelope = Envelope.safeParse(parseJson(text)).data;
+    if (!envelope) return;
+    const { id, message } = envelope;
+    if (message === undefined) return void receipts.emit(id);
+    const isOwn = receipts.listenerCount(id) > 0;
+    if (!isOwn) await Promise.allSettled(listeners.map((listener) => listener(message)));
+    await publish({ id }).catch(() => {});
+  });
+
+  return {
+    get: (key) => run(redis.get(key)),
+    renew: (key, ttlMs) => run(redis.getex(key, 'PX', ttlMs)),
+    take: (key) => run(redis.getdel(key)),
+    add: async (key, value, ttlMs) => (await run(redis.set(key, value, 'PX', ttlMs, 'NX'))) === 'OK',
+    replace: async (key, expected, value) => (await run(redis.eval(REPLACE, 1, key, expected, value))) === 1,
+    async increment(key, ttlMs) {
+      const [count, left] = (await run(redis.eval(INCREMENT, 1, key, ttlMs))) as [number, number];
+      return { count, ttlMs: left };
+    },
+    async broadcast(message, waitMs) {
+      const id = randomUUID();
+      const arrivals = on(receipts, id, { signal: AbortSignal.timeout(waitMs) });
+      try {
+        let unheard = (await publish({ id, message }))!;
+        while (unheard-- > 0) await arrivals.next().catch(() => {});
+      } finally {
+        await arrivals.return!();
+      }
+    },
+    onBroadcast: (listener) => void listeners.push(listener),
+    async close() {
+      redis.disconnect();
+      subscriber.disconnect();
+    },
+  };
+}
