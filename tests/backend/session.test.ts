@@ -1,0 +1,253 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { afterEach, describe, expect, test, vi } from 'vitest';
+import { routes } from '../../contract/src/index.ts';
+import { Client } from '../support/client.ts';
+import { ECHO, failedWith, newKey, passwordOf, testStack } from './fixtures.ts';
+
+const DAY_MS = 86_400_000;
+const origins = (sandbox, { email }) => sandbox.authorizations.list(email).map(({ origin }) => origin);
+
+function skipAhead(ms) {
+  vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + ms, shouldAdvanceTime: true });
+}
+afterEach(() => void vi.useRealTimers());
+
+async function challenged() {
+  const stack = await testStack();
+  const account = stack.sandbox.accounts.twoFactor;
+  const { body } = await stack.backend.client.post('/session', passwordOf(account));
+  expect(body).toEqual({ twoFactorRequired: true, challenge: expect.any(String) });
+  const submit = (code, headers?) =>
+    stack.backend.client.post('/session/2fa', { challenge: body.challenge, code }, headers);
+  const codesAtHeroku = () =>
+    stack.sandbox.journal.list().filter(({ headers }) => headers['heroku-two-factor-code']).length;
+  return { ...stack, account, submit, codesAtHeroku };
+}
+
+describe('signing in', () => {
+  test('a pasted key is trimmed, and the token is not Heroku’s', async () => {
+    const { backend, sandbox } = await testStack();
+    const { apiKey, email } = sandbox.accounts.browserOnly;
+    expect((await backend.client.post('/session', { apiKey: ` ${apiKey}\n` })).body).toEqual({
+      token: expect.stringMatching(/^[\w-]{43}$/),
+      accountEmail: email,
+      tokenKind: 'apiKey',
+      expiresAt: null,
+    });
+  });
+
+  test('each refusal has its own kind', async () => {
+    const { backend, sandbox } = await testStack();
+    const { noTwoFactor, suspended, expiredPassword, browserOnly } = sandbox.accounts;
+    for (const [credentials, kind, message] of [
+      [{ email: noTwoFactor.email, password: 'wröng' }, 'wrong_credentials'],
+      [{ apiKey: 'wrong' }, 'wrong_credentials'],
+      [{ apiKey: '“curly”\r\nx: y' }, 'wrong_credentials', /Copy it again/],
+      [passwordOf(suspended), 'account_locked', /suspended/],
+      [{ apiKey: suspended.apiKey }, 'account_locked'],
+      [passwordOf(expiredPassword), 'account_locked'],
+      [passwordOf(browserOnly), 'browser_required'],
+      [{ apiKey: ' ' }, 'invalid', /Enter your API key/],
+      [{ email: noTwoFactor.email }, 'invalid', /^password/],
+    ]) {
+      expect(await backend.client.post('/session', credentials)).toMatchObject(failedWith(kind, message));
+    }
+  });
+
+  test('a spaced code after a wrong one opens a session, once', async () => {
+    const { account, submit, url } = await challenged();
+    expect((await submit(account.wrongCode())).body.error).toMatchObject({
+      kind: 'wrong_code',
+      triesLeft: 4,
+    });
+    const { body } = await submit(account.currentCode().replace(/^.../, '$& '));
+    expect(body).toMatchObject({
+      accountEmail: account.email,
+      tokenKind: 'oauth',
+      expiresAt: expect.any(String),
+    });
+    expect((await new Client(url, body.token).get('/apps')).status).toBe(200);
+    expect(await submit(account.recoveryCodes[0])).toMatchObject(failedWith('too_many_attempts'));
+  });
+
+  test('a recovery code works, and a slip of the thumb costs no try', async () => {
+    const { account, submit, codesAtHeroku } = await challenged();
+    expect(await submit('12345')).toMatchObject(failedWith('invalid'));
+    expect(codesAtHeroku()).toBe(0);
+    expect((await submit(account.recoveryCodes[0].replace(/..../g, '$& '))).status).toBe(200);
+  });
+
+  test('of twenty codes at once, five reach Heroku', async () => {
+    const { account, submit, codesAtHeroku } = await challenged();
+    const replies = await Promise.all(Array.from({ length: 20 }, () => submit(account.wrongCode())));
+    expect(replies.flatMap(({ body }) => body.error.triesLeft ?? []).sort()).toEqual([0, 1, 2, 3, 4]);
+    expect(await submit(account.currentCode())).toMatchObject(failedWith('too_many_attempts'));
+    expect(codesAtHeroku()).toBe(5);
+  });
+
+  test('a code that the phone resends gets the same session', async () => {
+    const { account, submit, codesAtHeroku } = await challenged();
+    const [code, key] = [account.currentCode(), newKey()];
+    const { body } = await submit(code, key);
+    expect((await submit(code, key)).body.token).toBe(body.token);
+    expect((await submit('000000', key)).body.token).toBeUndefined();
+    expect(codesAtHeroku()).toBe(1);
+  });
+
+  test('a challenge expires', async () => {
+    const { account, submit } = await challenged();
+    skipAhead(11 * 60_000);
+    expect(await submit(account.currentCode())).toMatchObject(failedWith('too_many_attempts', /expired/));
+  });
+});
+
+describe('ALLOWED_ACCOUNTS', () => {
+  test('keeps a stranger’s password from Heroku, and refuses a stranger’s key', async () => {
+    const { backend, sandbox, signIn } = await testStack({
+      env: { ALLOWED_ACCOUNTS: 'ONCALL@example.com,@ample.com' },
+    });
+    const stranger = sandbox.accounts.noTwoFactor;
+    expect(await backend.client.post('/session', passwordOf(stranger))).toMatchObject(
+      failedWith('forbidden'),
+    );
+    expect(sandbox.journal.count()).toBe(0);
+    await expect(signIn(stranger)).rejects.toThrow('forbidden');
+    expect((await signIn()).token).toBeDefined();
+  });
+
+  test('ends the session of an account that is taken off it', async () => {
+    const stack = await testStack({ env: { ALLOWED_ACCOUNTS: '@example.com' } });
+    const client = await stack.signIn();
+    const stricter = await stack.addBackend({ env: { ALLOWED_ACCOUNTS: '@example.org' } });
+    expect(await client.at(stricter.url).get('/apps')).toMatchObject(failedWith('session_expired'));
+  });
+});
+
+describe('a session', () => {
+  test('is needed for every call but the open ones', async () => {
+    const { url, sandbox } = await testStack();
+    for (const route of Object.values(routes).filter(
+      ({ open, path }) => !open && !path.includes('console'),
+    )) {
+      for (const token of [undefined, 'x'.repeat(43), sandbox.accounts.twoFactor.apiKey]) {
+        const reply = await new Client(url, token).call(
+          route.method,
+          route.path.replace(':id', 'storefront'),
+        );
+        expect(reply).toMatchObject(failedWith('session_expired'));
+      }
+    }
+    expect(sandbox.journal.count()).toBe(0);
+  });
+
+  test('survives a restart of the backend', async () => {
+    const stack = await testStack();
+    const client = await stack.signIn();
+    await stack.restartBackend();
+    expect((await client.get('/apps')).status).toBe(200);
+  });
+
+  test('lasts while it is used, and ends after 30 idle days', async () => {
+    const client = await (await testStack()).signIn();
+    for (const [days, status] of [
+      [29, 200],
+      [29, 200],
+      [31, 401],
+    ]) {
+      skipAhead(days * DAY_MS);
+      expect((await client.get('/apps')).status).toBe(status);
+    }
+  });
+
+  test('ends, with its sockets, when Heroku calls its credential unauthorized', async () => {
+    const { sandbox, signIn } = await testStack();
+    const client = await signIn();
+    const socket = await client.socket(ECHO);
+    await socket.frame('ready');
+    sandbox.faults.add({
+      kind: 'error',
+      status: 401,
+      body: { id: 'unauthorized', message: 'Invalid credentials provided.' },
+    });
+    expect(await client.get('/apps')).toMatchObject(failedWith('session_expired'));
+    expect((await socket.frame('end')).error.kind).toBe('session_expired');
+    expect(await client.get('/apps')).toMatchObject(failedWith('session_expired'));
+  });
+});
+
+describe('signing out', () => {
+  test('runs the hooks while the credential works, then revokes what the backend made', async () => {
+    const seen = [];
+    const hook = (backend) =>
+      backend.route({ method: 'POST', path: '/hook' }, ({ session }) => {
+        session.onEnd(() => Promise.reject(new Error('a hook that fails')));
+        session.onEnd(async (reason) => {
+          await session.heroku.perform({ method: 'GET', path: '/account' });
+          seen.push(reason);
+        });
+      });
+    const { backend, sandbox } = await testStack({ extraFeatures: [hook] });
+    const account = sandbox.accounts.noTwoFactor;
+    const client = await backend.client.signIn(passwordOf(account));
+    await client.post('/hook');
+    expect(origins(sandbox, account)).toEqual(['apiKey', 'password']);
+
+    expect((await client.delete('/session', newKey())).status).toBe(204);
+    expect(seen).toEqual(['signed_out']);
+    expect(origins(sandbox, account)).toEqual(['apiKey']);
+    expect(await client.get('/apps')).toMatchObject(failedWith('session_expired'));
+  });
+
+  test('leaves a pasted key and other sessions alone', async () => {
+    const { sandbox, signIn } = await testStack();
+    const [leaving, staying] = [await signIn(), await signIn()];
+    await leaving.delete('/session');
+    expect(sandbox.journal.count({ method: 'DELETE' })).toBe(0);
+    expect((await staying.get('/apps')).status).toBe(200);
+  });
+
+  test('works while Heroku is down', async () => {
+    const { backend, sandbox } = await testStack();
+    const client = await backend.client.signIn(passwordOf(sandbox.accounts.noTwoFactor));
+    sandbox.faults.add({ kind: 'html' });
+    expect((await client.delete('/session')).status).toBe(204);
+    expect((await client.get('/apps')).status).toBe(401);
+  });
+});
+
+test('neither the store nor the log holds a secret, a query or a user’s text', async () => {
+  const { backend, sandbox, dataDir, signIn } = await testStack({ env: { LOG_LEVEL: 'debug' } });
+  const account = sandbox.accounts.twoFactor;
+  const { challenge } = (await backend.client.post('/session', passwordOf(account), newKey())).body;
+  const { token } = (
+    await backend.client.post('/session/2fa', { challenge, code: account.currentCode() }, newKey())
+  ).body;
+  const client = await signIn();
+  await client.get('/apps/storefront/releases?before=planted');
+  await client.get('/planted?planted');
+  const socket = await client.socket(`${ECHO}?q=planted`, { asBrowser: true });
+  socket.send({ type: 'throw', text: 'planted\n    at planted' });
+  expect((await socket.frame('end')).error).toEqual({
+    kind: 'internal',
+    message: expect.not.stringContaining('planted'),
+  });
+
+  const stored = readdirSync(dataDir)
+    .map((name) => readFileSync(path.join(dataDir, name), 'latin1'))
+    .join();
+  const herokuTokens = sandbox.authorizations.list(account.email).map(({ accessToken }) => accessToken.token);
+  expect(stored).toContain('session:');
+  expect(backend.output()).toContain('unexpected fault');
+  for (const secret of [
+    'planted',
+    account.email,
+    account.password,
+    challenge,
+    token,
+    client.token,
+    ...herokuTokens,
+  ]) {
+    expect(stored + backend.output()).not.toContain(secret);
+  }
+});
