@@ -38,7 +38,7 @@ const page = (title: string, fields: string, { cancelUrl, problem }: PageState):
   <form method="post">${fields}</form>
   <a href="${escapeHtml(cancelUrl)}">Cancel</a>
 </main>
-<footer>A local stand-in. Never enter a real password here.</footer>
+<footer>A local stand-in. Use no real password.</footer>
 </html>`;
 
 export const passwordPage = (email: string, state: PageState): string =>

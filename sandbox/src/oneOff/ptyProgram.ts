@@ -1,6 +1,7 @@
 import { existsSync, mkdirSync, mkdtempSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { spawn } from '@lydell/node-pty';
+import { connectPty } from './losslessPty.ts';
 import type { Program, ProgramEvents } from './program.ts';
 
 const SYSTEM_PATH = '/usr/bin:/bin';
@@ -55,7 +56,6 @@ export function startPtyProgram(request: PtyRequest, { onOutput, onExit }: Progr
   });
 
   let exited = false;
-  pty.onData(onOutput);
   pty.onExit(({ exitCode, signal }) => {
     exited = true;
     rmSync(home, { recursive: true, force: true, maxRetries: 3 });
@@ -63,10 +63,7 @@ export function startPtyProgram(request: PtyRequest, { onOutput, onExit }: Progr
   });
 
   return {
-    // With no encoding the pty takes and gives bytes, which its types do not say.
-    write: (input) => pty.write(input as unknown as string),
-    pause: () => pty.pause(),
-    resume: () => pty.resume(),
+    ...connectPty(pty, onOutput),
     signal(signal) {
       if (exited) return;
       try {
