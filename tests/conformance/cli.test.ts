@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { stripVTControlCharacters } from 'node:util';
 import { describe, expect } from 'vitest';
 import { test as base } from '../sandbox/fixtures.ts';
 import { cliEnvironment, runHerokuCli, spawnHerokuCli } from '../support/herokuCli.ts';
@@ -86,11 +87,17 @@ describe('the official CLI against the sandbox', { timeout: 90_000 }, () => {
   });
 
   test('run irb', async ({ sandbox, watch }) => {
-    const cli = watch('run -a storefront -- irb --nomultiline --nocolorize');
+    const cli = watch('run irb -a storefront');
+    // irb waits for the terminal to say where its cursor is.
+    let answered = 0;
+    cli.child.stdout.on('data', () => {
+      for (; answered < cli.output.split('\x1b[6n').length - 1; answered += 1)
+        cli.child.stdin.write('\x1b[1;1R');
+    });
     await expect.poll(() => cli.output, slowly).toMatch(/irb\(main\).*> /);
     cli.child.stdin.write('1+1\n');
-    await expect.poll(() => cli.output, slowly).toContain('=> 2');
-    cli.child.stdin.end('exit\n');
+    await expect.poll(() => stripVTControlCharacters(cli.output), slowly).toMatch(/=> 2[^]*irb\(main\):002/);
+    cli.child.stdin.write('exit\n');
     expect(await cli.closed).toEqual([0, null]);
     expect(sandbox.oneOffs.list()).toMatchObject([{ running: false, ending: 'exit' }]);
   });
