@@ -9,5 +9,6 @@ module.exports = {
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${untranspiled}|`),
   ),
+  setupFilesAfterEnv: ['./testing/jestAfterEnv.js'],
   testTimeout: 60_000,
 };

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../src/App';
 import { linkOpened } from '../src/navigation/placeSlice';
 import { createStore } from '../src/store/createStore';
@@ -27,4 +27,9 @@ export async function renderApp({ path = '/', signedIn = true, api = new InMemor
   const store = createStore(api);
   store.dispatch(linkOpened(path));
   return { api, store, view: await render(<App api={api} store={store} />) };
+}
+
+/** Presses a button once it is there and enabled. */
+export async function press(name) {
+  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }

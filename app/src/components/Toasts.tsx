@@ -19,9 +19,15 @@ const config: ToastConfig = {
   error: (toast) => draw('danger', toast),
 };
 
-/** Toasts stand below the header, so that they never cover Back. */
+/** Toasts stand low, just clear of the tab bar, because what an action changes is at the top of its screen. */
 export function Toasts(): ReactNode {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + TOUCH_TARGET + space.md} />;
+  return (
+    <Toast
+      config={config}
+      position="bottom"
+      bottomOffset={useSafeAreaInsets().bottom + TOUCH_TARGET + space.xl * 2}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

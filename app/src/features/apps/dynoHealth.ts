@@ -4,9 +4,11 @@ import type { Tone } from '../../theme/palette';
 const ONE_OFF_TYPES = new Set(['run', 'release', 'scheduler']);
 const STARTING_STATES = new Set(['starting', 'provisioning', 'restarting']);
 
-/** The release command runs once for each release, and is not something to scale. */
+/** Web first. The release command runs once for each release, and is not something to scale. */
 export const scalableProcesses = (formation: FormationEntry[]): FormationEntry[] =>
-  formation.filter(({ type }) => type !== 'release');
+  formation
+    .filter(({ type }) => type !== 'release')
+    .sort((a, b) => Number(b.type === 'web') - Number(a.type === 'web') || a.type.localeCompare(b.type));
 
 export const totalDynos = (formation: FormationEntry[]): number =>
   scalableProcesses(formation).reduce((total, { quantity }) => total + quantity, 0);

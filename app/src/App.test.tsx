@@ -1,0 +1,84 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { InMemoryPlatformApi } from '../testing/inMemoryPlatformApi';
+import { press, renderApp } from '../testing/renderApp';
+
+test('a restart is asked about by name and sent once, however often it is tapped', async () => {
+  const { api } = await renderApp();
+  await press(/^shop,/);
+  await press('Restart');
+  expect(await screen.findByText('Restart shop?')).toBeTruthy();
+  expect(api.calls).not.toContain('restart');
+
+  const release = api.holdNext('restart');
+  await press('Confirm restart');
+  await fireEvent.press(screen.getByRole('button', { name: 'Restart' }));
+  await act(async () => release());
+  expect(await screen.findByText('All starting')).toBeTruthy();
+  expect(await screen.findByText('All up')).toBeTruthy();
+  expect(api.calls.filter((call) => call === 'restart')).toHaveLength(1);
+});
+
+test('a pull refreshes the list', async () => {
+  const { api } = await renderApp();
+  await screen.findByText('blog');
+  api.apps.pop();
+  await act(async () => screen.getByTestId('app-list').props.refreshControl.props.onRefresh());
+  await waitFor(() => expect(screen.queryByText('blog')).toBeNull());
+});
+
+test('a link opens its screen while the app runs, and changes nothing', async () => {
+  const { api } = await renderApp();
+  await screen.findByText('blog');
+  const url = 'heroku-management://app/Blog/releases?rollback=9';
+  await act(async () => Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({ url })));
+
+  expect(await screen.findByText('Deploy 1a2b3c9')).toBeTruthy();
+  expect(api.calls).not.toContain('rollback');
+});
+
+describe('the cache', () => {
+  const owner = 'oncall@example.com https://backend.example.com';
+  const app = {
+    id: 'a',
+    name: 'cached-app',
+    region: 'us',
+    stack: 'heroku-24',
+    webUrl: null,
+    maintenance: false,
+    releasedAt: null,
+    updatedAt: '',
+  };
+  const store = (cachedFor, cachedAt = Date.now()) =>
+    AsyncStorage.setItem(
+      'appList',
+      JSON.stringify({ version: 1, value: { owner: cachedFor, data: { apps: [app], cachedAt } } }),
+    );
+
+  test('in format 1 is shown before the backend answers, and is fetched again when a day old', async () => {
+    await store(owner, Date.now() - 25 * 3_600_000);
+    const api = new InMemoryPlatformApi();
+    const release = api.holdNext('listApps');
+    await renderApp({ api });
+    expect(await screen.findByText('cached-app')).toBeTruthy();
+
+    await act(async () => release());
+    expect(await screen.findByText('shop')).toBeTruthy();
+    expect(screen.queryByText('cached-app')).toBeNull();
+  });
+
+  test.each([
+    ['of another account', () => store('colleague@example.com https://backend.example.com')],
+    ['of another backend', () => store('oncall@example.com https://other.example.com')],
+    ['that is cut short', () => AsyncStorage.setItem('appList', '{"version":1,"val')],
+    ['of the wrong shape', () => AsyncStorage.setItem('appList', '{"version":1,"value":{"data":7}}')],
+  ])('%s is dropped', async (_, plant) => {
+    await plant();
+    const api = new InMemoryPlatformApi();
+    api.holdNext('listApps');
+    await renderApp({ api });
+    expect(await screen.findByText('Loading your apps')).toBeTruthy();
+    expect(await AsyncStorage.getItem('appList')).toBeNull();
+  });
+});

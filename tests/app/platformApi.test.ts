@@ -1,0 +1,156 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { failureOf } from '../../app/src/services/api/ApiError.ts';
+import { createHttpPlatformApi } from '../../app/src/services/api/httpPlatformApi.ts';
+import { account } from '../../app/testing/inMemoryData.ts';
+import { InMemoryPlatformApi } from '../../app/testing/inMemoryPlatformApi.ts';
+import { startStack } from '../support/stack.ts';
+
+async function real() {
+  const { url, sandbox, close } = await startStack({ sandbox: { timings: { dynoBootMs: Infinity } } });
+  onTestFinished(close);
+  sandbox.logs.setRate(sandbox.apps.main, 20);
+  const { currentCode, wrongCode, ...credentials } = sandbox.accounts.twoFactor;
+  const api = createHttpPlatformApi(randomUUID);
+  api.connect({ backendUrl: url });
+  return {
+    api,
+    backendUrl: url,
+    app: sandbox.apps.main,
+    ...credentials,
+    code: currentCode(),
+    wrongCode: wrongCode(),
+  };
+}
+
+async function inMemory() {
+  return {
+    api: new InMemoryPlatformApi(),
+    backendUrl: 'https://backend.example.com',
+    app: 'shop',
+    ...account,
+    wrongCode: '000000',
+  };
+}
+
+function recorder() {
+  const heard = { frames: [], ends: [] };
+  return {
+    ...heard,
+    onFrame: (frame) => heard.frames.push(frame),
+    onEnd: (failure) => heard.ends.push(failure?.kind),
+  };
+}
+
+// The app's component tests trust the in-memory version, so both must pass the same suite.
+describe.each([
+  ['the real client', real],
+  ['the in-memory version', inMemory],
+])('%s', (_, start) => {
+  async function signedIn() {
+    const world = await start();
+    const { token } = await world.api.signIn({ apiKey: world.apiKey });
+    world.api.connect({ backendUrl: world.backendUrl, token });
+    return world;
+  }
+
+  test('signs in by password and code, counting wrong codes', async () => {
+    const { api, email, password, code, wrongCode } = await start();
+    expect(await api.signIn({ email, password: 'wrong' }).catch(failureOf)).toMatchObject({
+      kind: 'wrong_credentials',
+    });
+
+    const { challenge } = await api.signIn({ email, password });
+    expect(await api.submitCode({ challenge, code: wrongCode }).catch(failureOf)).toMatchObject({
+      kind: 'wrong_code',
+      triesLeft: 4,
+    });
+    expect(await api.submitCode({ challenge, code })).toMatchObject({
+      accountEmail: email,
+      tokenKind: 'oauth',
+    });
+  });
+
+  test('takes no code after five wrong ones', async () => {
+    const { api, email, password, code, wrongCode } = await start();
+    const { challenge } = await api.signIn({ email, password });
+    for (let tries = 0; tries < 5; tries++)
+      await api.submitCode({ challenge, code: wrongCode }).catch(failureOf);
+    expect(await api.submitCode({ challenge, code }).catch(failureOf)).toMatchObject({
+      kind: 'too_many_attempts',
+    });
+  });
+
+  test('reports an ended session to its listeners', async () => {
+    const { api } = await signedIn();
+    await api.signOut();
+    const outcomes = [];
+    api.onOutcome((failure) => outcomes.push(failure?.kind));
+    await expect(api.listApps()).rejects.toMatchObject({ failure: { kind: 'session_expired' } });
+    expect(outcomes).toEqual(['session_expired']);
+  });
+
+  test('finds an app by name or id, and no other', async () => {
+    const { api, app } = await signedIn();
+    const { id } = (await api.listApps()).find(({ name }) => name === app);
+    expect(await api.getApp(app)).toMatchObject({ id, maintenance: false, currentRelease: { version: 10 } });
+    expect(await api.getApp(id)).toMatchObject({ name: app });
+    expect(await api.getApp('no-such-app').catch(failureOf)).toMatchObject({ kind: 'not_found' });
+  });
+
+  test('scales, restarts and switches maintenance', async () => {
+    const { api, app } = await signedIn();
+    await api.restart(app);
+    expect(await api.listDynos(app)).toContainEqual(
+      expect.objectContaining({ name: 'web.1', state: 'starting' }),
+    );
+
+    expect(await api.listSizes(app)).toContainEqual({ name: 'Standard-2X', memoryGb: 1 });
+    await api.updateFormation(app, [{ type: 'web', quantity: 3 }]);
+    expect(await api.getFormation(app)).toContainEqual(
+      expect.objectContaining({ type: 'web', quantity: 3, size: 'Standard-1X' }),
+    );
+
+    expect(await api.setMaintenance(app, true)).toMatchObject({ name: app, maintenance: true });
+  });
+
+  test('rolls back by making a release', async () => {
+    const { api, app } = await signedIn();
+    const [ninth] = await api.listReleases(app, 10);
+    expect(await api.rollback(app, ninth.id)).toMatchObject({ version: 11, description: 'Rollback to v9' });
+    expect((await api.listReleases(app)).filter(({ current }) => current)).toMatchObject([{ version: 11 }]);
+  });
+
+  test('streams logs after a ready frame, and ends a stream that it cannot open', async () => {
+    const { api, app } = await signedIn();
+    const [heard, refused] = [recorder(), recorder()];
+    const socket = api.openLogs(app, undefined, heard);
+    api.openLogs('no-such-app', undefined, refused);
+
+    await expect
+      .poll(() => heard.frames.slice(0, 3).map(({ type }) => type))
+      .toEqual(['ready', 'lines', 'lines']);
+    await expect.poll(() => refused.ends).toEqual(['not_found']);
+    socket.close();
+    expect(heard.ends).toEqual([]);
+  });
+
+  test('runs one console at a time, which adds 1 and 1', async () => {
+    const { api, app } = await signedIn();
+    const request = { command: 'irb --nomultiline --nocolorize', cols: 80, rows: 24 };
+    const session = await api.startConsole(app, request);
+    expect(await api.startConsole(app, request).catch(failureOf)).toMatchObject({ kind: 'conflict' });
+    expect(await api.getConsole(app)).toMatchObject({ id: session.id });
+
+    const heard = recorder();
+    const output = () => heard.frames.map(({ data }) => data ?? '').join('');
+    const socket = api.attachConsole(session.attachUrl, 0, heard);
+    await expect.poll(output).toContain('> ');
+    socket.send({ type: 'input', data: '1+1\r' });
+    await expect.poll(output).toContain('=> 2');
+
+    await api.endConsole(app);
+    await expect.poll(() => heard.ends).toEqual([undefined]);
+    expect(await api.getConsole(app).catch(failureOf)).toMatchObject({ kind: 'not_found' });
+  });
+});
