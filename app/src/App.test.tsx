@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { InMemoryPlatformApi } from '../testing/inMemoryPlatformApi';
 import { press, renderApp } from '../testing/renderApp';
@@ -13,7 +13,7 @@ test('a restart is asked about by name and sent once, however often it is tapped
 
   const release = api.holdNext('restart');
   await press('Confirm restart');
-  await fireEvent.press(screen.getByRole('button', { name: 'Restart' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Restart' }));
   await act(async () => release());
   expect(await screen.findByText('All starting')).toBeTruthy();
   expect(await screen.findByText('All up')).toBeTruthy();

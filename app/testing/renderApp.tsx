@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 import { App } from '../src/App';
 import { linkOpened } from '../src/navigation/placeSlice';
 import { createStore } from '../src/store/createStore';
@@ -31,5 +31,5 @@ export async function renderApp({ path = '/', signedIn = true, api = new InMemor
 
 /** Presses a button once it is there and enabled. */
 export async function press(name) {
-  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
