@@ -1,4 +1,5 @@
 // What `spawnBackend` runs: the backend as its own process, with a test's tuning, and answering for its usage.
+import { readdirSync } from 'node:fs';
 import { runBackend } from '../../server/src/index.ts';
 
 const { tuning, webRoot } = JSON.parse(process.argv[2]!);
@@ -15,7 +16,7 @@ process.on('message', ({ collect }: { collect: boolean }) => {
     peakRssMb: maxRSS / 1024,
     heapMb: heapUsed / 2 ** 20,
     cpuMs: (userCPUTime + systemCPUTime) / 1000,
-    sockets: resources.filter((name) => name === 'TCPSocketWrap').length,
+    openFiles: readdirSync('/dev/fd').length,
     timers: resources.filter((name) => name === 'Timeout').length,
   });
 });

@@ -28,7 +28,7 @@ export interface BackendProcess extends TestBackend {
   usage(options?: { collect: boolean }): Promise<Usage>;
 }
 
-export type Usage = Record<'rssMb' | 'peakRssMb' | 'heapMb' | 'cpuMs' | 'sockets' | 'timers', number>;
+export type Usage = Record<'rssMb' | 'peakRssMb' | 'heapMb' | 'cpuMs' | 'openFiles' | 'timers', number>;
 
 /** Tests make more calls from one address than any user. */
 const UNLIMITED_CALLS = { signInCallsPerMinute: 1e9, callsPerMinute: 1e9 };

@@ -5,6 +5,9 @@ import { errorFromAnswer, unanswered } from './errors.ts';
 
 const MAX_ANSWER_BYTES = 32 * 1024 * 1024;
 
+/** Outlasts the pause between two taps, which saves a TLS handshake on most calls. */
+const KEEP_ALIVE_MS = 30_000;
+
 /** Failures that come before any byte of the request has left. */
 const NEVER_CONNECTED = /^(ECONNREFUSED|ENOTFOUND|EAI_AGAIN|UND_ERR_CONNECT_TIMEOUT)$|CERT|UNABLE_TO_VERIFY/;
 
@@ -41,9 +44,9 @@ export function herokuPath(parts: TemplateStringsArray, ...values: string[]): st
 export class HerokuTransport {
   readonly deadlineMs: number;
   readonly #origin: string;
-  // Connections outlast the pause between two taps, which saves a TLS handshake on most calls.
   readonly #agent = new Agent({
-    keepAliveTimeout: 30_000,
+    keepAliveTimeout: KEEP_ALIVE_MS,
+    keepAliveMaxTimeout: KEEP_ALIVE_MS,
     maxResponseSize: MAX_ANSWER_BYTES,
     allowH2: false,
   });
