@@ -1,4 +1,5 @@
 export * from './apps.ts';
+export * from './backendAddress.ts';
 export * from './console.ts';
 export * from './errors.ts';
 export * from './logs.ts';

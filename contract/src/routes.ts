@@ -1,7 +1,17 @@
 import * as z from 'zod';
 import { App, AppDetail, Dyno, DynoSize, FormationEntry, FormationUpdate, Release } from './apps.ts';
 import { ConsoleRequest, ConsoleSession } from './console.ts';
-import { CodeAnswer, Credentials, Health, Session, TwoFactorChallenge } from './session.ts';
+import {
+  BrowserFinish,
+  BrowserStart,
+  CodeAnswer,
+  Credentials,
+  Health,
+  LateSignOut,
+  LoginPage,
+  Session,
+  TwoFactorChallenge,
+} from './session.ts';
 
 export const IDEMPOTENCY_HEADER = 'idempotency-key';
 
@@ -32,7 +42,22 @@ export const routes = {
     answer: z.union([Session, TwoFactorChallenge]),
   },
   submitCode: { method: 'POST', path: '/session/2fa', open: true, body: CodeAnswer, answer: Session },
+  startBrowserSignIn: {
+    method: 'POST',
+    path: '/session/browser',
+    open: true,
+    body: BrowserStart,
+    answer: LoginPage,
+  },
+  finishBrowserSignIn: {
+    method: 'POST',
+    path: '/session/browser/finish',
+    open: true,
+    body: BrowserFinish,
+    answer: Session,
+  },
   signOut: { method: 'DELETE', path: '/session' },
+  signOutLate: { method: 'POST', path: '/session/end', open: true, body: LateSignOut },
 
   listApps: { method: 'GET', path: '/apps', answer: z.array(App) },
   getApp: { method: 'GET', path: '/apps/:id', answer: AppDetail },

@@ -1,23 +1,88 @@
 import * as z from 'zod';
+import { unwrapped } from './pasted.ts';
 
 export const MAX_CODE_TRIES = 5;
 
+/** How long a sign-in may wait for its code, or for Heroku's login page. */
+export const SIGN_IN_STEP_MS = 10 * 60_000;
+
+/** Where Heroku sends the browser: the OAuth client's registered address is the backend's, and this. */
+export const BROWSER_CALLBACK_PATH = '/session/browser/callback';
+/** Where the backend then sends it, with `?ticket=` or `?error=`: this path of the web app, or the phone app's link. */
+export const BROWSER_RETURN_PATH = '/sign-in';
+export const BROWSER_RETURN_LINK = `heroku-management:/${BROWSER_RETURN_PATH}`;
+
+const Email = z
+  .string()
+  .max(320, { error: 'That email is too long', abort: true })
+  .overwrite((text) =>
+    unwrapped(text)
+      .toLowerCase()
+      .replace(/^mailto:/, ''),
+  )
+  .min(1, { error: 'Enter your email', abort: true })
+  // In Basic authentication, a colon would move part of the email into the password.
+  .regex(/^[^@:]+@[^@:]+$/, 'Enter an email address, such as name@example.com');
+
+/** What stands before a key in the CLI's output, a header or an environment file. */
+const KEY_LABEL = /^(?:Token:|(?:Authorization:)?Bearer|(?:export)?HEROKU_API_KEY=)/i;
+const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/i;
+
+/** Heroku changes the shape of its keys, so none is refused for it. */
+const ApiKey = z
+  .string()
+  .max(4096, { error: 'That is too long to be an API key', abort: true })
+  .overwrite((text) =>
+    unwrapped(unwrapped(text).replace(KEY_LABEL, ''))
+      .replace(/^hrku-/i, 'HRKU-')
+      .replace(UUID, (uuid) => uuid.toLowerCase()),
+  )
+  .min(1, 'Enter your API key');
+
 export const PasswordCredentials = z.strictObject({
-  email: z.string().trim().min(1, 'Enter your email').max(320, 'That email is too long'),
+  email: Email,
   password: z.string().min(1, 'Enter your password').max(1024, 'That password is too long'),
 });
 export type PasswordCredentials = z.infer<typeof PasswordCredentials>;
 
-export const KeyCredentials = z.strictObject({
-  apiKey: z.string().trim().min(1, 'Enter your API key').max(4096, 'That is too long to be an API key'),
-});
+export const KeyCredentials = z.strictObject({ apiKey: ApiKey });
 export type KeyCredentials = z.infer<typeof KeyCredentials>;
 
 export const Credentials = z.union([PasswordCredentials, KeyCredentials]);
 export type Credentials = z.infer<typeof Credentials>;
 
-export const CodeAnswer = z.strictObject({ challenge: z.string().max(256), code: z.string().max(128) });
+export const CODE_DIGITS = 6;
+
+export const tidyCode = (text: string): string => unwrapped(text).replace(/^(\d{3})-(\d{3})$/, '$1$2');
+
+/** Six digits, or a recovery code, whose form Heroku does not publish. */
+export const Code = z
+  .string()
+  .max(128, { error: 'That is too long to be a code', abort: true })
+  .overwrite(tidyCode)
+  .regex(/^(?:\d{6}|[\x21-\x7e]{8,})$/, 'Enter all 6 digits, or a whole recovery code');
+
+export const CodeAnswer = z.strictObject({ challenge: z.string().max(256), code: Code });
 export type CodeAnswer = z.infer<typeof CodeAnswer>;
+
+const Sha256 = z.string().regex(/^[\da-f]{64}$/, 'Must be a SHA-256 hash in lower-case hex');
+
+/** The verifier stays on the device that begins, and only that device can finish. */
+export const BrowserStart = z.strictObject({ verifierHash: Sha256, returnTo: z.string().max(2048) });
+export type BrowserStart = z.infer<typeof BrowserStart>;
+
+export const LoginPage = z.object({ url: z.string().regex(/^https?:\/\//) });
+export type LoginPage = z.infer<typeof LoginPage>;
+
+export const BrowserFinish = z.strictObject({
+  ticket: z.string().max(256),
+  verifier: z.string().min(32).max(256),
+});
+export type BrowserFinish = z.infer<typeof BrowserFinish>;
+
+/** A token's hash ends its session and does nothing else, so a device that signs out offline can keep it. */
+export const LateSignOut = z.strictObject({ tokenHash: Sha256 });
+export type LateSignOut = z.infer<typeof LateSignOut>;
 
 export const Session = z.object({
   token: z.string(),

@@ -2,12 +2,11 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import tls from 'node:tls';
+import { BROWSER_CALLBACK_PATH } from '../../contract/src/index.ts';
 import { startSandbox, type Sandbox } from '../../sandbox/src/index.ts';
 import { ConfigError, readConfig, startBackend } from '../../server/src/index.ts';
 import { stopWith } from './bootstrap.js';
 import { closeOnSignal } from './signals.ts';
-
-const CALLBACK_PATH = '/session/browser/callback';
 
 export interface DemoOptions {
   /** Backend settings, laid over the environment's. Those that would lead away from the sandbox are ignored. */
@@ -47,7 +46,7 @@ export async function runDemoStack({
     const backend = await startBackend({ ...config, webRoot });
     closeOnSignal(() => backend.close().finally(cleanUp));
     const url = config.publicUrl ?? backend.url;
-    sandbox.oauth.configure({ redirectUri: url + CALLBACK_PATH });
+    sandbox.oauth.configure({ redirectUri: url + BROWSER_CALLBACK_PATH });
     return { url, sandbox };
   } catch (error) {
     await cleanUp();

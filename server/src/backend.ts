@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import type { RateLimits } from './http/rateLimits.ts';
 import type { AddRoute } from './http/routes.ts';
 import type { AddSocket } from './http/sockets.ts';
 import type { Services } from './services.ts';
@@ -11,6 +12,7 @@ export interface Backend extends Services {
   socket: AddSocket;
   /** For what is not a call of the contract, such as a page. */
   http: FastifyInstance;
+  limits: RateLimits;
   /** The origin that phones use. Known once the backend listens. */
   publicUrl(): string;
   /** Runs once new calls are refused, while sockets are open and Heroku can still be reached. */

@@ -1,4 +1,5 @@
 import { ConfigError, readConfig } from './config.ts';
+import { describeOAuthSetup } from './session/browserSignIn.ts';
 import { startBackend, type RunningBackend, type StartOptions } from './start.ts';
 
 interface RunOptions extends StartOptions {
@@ -18,6 +19,7 @@ export async function runBackend({ webRoot, ...options }: RunOptions = {}): Prom
 
     const elsewhere = config.publicUrl ? ` (listening on ${backend.url})` : '';
     console.log(`Heroku Management is at ${config.publicUrl ?? backend.url}${elsewhere}`);
+    if (!config.oauth) console.log(describeOAuthSetup(config.publicUrl ?? backend.url));
     return backend;
   } catch (error) {
     if (!(error instanceof ConfigError)) throw error;

@@ -93,7 +93,7 @@ export async function startBackend(config: Config, options: StartOptions = {}): 
     await settleWithin(tuning.hooksMs, hooks);
     await Promise.all([sockets.endAll(), settleWithin(tuning.herokuDeadlineMs, calls.running)]);
     await http.close();
-    sessions.close();
+    await sessions.close();
     await Promise.all([transport.close(), store.close()]);
   }
   const close = (): Promise<void> => (closing ??= shutDown());
@@ -103,6 +103,7 @@ export async function startBackend(config: Config, options: StartOptions = {}): 
     ...services,
     sessions,
     http,
+    limits,
     route: calls.add,
     socket: sockets.add,
     publicUrl: () => config.publicUrl ?? url(),

@@ -1,4 +1,9 @@
-import { DEAD_LINK_MS, PING_INTERVAL_MS, REQUEST_TIMEOUT_MS } from '@heroku-management/contract';
+import {
+  DEAD_LINK_MS,
+  PING_INTERVAL_MS,
+  REQUEST_TIMEOUT_MS,
+  SIGN_IN_STEP_MS,
+} from '@heroku-management/contract';
 import type { LogTiming } from './logs/timing.ts';
 
 const MINUTE_MS = 60_000;
@@ -12,7 +17,10 @@ export const defaultTuning = {
   sessionIdleMs: 30 * 24 * 60 * MINUTE_MS,
   /** How often a session with an open socket or console is looked up again. */
   sessionCheckMs: 30_000,
-  challengeMs: 10 * MINUTE_MS,
+  challengeMs: SIGN_IN_STEP_MS,
+  /** How many passwords may fail for one account name within `passwordWindowMs`. */
+  passwordTries: 10,
+  passwordWindowMs: 15 * MINUTE_MS,
   idempotencyMs: 5 * MINUTE_MS,
   /** How long sign-out and shutdown wait for their hooks. */
   hooksMs: 6_000,

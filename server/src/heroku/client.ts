@@ -1,20 +1,26 @@
 import { setMaxListeners } from 'node:events';
 import * as z from 'zod';
 import { HerokuRefusal, unanswered } from './errors.ts';
-import { isWrite, type HerokuAnswer, type HerokuCall, type HerokuTransport } from './transport.ts';
+import {
+  isWrite,
+  untilAborted,
+  type HerokuAnswer,
+  type HerokuCall,
+  type HerokuTransport,
+} from './transport.ts';
 
 export { herokuPath } from './transport.ts';
 
 const ALL_ROWS = 'id ..; max=1000';
 
 export interface HerokuCredential {
-  /** The value of the Authorization header. */
-  authorization(): string | Promise<string>;
+  /** The value of the Authorization header, which the exchange of an OAuth code does without. */
+  authorization(): string | undefined | Promise<string>;
   /**
    * Told when Heroku calls `authorization` unauthorized, which also means that it did nothing. Returning says
    * that there is a new one, and the call is made again, once. It may throw an error of its own.
    */
-  onUnauthorized?(authorization: string, isLastTry: boolean): Promise<void>;
+  onUnauthorized?(authorization: string | undefined, isLastTry: boolean): Promise<void>;
 }
 
 function read<T>(schema: z.ZodType<T>, body: unknown, call: HerokuCall): T {
@@ -81,8 +87,14 @@ export class HerokuClient {
         return await this.#transport.send(call, authorization, deadline);
       } catch (error) {
         if (!(error instanceof HerokuRefusal && error.unauthorized)) throw error;
-        await this.#credential.onUnauthorized?.(authorization, isLastTry);
-        if (isLastTry || !this.#credential.onUnauthorized) throw error;
+        if (!this.#credential.onUnauthorized) throw error;
+        // A refresh outlasts this call's deadline if it must, so that a new token is never lost.
+        await untilAborted(deadline, this.#credential.onUnauthorized(authorization, isLastTry)).catch(
+          (fault: unknown) => {
+            throw deadline.aborted ? unanswered('timeout', 'Heroku did not answer in time.', false) : fault;
+          },
+        );
+        if (isLastTry) throw error;
       }
     }
   }

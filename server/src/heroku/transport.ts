@@ -56,7 +56,11 @@ export class HerokuTransport {
     this.deadlineMs = deadlineMs;
   }
 
-  async send(call: HerokuCall, authorization: string, deadline: AbortSignal): Promise<HerokuAnswer> {
+  async send(
+    call: HerokuCall,
+    authorization: string | undefined,
+    deadline: AbortSignal,
+  ): Promise<HerokuAnswer> {
     if (deadline.aborted) throw new ApiError('timeout', 'Heroku did not answer in time.');
     const hasBody = call.body !== undefined;
     try {
@@ -95,7 +99,7 @@ export class HerokuTransport {
 }
 
 /** undici heeds a signal only once it has a connection, and connecting can hang too. */
-function untilAborted<T>(signal: AbortSignal, work: Promise<T>): Promise<T> {
+export function untilAborted<T>(signal: AbortSignal, work: Promise<T>): Promise<T> {
   return new Promise((resolve, reject) => {
     signal.addEventListener('abort', reject);
     work.then(resolve, reject).finally(() => signal.removeEventListener('abort', reject));

@@ -1,21 +1,24 @@
 import type { Session } from '@heroku-management/contract';
 import { ApiError, sessionExpired } from '../errors.ts';
-import { Grant, revoke, type Account } from '../heroku/auth/authorizations.ts';
+import { clientFor, revoke, type Account, type Grant } from '../heroku/auth/authorizations.ts';
 import { HerokuClient } from '../heroku/client.ts';
 import type { Services } from '../services.ts';
-import { newSecret, SealedRecord, type RecordKind } from '../store/sealed.ts';
+import { newSecret } from '../store/sealed.ts';
+import { settleWithin } from '../waiting.ts';
 import { isAllowed } from './allowedAccounts.ts';
 import { SessionEndings, type EndListener } from './endings.ts';
+import { sessionRecord, sha256, type SessionRecord } from './record.ts';
+import { Refresher } from './refresher.ts';
 
-const sessionKind: RecordKind<Grant> = { name: 'session', schema: Grant };
 const TOKEN_SHAPE = /^[\w-]{43}$/;
+const BEARER = 'Bearer ';
 
 /** A session as a request sees it. A stream or a console may keep it for as long as it runs. */
 export interface ActiveSession {
   /** The same for every request of the session, and no secret. */
   id: string;
   account: Account;
-  /** Gives each call its own deadline. Heroku's `401 unauthorized` ends the session. */
+  /** Gives each call its own deadline. Heroku's `401 unauthorized` ends the session, unless a refresh mends it. */
   heroku: HerokuClient;
   /**
    * Calls the listener once, and returns what removes it. At `signed_out` the credential is revoked only after
@@ -28,19 +31,25 @@ export interface ActiveSession {
 export class Sessions {
   readonly #services: Services;
   readonly #endings: SessionEndings;
+  readonly #refresher: Refresher;
 
   constructor(services: Services) {
     this.#services = services;
     this.#endings = new SessionEndings(services);
+    this.#refresher = new Refresher(services);
   }
 
-  close(): void {
+  async close(): Promise<void> {
     this.#endings.close();
+    await settleWithin(this.#services.tuning.hooksMs, this.#refresher.running);
   }
 
   requireAllowed(email: string): void {
     if (isAllowed(this.#services.config.allowedAccounts, email)) return;
-    throw new ApiError('forbidden', 'This backend does not let that account in. Ask whoever runs it.');
+    throw new ApiError(
+      'forbidden',
+      'This backend does not let that account in. Ask whoever runs it to add you to ALLOWED_ACCOUNTS.',
+    );
   }
 
   /** Turns a grant into a session, or gives the grant back to Heroku where it cannot. */
@@ -49,7 +58,7 @@ export class Sessions {
     const token = newSecret();
     try {
       this.requireAllowed(grant.account.email);
-      await new SealedRecord(store, sessionKind, token).add(grant, tuning.sessionIdleMs);
+      await sessionRecord(store, sha256(token)).add(grant, tuning.sessionIdleMs);
     } catch (error) {
       await this.discard(grant);
       throw error;
@@ -59,42 +68,73 @@ export class Sessions {
   }
 
   /** Revokes what the backend made. A failure is only logged, since no one holds the credential any more. */
-  async discard(grant: Grant): Promise<void> {
-    const { transport, tuning, log } = this.#services;
-    await revoke(transport, grant, tuning.hooksMs).catch((error: unknown) =>
-      log.warn({ error }, 'Heroku did not revoke an authorization, which lasts until it expires'),
+  async discard(
+    grant: Grant,
+    heroku = clientFor(this.#services.transport, BEARER + grant.accessToken),
+  ): Promise<void> {
+    const { tuning, log } = this.#services;
+    await revoke(heroku.withDeadline(tuning.hooksMs), grant.authorizationId).catch((error: unknown) =>
+      log.warn({ error }, 'Heroku did not revoke an authorization'),
     );
   }
 
   async authenticate(token: string | undefined): Promise<ActiveSession> {
-    const { config, store, transport, tuning } = this.#services;
+    const { config, store, tuning } = this.#services;
     if (!token || !TOKEN_SHAPE.test(token)) throw sessionExpired();
-    const record = new SealedRecord(store, sessionKind, token);
+    const record = sessionRecord(store, sha256(token));
     const grant = await record.renew(tuning.sessionIdleMs);
-    if (!grant) throw sessionExpired();
-
-    const signOut = async (): Promise<void> => {
-      const lastGrant = await record.take();
-      if (!lastGrant) return;
-      await this.#endings.announce(record.id, 'signed_out');
-      await this.discard(lastGrant);
-    };
+    if (!grant || grant.signedOut) throw sessionExpired();
 
     if (!isAllowed(config.allowedAccounts, grant.account.email)) {
-      await signOut();
+      await this.#signOut(record);
       throw sessionExpired();
     }
+    return {
+      id: record.id,
+      account: grant.account,
+      heroku: this.#clientFor(record, grant),
+      onEnd: (listener) => this.#endings.listen(record.id, listener),
+      signOut: () => this.#signOut(record),
+    };
+  }
 
-    const heroku = new HerokuClient(transport, {
-      authorization: () => `Bearer ${grant.accessToken}`,
-      onUnauthorized: async () => {
+  /** Does nothing where there is no such session. */
+  signOutByHash(tokenHash: string): Promise<void> {
+    return this.#signOut(sessionRecord(this.#services.store, tokenHash));
+  }
+
+  /** A repeat does the work again, which finishes a sign-out that a crash cut short. */
+  async #signOut(record: SessionRecord): Promise<void> {
+    const grant = await record.update((current) => ({ ...current, signedOut: true }));
+    if (!grant) return;
+    await this.#endings.announce(record.id, 'signed_out');
+    await this.discard(grant, this.#clientFor(record, grant));
+    await record.take();
+  }
+
+  #clientFor(record: SessionRecord, firstGrant: Grant): HerokuClient {
+    let grant = firstGrant;
+    const latest = async (): Promise<Grant> => (grant = (await record.get().catch(() => grant)) ?? grant);
+
+    return new HerokuClient(this.#services.transport, {
+      // A stream keeps its client for days, while other calls replace the token.
+      authorization: async () => BEARER + (grant.refreshToken ? await latest() : grant).accessToken,
+      onUnauthorized: async (authorization = '', isLastTry) => {
+        const refusedToken = authorization.slice(BEARER.length);
+        if (grant.refreshToken && !isLastTry) {
+          const next = await this.#refresher.replace(record, refusedToken);
+          if (next) return void (grant = next);
+        } else if (grant.refreshToken && (await latest()).accessToken !== refusedToken) {
+          throw new ApiError(
+            'platform_unavailable',
+            'Heroku replaced the session’s token meanwhile. Try again.',
+          );
+        }
         // A record that outlives a store fault holds only a dead credential, and goes at its next use.
         await record.take().catch(() => {});
         void this.#endings.announce(record.id, 'expired');
         throw sessionExpired();
       },
     });
-    const onEnd = (listener: EndListener): (() => void) => this.#endings.listen(record.id, listener);
-    return { id: record.id, account: grant.account, heroku, onEnd, signOut };
   }
 }

@@ -17,6 +17,8 @@ export const Grant = z.object({
   expiresAt: z.string().nullable(),
   /** Only where the backend made the authorization, and so may revoke it. */
   authorizationId: z.string().optional(),
+  /** Only from the browser flow, whose access tokens last eight hours. */
+  refreshToken: z.string().optional(),
 });
 export type Grant = z.infer<typeof Grant>;
 
@@ -43,12 +45,15 @@ const signInKinds = new Map<string, ErrorKind>([
   ['device_trust_required', 'browser_required'],
 ]);
 
-function failSignIn(error: unknown): never {
+/** Heroku publishes no id for a password that it refuses because of single sign-on. */
+const MENTIONS_SSO = /(?<![a-z])sso(?![a-z])|single sign.on|federated|identity provider/i;
+
+export function failSignIn(error: unknown): never {
   const kind = error instanceof HerokuRefusal && signInKinds.get(error.id);
   throw kind ? new ApiError(kind, error.message) : error;
 }
 
-function clientFor(transport: HerokuTransport, authorization: string): HerokuClient {
+export function clientFor(transport: HerokuTransport, authorization?: string): HerokuClient {
   return new HerokuClient(transport, { authorization: () => authorization });
 }
 
@@ -73,29 +78,37 @@ export async function authorizePassword(
       WireAuthorization,
     );
   } catch (error) {
-    if (error instanceof HerokuRefusal && error.id === 'two_factor') return 'code needed';
+    if (!(error instanceof HerokuRefusal)) throw error;
+    if (error.id === 'two_factor') return 'code needed';
+    if (MENTIONS_SSO.test(`${error.id} ${error.message}`))
+      throw new ApiError('browser_required', error.message);
+    // Heroku's own client takes any other 412 for the challenge.
+    if (error.status === 412 && !signInKinds.has(error.id)) return 'code needed';
     failSignIn(error);
   }
 }
 
 export async function authorizeKey(transport: HerokuTransport, apiKey: string): Promise<Grant> {
   if (/[^\x20-\x7e]/.test(apiKey)) {
-    throw new ApiError(
-      'wrong_credentials',
-      'That key holds a line break or a special character. Copy it again.',
-    );
+    throw new ApiError('wrong_credentials', 'That key holds a character that no key has. Copy it again.');
   }
-  const account = await clientFor(transport, `Bearer ${apiKey}`).get('/account', Account).catch(failSignIn);
+  const account = await clientFor(transport, `Bearer ${apiKey}`)
+    .get('/account', Account)
+    .catch((error: unknown) => {
+      if (!(error instanceof HerokuRefusal && error.unauthorized)) failSignIn(error);
+      throw new ApiError(
+        'wrong_credentials',
+        'Heroku does not know that API key. It may have expired or been revoked.',
+      );
+    });
   return { account, accessToken: apiKey, expiresAt: null };
 }
 
 /** A pasted key is the user's own, and is left alone. */
-export async function revoke(transport: HerokuTransport, grant: Grant, limitMs?: number): Promise<void> {
-  if (!grant.authorizationId) return;
+export async function revoke(heroku: HerokuClient, authorizationId: string | undefined): Promise<void> {
+  if (!authorizationId) return;
   try {
-    await clientFor(transport, `Bearer ${grant.accessToken}`)
-      .withDeadline(limitMs)
-      .perform({ method: 'DELETE', path: herokuPath`/oauth/authorizations/${grant.authorizationId}` });
+    await heroku.perform({ method: 'DELETE', path: herokuPath`/oauth/authorizations/${authorizationId}` });
   } catch (error) {
     const alreadyGone = error instanceof HerokuRefusal && (error.unauthorized || error.status === 404);
     if (!alreadyGone) throw error;

@@ -1,17 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { afterEach, describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { routes } from '../../contract/src/index.ts';
 import { Client } from '../support/client.ts';
-import { ECHO, failedWith, newKey, passwordOf, testStack } from './fixtures.ts';
+import { ECHO, failedWith, newKey, passwordOf, testStack } from '../backend/fixtures.ts';
+import { origins, sha256, skipAhead } from './fixtures.ts';
 
 const DAY_MS = 86_400_000;
-const origins = (sandbox, { email }) => sandbox.authorizations.list(email).map(({ origin }) => origin);
-
-function skipAhead(ms) {
-  vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + ms, shouldAdvanceTime: true });
-}
-afterEach(() => void vi.useRealTimers());
 
 async function challenged() {
   const stack = await testStack();
@@ -53,6 +48,19 @@ describe('signing in', () => {
     ]) {
       expect(await backend.client.post('/session', credentials)).toMatchObject(failedWith(kind, message));
     }
+  });
+
+  test.each([
+    [403, 'mfa_required', 'No.', 'browser_required'],
+    [412, 'device_trust_required', 'No.', 'browser_required'],
+    [403, 'forbidden', 'This account must log in via SSO.', 'browser_required'],
+    [429, 'rate_limit', 'No.', 'rate_limited'],
+  ])('a password that gets %i %s leads to no code screen', async (status, id, message, kind) => {
+    const { backend, sandbox } = await testStack();
+    sandbox.faults.add({ kind: 'error', status, body: { id, message } });
+    expect(await backend.client.post('/session', passwordOf(sandbox.accounts.twoFactor))).toMatchObject(
+      failedWith(kind),
+    );
   });
 
   test('a spaced code after a wrong one opens a session, once', async () => {
@@ -205,6 +213,22 @@ describe('signing out', () => {
     await leaving.delete('/session');
     expect(sandbox.journal.count({ method: 'DELETE' })).toBe(0);
     expect((await staying.get('/apps')).status).toBe(200);
+  });
+
+  test('later, by the token’s hash, does the same, and the hash opens nothing', async () => {
+    const { backend, sandbox, url } = await testStack();
+    const account = sandbox.accounts.noTwoFactor;
+    const client = await backend.client.signIn(passwordOf(account));
+    const socket = await client.socket(ECHO);
+    await socket.frame('ready');
+    const tokenHash = sha256(client.token);
+    expect((await new Client(url, tokenHash).get('/apps')).status).toBe(401);
+
+    expect((await backend.client.post('/session/end', { tokenHash })).status).toBe(204);
+    expect((await socket.frame('end')).error.kind).toBe('session_expired');
+    expect(origins(sandbox, account)).toEqual(['apiKey']);
+    expect((await client.get('/apps')).status).toBe(401);
+    expect((await backend.client.post('/session/end', { tokenHash })).status).toBe(204);
   });
 
   test('works while Heroku is down', async () => {

@@ -1,0 +1,104 @@
+import {
+  BROWSER_CALLBACK_PATH,
+  BROWSER_RETURN_LINK,
+  BROWSER_RETURN_PATH,
+  BrowserStart,
+  type BrowserFinish,
+  type LoginPage,
+  type Session,
+} from '@heroku-management/contract';
+import * as z from 'zod';
+import type { Backend } from '../backend.ts';
+import { isPublic, type Config } from '../config.ts';
+import { ApiError } from '../errors.ts';
+import { authorizeCode, loginPageUrl } from '../heroku/auth/oauth.ts';
+import { newSecret, SealedRecord } from '../store/sealed.ts';
+import { sha256 } from './record.ts';
+import { signInExpired } from './signIn.ts';
+
+const TICKET_MS = 5 * 60_000;
+
+const stateKind = { name: 'oauth-state', schema: BrowserStart };
+const ticketKind = { name: 'oauth-ticket', schema: z.object({ code: z.string() }) };
+
+const CallbackQuery = z.object({
+  state: z.string().max(256).catch(''),
+  code: z.string().max(1024).catch(''),
+  error: z.string().catch(''),
+});
+
+export function describeOAuthSetup(backendUrl: string): string {
+  return [
+    '',
+    'Most Heroku accounts need "Continue in browser" or an API key. To turn the first on, run',
+    `  heroku clients:create "Heroku Management" ${backendUrl}${BROWSER_CALLBACK_PATH}`,
+    'and start again with the HEROKU_OAUTH_ID and HEROKU_OAUTH_SECRET that it prints.',
+  ].join('\n');
+}
+
+function oauthClient({ oauth }: Config): NonNullable<Config['oauth']> {
+  if (!oauth) throw new ApiError('refused', 'Sign-in through the browser is not set up on this backend.');
+  return oauth;
+}
+
+/** It takes both halves to find the code: the ticket from the browser, and the verifier from the device. */
+function ticketRecord(
+  { store }: Backend,
+  ticket: string,
+  verifierHash: string,
+): SealedRecord<{ code: string }> {
+  return new SealedRecord(store, ticketKind, `${verifierHash} ${ticket}`);
+}
+
+function returnAddresses({ config, publicUrl }: Backend, host: string): string[] {
+  // A backend that is not public answers only under loopback names, and each of those is its own.
+  const origins = [
+    publicUrl(),
+    ...config.corsOrigins,
+    ...(isPublic(config.publicUrl) ? [] : [`http://${host}`]),
+  ];
+  return [BROWSER_RETURN_LINK, ...origins.map((origin) => origin + BROWSER_RETURN_PATH)];
+}
+
+export async function startBrowserSignIn(
+  backend: Backend,
+  start: BrowserStart,
+  host: string,
+): Promise<LoginPage> {
+  const { config, store, tuning } = backend;
+  const { id } = oauthClient(config);
+  if (!returnAddresses(backend, host).includes(start.returnTo)) {
+    throw new ApiError(
+      'invalid',
+      `Sign-in through the browser works only in the app, or at ${backend.publicUrl()}.`,
+    );
+  }
+  const state = newSecret();
+  await new SealedRecord(store, stateKind, state).add(start, tuning.challengeMs);
+  return { url: loginPageUrl(config.herokuIdUrl, id, state) };
+}
+
+/**
+ * Where the browser goes on to, or undefined for a `state` that is unknown, used or too old. The code is only kept
+ * here, so a sign-in that no device finishes gives the backend no token.
+ */
+export async function answerCallback(backend: Backend, query: unknown): Promise<string | undefined> {
+  const { state, code, error } = CallbackQuery.parse(query);
+  const start = await new SealedRecord(backend.store, stateKind, state).take();
+  if (!start) return undefined;
+  if (!code) return `${start.returnTo}?error=${error === 'access_denied' ? 'denied' : 'failed'}`;
+
+  const ticket = newSecret();
+  await ticketRecord(backend, ticket, start.verifierHash).add({ code }, TICKET_MS);
+  return `${start.returnTo}?ticket=${ticket}`;
+}
+
+export async function finishBrowserSignIn(
+  backend: Backend,
+  { ticket, verifier }: BrowserFinish,
+): Promise<Session> {
+  const { secret } = oauthClient(backend.config);
+  const kept = await ticketRecord(backend, ticket, sha256(verifier)).take();
+  if (!kept) throw signInExpired();
+  return backend.sessions.create(await authorizeCode(backend.transport, secret, kept.code));
+}
