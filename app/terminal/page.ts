@@ -42,6 +42,8 @@ const viewport: Viewport = new Viewport(
 let chosenFontSize: number | undefined;
 /** How wide the columns were at the type size that they were opened with. */
 let openedWidth = 0;
+/** Kept from before a keyboard made the view shorter. */
+let longestSide = 0;
 let answersQueries = false;
 let reportedModes = '';
 
@@ -55,7 +57,7 @@ function cellAt(fontSize: number): Cell {
 function fit(): void {
   const width = scroller.clientWidth - 2 * PADDING;
   if (chosenFontSize === undefined || width <= 0) return;
-  const longestSide = Math.max(scroller.clientWidth, scroller.clientHeight);
+  longestSide = Math.max(longestSide, scroller.clientWidth, scroller.clientHeight);
   post({ type: 'measured', size: sizeFor({ width, longestSide }, cellAt(chosenFontSize)) });
 
   const fontSize = Math.floor(chosenFontSize * scaleToFit(width, openedWidth) * 10) / 10;

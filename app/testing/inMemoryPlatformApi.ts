@@ -176,6 +176,9 @@ export class InMemoryPlatformApi implements PlatformApi {
       this.consoleSockets.at(-1)?.end();
     });
 
+  listConsoles: PlatformApi['listConsoles'] = () =>
+    this.answer('listConsoles', () => [...this.consoles.values()].map(({ session }) => session));
+
   attachConsole: PlatformApi['attachConsole'] = (attachUrl, from, listener) => {
     const socket: InMemoryConsoleSocket = new InMemorySocket(listener);
     const open = [...this.consoles.values()].find(({ session }) => session.attachUrl === attachUrl);

@@ -11,6 +11,7 @@ import { MaintenanceCard } from '../features/apps/MaintenanceCard';
 import { ReleaseFigures } from '../features/apps/ReleaseFigures';
 import { TitleCard } from '../features/apps/TitleCard';
 import { useApp, useCachedDetail } from '../features/apps/useApp';
+import { OpenConsoleNotice } from '../features/console/OpenConsoleNotice';
 import { usePendingRelease } from '../features/releases/usePendingRelease';
 import { NothingLoaded, RefreshButton, StaleBanner } from '../features/requests/ReadStatus';
 import { usePolling } from '../features/requests/usePolling';
@@ -46,6 +47,7 @@ export function AppDetailScreen({ route, navigation }: ScreenProps<'AppDetail'>)
             onOpen={(screen) => navigation.navigate(screen, { appName })}
           />
         )}
+        <OpenConsoleNotice appName={appName} onOpen={() => navigation.navigate('Console', { appName })} />
         {detail ? (
           <>
             <ReleaseFigures detail={detail} />

@@ -7,6 +7,7 @@ import { ScreenHeader } from '../components/ScreenHeader';
 import { Text } from '../components/Text';
 import { ToggleCard } from '../components/ToggleCard';
 import { useColumnStyle } from '../components/useColumnStyle';
+import { useSignOutCheck } from '../features/console/useSignOutCheck';
 import { signOut } from '../features/session/sessionThunks';
 import { preferencesChanged } from '../features/settings/preferencesSlice';
 import { BrandHeader } from '../navigation/BrandHeader';
@@ -16,6 +17,7 @@ import { useLayout } from '../theme';
 
 export function SettingsScreen(): ReactNode {
   const dispatch = useAppDispatch();
+  const [checking, maySignOut] = useSignOutCheck();
   const { regular } = useLayout();
   const { accountEmail, backendUrl } = useAppSelector((state) => state.session);
   const analyticsEnabled = useAppSelector((state) => state.preferences.analyticsEnabled);
@@ -29,7 +31,13 @@ export function SettingsScreen(): ReactNode {
             {accountEmail}
           </Text>
           <Text selectable variant="caption" color="muted">{`Through ${backendUrl}`}</Text>
-          <Button label="Sign out" icon="log-out" look="danger" onPress={() => dispatch(signOut())} />
+          <Button
+            label="Sign out"
+            icon="log-out"
+            look="danger"
+            busy={checking}
+            onPress={async () => (await maySignOut()) && dispatch(signOut())}
+          />
         </Card>
         <ToggleCard
           label="Opt out of analytics"

@@ -1,6 +1,7 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { appsSlice } from '../features/apps/appsSlice';
 import { connectivitySlice } from '../features/connectivity/connectivitySlice';
+import { costNoticeSlice } from '../features/console/costNoticeSlice';
 import { recentCommandsSlice } from '../features/console/recentCommandsSlice';
 import { releasesSlice } from '../features/releases/releasesSlice';
 import { requestsSlice } from '../features/requests/requestsSlice';
@@ -11,6 +12,7 @@ import { placeSlice } from '../navigation/placeSlice';
 const allSlices = combineSlices(
   appsSlice,
   connectivitySlice,
+  costNoticeSlice,
   placeSlice,
   preferencesSlice,
   recentCommandsSlice,

@@ -16,6 +16,8 @@ export interface Palette {
   accent: string;
   onAccent: string;
   accentText: string;
+  /** `ansi` is black, red, green, yellow, blue, magenta, cyan and white. The terminal raises any that are too faint. */
+  terminal: { background: string; foreground: string; cursor: string; selection: string; ansi: string[] };
   /** `text` reads on `fill`, and on the page and cards too. `dot` is for marks that carry no text. */
   tones: Record<Tone, { text: string; fill: string; dot: string }>;
 }
@@ -34,6 +36,13 @@ export const palettes: Record<ColorScheme, Palette> = {
     accent: '#05E6F2',
     onAccent: '#111827',
     accentText: '#0E7490',
+    terminal: {
+      background: '#FFFFFF',
+      foreground: '#111827',
+      cursor: '#0E7490',
+      selection: '#0891B2',
+      ansi: ['#111827', '#B91C1C', '#166534', '#92400E', '#1D4ED8', '#9D174D', '#0E7490', '#6B7280'],
+    },
     tones: {
       neutral: { text: '#1E40AF', fill: '#DBEAFE', dot: '#2563EB' },
       caution: { text: '#92400E', fill: '#FEF3C7', dot: '#D97706' },
@@ -54,6 +63,13 @@ export const palettes: Record<ColorScheme, Palette> = {
     accent: '#05E6F2',
     onAccent: '#111827',
     accentText: '#05E6F2',
+    terminal: {
+      background: '#0B0B0D',
+      foreground: '#E4E4E7',
+      cursor: '#05E6F2',
+      selection: '#05E6F2',
+      ansi: ['#3F3F46', '#FCA5A5', '#86EFAC', '#FBBF24', '#93C5FD', '#F0ABFC', '#67E8F9', '#FFFFFF'],
+    },
     tones: {
       neutral: { text: '#BFDBFE', fill: '#1E3A8A', dot: '#60A5FA' },
       caution: { text: '#FBBF24', fill: '#78350F', dot: '#FBBF24' },

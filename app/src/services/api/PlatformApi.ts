@@ -66,6 +66,8 @@ export interface PlatformApi {
   startConsole(app: string, request: ConsoleRequest): Promise<ConsoleSession>;
   getConsole(app: string): Promise<ConsoleSession>;
   endConsole(app: string): Promise<void>;
+  /** The open consoles that signing out would end. */
+  listConsoles(): Promise<ConsoleSession[]>;
   attachConsole(
     attachUrl: string,
     from: number,

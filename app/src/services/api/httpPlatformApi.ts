@@ -82,6 +82,7 @@ export function createHttpPlatformApi(newWriteKey: () => string): PlatformApi {
     startConsole: (app, body) => call(routes.startConsole, { app, body }),
     getConsole: (app) => call(routes.getConsole, { app }),
     endConsole: (app) => call(routes.endConsole, { app }),
+    listConsoles: () => call(routes.listConsoles),
     attachConsole: (attachUrl, from, listener) => open(`${attachUrl}?from=${from}`, ConsoleFrame, listener),
   };
 }

@@ -1,0 +1,69 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { EvenRow } from '../../components/EvenRow';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { failureOf } from '../../services/api/ApiError';
+import { describeFailure } from '../../services/api/describeFailure';
+import { toastFailure } from '../../services/toast';
+import { ArmedButton } from './ArmedButton';
+import type { ConsoleController } from './ConsoleController';
+import { isTakenOver, mayHaveDyno } from './consoleState';
+import { useObserved } from './Observable';
+
+export function endSession(controller: ConsoleController): void {
+  controller
+    .end()
+    .catch((error: unknown) =>
+      toastFailure(`The console may still be running. ${describeFailure(failureOf(error))}`),
+    );
+}
+
+interface EndSessionProps {
+  controller: ConsoleController;
+  appName: string;
+  /** The user pressed End. Leaving the screen asks without that. */
+  asked: boolean;
+  onAnswered(): void;
+}
+
+/** Asks "End session?", and guards every way of leaving the screen with that question. */
+export function EndSession({ controller, appName, asked, onAnswered }: EndSessionProps): ReactNode {
+  const navigation = useNavigation();
+  const state = useObserved(controller);
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  usePreventRemove(mayHaveDyno(state), ({ data }) => setLeaving(data.action));
+  if (!asked && !leaving) return null;
+
+  function stay(): void {
+    setLeaving(undefined);
+    onAnswered();
+  }
+
+  function proceed(): void {
+    stay();
+    if (leaving) navigation.dispatch(leaving);
+  }
+
+  function end(): void {
+    endSession(controller);
+    proceed();
+  }
+
+  return (
+    <Sheet title="End session?" onClose={stay}>
+      <Text>{`This stops the console’s dyno on ${appName}.`}</Text>
+      {state.busy && (
+        <Banner tone="caution" message="A command is still running. Ending the session stops it." />
+      )}
+      {isTakenOver(state) && <Banner tone="caution" message="Another device or tab is using this console." />}
+      <EvenRow>
+        <Button label="Cancel" look="plain" onPress={stay} />
+        <ArmedButton label="End session" look="danger" onPress={end} />
+      </EvenRow>
+      {leaving && <Button label="Leave it running" look="link" onPress={proceed} />}
+    </Sheet>
+  );
+}

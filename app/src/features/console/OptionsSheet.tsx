@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { EvenRow } from '../../components/EvenRow';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Row';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { copyText } from '../../services/clipboard';
+import { shareText } from '../../services/share';
+import { toastFailure } from '../../services/toast';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { CONSOLE_FONT_SIZES, preferencesChanged } from '../settings/preferencesSlice';
+
+interface OptionsSheetProps {
+  appName: string;
+  /** Undefined before a console has printed anything. */
+  readTranscript: (() => Promise<string>) | undefined;
+  onClose(): void;
+}
+
+export function OptionsSheet({ appName, readTranscript, onClose }: OptionsSheetProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const size = useAppSelector((state) => state.preferences.consoleFontSize);
+  const resize = (step: number): void => void dispatch(preferencesChanged({ consoleFontSize: size + step }));
+
+  function handOut(send: (text: string) => Promise<void>): void {
+    onClose();
+    readTranscript?.()
+      .then(send)
+      .catch(() => toastFailure('The transcript could not be handed over.'));
+  }
+
+  return (
+    <Sheet title="Console options" onClose={onClose}>
+      <Row spread>
+        <Text variant="label">Type size</Text>
+        <Row>
+          <IconButton
+            icon="minus"
+            label="Smaller type"
+            disabled={size <= CONSOLE_FONT_SIZES.min}
+            onPress={() => resize(-1)}
+          />
+          <Text aria-live="polite" variant="heading">
+            {size}
+          </Text>
+          <IconButton
+            icon="plus"
+            label="Larger type"
+            disabled={size >= CONSOLE_FONT_SIZES.max}
+            onPress={() => resize(1)}
+          />
+        </Row>
+      </Row>
+      <EvenRow>
+        <Button
+          label="Copy all"
+          icon="copy"
+          look="plain"
+          disabled={!readTranscript}
+          onPress={() => handOut(copyText)}
+        />
+        <Button
+          label="Share"
+          icon="share"
+          look="plain"
+          disabled={!readTranscript}
+          onPress={() => handOut((text) => shareText(`${appName}-console.txt`, text))}
+        />
+      </EvenRow>
+      <Text variant="caption" color="muted">
+        To copy a part, press and hold the output.
+      </Text>
+    </Sheet>
+  );
+}

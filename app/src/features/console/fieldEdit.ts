@@ -1,0 +1,77 @@
+import type { TerminalModes } from '../../../terminal/messages';
+import type { Key } from './keys';
+
+export const MAX_INPUT_LENGTH = 100_000;
+
+/** What a change to the input field means. */
+export type FieldEdit =
+  /** `caret` is given where the text is not what the field reported, which makes the field lose its place. */
+  | { kind: 'text'; text: string; caret?: number }
+  /** A keyboard put its Return or Tab into the text instead of reporting the key. */
+  | { kind: 'key'; key: Key }
+  | { kind: 'lines'; text: string }
+  | { kind: 'tooLong' };
+
+interface Change {
+  before: string;
+  removed: string;
+  inserted: string;
+  after: string;
+}
+
+function findChange(old: string, next: string): Change {
+  const shorter = Math.min(old.length, next.length);
+  let start = 0;
+  while (start < shorter && old[start] === next[start]) start++;
+  let tail = 0;
+  while (tail < shorter - start && old[old.length - 1 - tail] === next[next.length - 1 - tail]) tail++;
+  return {
+    before: old.slice(0, start),
+    removed: old.slice(start, old.length - tail),
+    inserted: next.slice(start, next.length - tail),
+    after: old.slice(old.length - tail),
+  };
+}
+
+/** Undoes iOS's smart punctuation, which no prop turns off. It changes one character a key; a paste is longer. */
+function asTyped({ removed, inserted }: Change): string {
+  if (/^[“”„]$/.test(inserted)) return '"';
+  if (/^[‘’‚]$/.test(inserted)) return "'";
+  if (/^[—–]$/.test(inserted) && /^--?$/.test(removed)) return '--';
+  if (inserted === '…' && /^\.{2,3}$/.test(removed)) return '...';
+  return inserted;
+}
+
+/** Makes the text that is shown the same as the text that a line editor will take. */
+function sendable(text: string, { bracketedPaste }: TerminalModes): string {
+  // A control character is invisible here, and a key there: it could end the paste and run the rest.
+  const visible = text.replace(/\r\n?/g, '\n').replace(/(?![\t\n])\p{Cc}/gu, '');
+  // Outside a bracketed paste, a tab would complete the code before it.
+  return bracketedPaste ? visible : visible.replaceAll('\t', '  ');
+}
+
+export function interpretEdit(old: string, next: string, modes: TerminalModes): FieldEdit {
+  if (next.length > MAX_INPUT_LENGTH) return { kind: 'tooLong' };
+  const change = findChange(old, next);
+  if (change.removed === '' && change.inserted === '\n') return { kind: 'key', key: 'return' };
+  if (change.removed === '' && change.inserted === '\t') return { kind: 'key', key: 'tab' };
+
+  const text = sendable(change.before + asTyped(change) + change.after, modes).replace(/\n+$/, '');
+  if (text.includes('\n')) return { kind: 'lines', text };
+  return text === next
+    ? { kind: 'text', text }
+    : { kind: 'text', text, caret: Math.max(0, text.length - change.after.length) };
+}
+
+/** A key pressed before a native field was emptied brings back, in front of it, the text that was just sent. */
+export function withoutSentText(next: string, sent: string, current: string): string {
+  const isStale =
+    sent !== '' && next.startsWith(sent + current) && next.length === sent.length + current.length + 1;
+  return isStale ? next.slice(sent.length) : next;
+}
+
+/** For a one-line field that holds a shell command. */
+export function straightenEdit(old: string, next: string): string {
+  const change = findChange(old, next);
+  return change.before + asTyped(change) + change.after;
+}
