@@ -13,6 +13,18 @@ async function onRedis(options = {}) {
   onTestFinished(redis.close);
   return { ...(await testStack({ ...options, env: { REDIS_URL: redis.url } })), redis };
 }
+
+async function openConsole(client) {
+  const { body } = await client.post(
+    '/apps/storefront/console',
+    { command: 'irb --planted', cols: 80, rows: 24 },
+    newKey(),
+  );
+  const socket = await client.socket(body.attachUrl);
+  await socket.frame('output');
+  return socket;
+}
+
 const statusOf = (client) => async () => (await client.get('/apps')).status;
 
 describe('two instances', () => {
@@ -28,6 +40,40 @@ describe('two instances', () => {
       );
     }
     expect(kinds).toEqual([...Array(5).fill('wrong_code'), 'too_many_attempts', 'rate_limited']);
+  });
+
+  test('when one is killed, the session holds and the logs go on from their cursor', async () => {
+    const { spawnBackend, url, sandbox } = await onRedis({
+      sandbox: { logs: { historyLines: 0, announceSessions: false } },
+    });
+    const say = (from) =>
+      Array.from({ length: 200 }, (_, n) => sandbox.logs.say('storefront', `line ${from + n}`));
+    const linesOn = (socket) => socket.ofType('lines').flatMap(({ lines }) => lines);
+    const doomed = await spawnBackend();
+    const client = await doomed.client.signIn({ apiKey: sandbox.accounts.twoFactor.apiKey });
+    const first = await client.socket('/apps/storefront/logs');
+    await first.frame('ready');
+    const written = say(0);
+    await first.until(() => linesOn(first).length === 200);
+
+    await doomed.kill();
+    await first.closed;
+    written.push(...say(200));
+    const { cursor } = first.ofType('lines').at(-1);
+    const second = await client.at(url).socket(`/apps/storefront/logs?after=${encodeURIComponent(cursor)}`);
+    await second.frame('ready');
+    written.push(...say(400));
+    await second.until(() => linesOn(second).at(-1) === written.at(-1));
+    expect([...linesOn(first), ...linesOn(second)]).toEqual(written);
+    expect(second.ofType('gap')).toEqual([]);
+  });
+
+  test('signing out on one stops the dyno of a console on the other', async () => {
+    const { backend, addBackend, sandbox } = await onRedis({ sandbox: { oneOffs: { program: 'echo' } } });
+    const here = await backend.client.signIn(passwordOf(sandbox.accounts.noTwoFactor));
+    await openConsole(here.at((await addBackend()).url));
+    await here.delete('/session');
+    expect(sandbox.journal.list({ path: /actions\/stop$/ })).toMatchObject([{ status: 202 }]);
   });
 
   test('send a write once between them', async () => {
@@ -149,10 +195,12 @@ describe('when the store goes away', () => {
   });
 });
 
-test('Redis never sees a secret or an answer', async () => {
-  const { signIn, sandbox, redis } = await onRedis();
+test('Redis never sees a secret, an answer or a console’s text', async () => {
+  const { signIn, sandbox, redis } = await onRedis({ sandbox: { oneOffs: { program: 'echo' } } });
   const client = await signIn();
-  await client.patch('/apps/storefront/maintenance', { maintenance: true }, newKey());
+  const socket = await openConsole(client);
+  socket.send({ type: 'input', data: 'planted\r' });
+  await socket.frame('output', ({ data }) => data.includes('planted'));
   await redis.stop();
   const folder = path.join(redis.folder, 'appendonlydir');
   const commands = readdirSync(folder)
@@ -160,5 +208,6 @@ test('Redis never sees a secret or an answer', async () => {
     .join();
   expect(commands).toContain('heroku-management:1:write:');
   const { apiKey, email } = sandbox.accounts.twoFactor;
-  for (const secret of [apiKey, email, client.token, 'storefront']) expect(commands).not.toContain(secret);
+  for (const secret of [apiKey, email, client.token, 'storefront', 'planted'])
+    expect(commands).not.toContain(secret);
 });
