@@ -1,16 +1,29 @@
-import { appCard, button, expect, test } from './support/fixtures.ts';
+import { turnOnOAuth } from '../tests/support/oauth.ts';
+import { appCard, button, enterApiKey, expect, expectAccessible, sizes, test } from './support/fixtures.ts';
+import { enterPassword, field, readSecrets, readWebStorage } from './support/signInSteps.ts';
 
-test('acceptance 1: a password and a code lead to the apps', async ({ page, sandbox }) => {
+const codesSent = (sandbox) =>
+  sandbox.journal.list().flatMap(({ headers }) => headers['heroku-two-factor-code'] ?? []);
+
+test('acceptance 1: a password and a code lead to the apps', async ({ page, stack, sandbox }) => {
   const account = sandbox.accounts.twoFactor;
   await page.goto('/');
-  await page.getByLabel('Email').fill(account.email);
-  await page.getByRole('textbox', { name: 'Password' }).fill(account.password);
-  await button(page, 'Sign in').click();
-  await page.getByLabel('Code').fill(account.currentCode());
-  await button(page, 'Verify').click();
-
+  await enterPassword(page, { ...account, email: ` ${account.email.toUpperCase()} ` });
+  await field(page, 'Code').pressSequentially(account.currentCode().replace(/^.../, '$& '));
   await expect(appCard(page, sandbox.apps.crashing)).toBeVisible();
+  expect(codesSent(sandbox)).toHaveLength(1);
+
+  const { session, ...others } = await readSecrets(page);
+  const { token } = JSON.parse(session.text);
+  expect((await stack.backend.client.get('/apps', { authorization: `Bearer ${token}` })).status).toBe(200);
+  expect([session.extractable, others]).toEqual([false, {}]);
+  expect(session.raw + (await readWebStorage(page))).not.toContain(token);
+
+  await stack.restartBackend();
+  const listed = page.waitForResponse('**/apps');
   await page.reload();
+  await button(page, 'Refresh apps').click();
+  expect((await listed).status()).toBe(200);
   await expect(appCard(page, sandbox.apps.crashing)).toBeVisible();
 });
 
@@ -31,4 +44,160 @@ test('acceptance 11: a revoked token leads back to Sign-in', async ({ page, sand
   await button(page, 'Refresh apps').click();
   await expect(page.getByText('Session expired')).toBeVisible();
   await expect(button(page, 'Sign in')).toBeVisible();
+});
+
+test('wrong codes count down, outlast a reload, and the fifth leads back to Sign-in', async ({
+  page,
+  sandbox,
+}) => {
+  const account = sandbox.accounts.twoFactor;
+  await page.goto('/');
+  await enterPassword(page, account);
+  for (const left of ['4 tries', '3 tries', '2 tries', '1 try']) {
+    await field(page, 'Code').fill(account.wrongCode());
+    await expect(page.getByRole('alert')).toHaveText(`That code is not right. ${left} left.`);
+    await expect(field(page, 'Code')).toBeFocused();
+    if (left === '3 tries') await page.reload();
+  }
+  await field(page, 'Code').fill(account.wrongCode());
+  await expect(page.getByText('Too many wrong codes')).toBeVisible();
+  await expect(field(page, 'Email')).toHaveValue(account.email);
+  expect(codesSent(sandbox)).toHaveLength(5);
+
+  await enterPassword(page, account);
+  await button(page, 'Cancel').click();
+  await expect.poll(() => readSecrets(page)).toEqual({});
+  await expect(button(page, 'Sign in')).toBeVisible();
+});
+
+test('no part of a recovery code is sent, however it is entered', async ({ page, sandbox }) => {
+  const account = sandbox.accounts.twoFactor;
+  account.recoveryCodes.push('1234567890abcdef');
+  await page.clock.install();
+  await page.goto('/');
+  await enterPassword(page, account);
+  await expect(field(page, 'Code')).toBeFocused();
+  await page.clock.pauseAt(Date.now() + 120_000);
+
+  for (const character of '1234 5678') {
+    await page.keyboard.type(character);
+    await page.clock.runFor(300);
+  }
+  await expect(field(page, 'Recovery code')).toBeFocused();
+  for (const _ of '78') await page.keyboard.press('Backspace');
+  await page.clock.runFor(2000);
+
+  await button(page, 'Use a recovery code').click();
+  await field(page, 'Recovery code').fill('123456');
+  await page.clock.runFor(2000);
+  await page.clock.resume();
+  await field(page, 'Recovery code').fill(' 1234 5678 90ab cdef ');
+  await page.keyboard.press('Enter');
+  await expect(appCard(page, sandbox.apps.crashing)).toBeVisible();
+  expect(codesSent(sandbox)).toEqual(['1234567890abcdef']);
+});
+
+test.describe('each cause', () => {
+  test.use({
+    stackOptions: { env: { ALLOWED_ACCOUNTS: '@example.com' }, tuning: { herokuDeadlineMs: 3000 } },
+  });
+
+  test('has its own message, and nothing typed is lost', async ({ page, context, sandbox, link }) => {
+    const { noTwoFactor, suspended, expiredPassword, browserOnly } = sandbox.accounts;
+    async function expectRefusal(account, words) {
+      await enterPassword(page, account);
+      await expect(page.getByText(words)).toBeVisible();
+      await expect(field(page, 'Password')).toHaveValue(account.password);
+    }
+    await page.goto('/');
+    await expectRefusal({ email: 'oncall', password: 'x' }, 'Enter an email address');
+    await expectRefusal({ ...noTwoFactor, password: 'wrong' }, 'Wrong email or password.');
+    await expectRefusal(suspended, 'Your account has been suspended');
+    await expectRefusal(expiredPassword, 'Your password has expired');
+    await expectRefusal({ email: 'oncall@example.org', password: 'x' }, 'does not let that account in');
+    sandbox.faults.add({ kind: 'html' });
+    await expectRefusal(noTwoFactor, 'Heroku answered with an error');
+    sandbox.faults.add({ kind: 'hang' });
+    await expectRefusal(noTwoFactor, 'Heroku did not answer in time');
+    link.refuse();
+    await expectRefusal(noTwoFactor, "Can't reach the backend");
+    link.restore();
+    await context.setOffline(true);
+    await expectRefusal(noTwoFactor, 'No network');
+    await context.setOffline(false);
+    await expect(page.getByRole('alert')).toBeHidden();
+
+    await expectRefusal(browserOnly, 'second factor or SSO');
+    await button(page, 'Use an API key').click();
+    await field(page, 'API key').fill(` “${browserOnly.apiKey}” `);
+    await page.keyboard.press('Enter');
+    await expect(appCard(page, sandbox.apps.crashing)).toBeVisible();
+  });
+});
+
+test.describe('too many tries', () => {
+  test.use({ stackOptions: { tuning: { passwordTries: 0 } } });
+
+  test('rest the password for ten seconds, and not the key', async ({ page, sandbox }) => {
+    const account = sandbox.accounts.noTwoFactor;
+    await page.clock.install();
+    await page.goto('/');
+    await field(page, 'Email').waitFor();
+    await page.clock.pauseAt(Date.now() + 120_000);
+    await enterPassword(page, account);
+    await expect(page.getByRole('alert')).toContainText(/Rate limited, try again shortly.*Too many tries/);
+    await page.clock.runFor(9000);
+    await expect(button(page, 'Sign in, Rate limited')).toBeDisabled();
+    await page.clock.runFor(1100);
+    await button(page, 'Sign in').click();
+    await expect(button(page, 'Sign in, Rate limited')).toBeDisabled();
+    await page.clock.resume();
+    await enterApiKey(page, account.apiKey);
+    await expect(appCard(page, sandbox.apps.crashing)).toBeVisible();
+  });
+});
+
+test('a page over plain http from another host says why it cannot sign in', async ({ page, stack }) => {
+  // Every request is answered here, from the loopback backend.
+  await page.route('**/*', async (route) => {
+    const response = await fetch(stack.url + new URL(route.request().url()).pathname);
+    const contentType = response.headers.get('content-type');
+    await route.fulfill({
+      status: response.status,
+      contentType,
+      body: Buffer.from(await response.arrayBuffer()),
+    });
+  });
+  await page.goto('http://manager.invalid/');
+  await expect(page.getByRole('alert')).toContainText('plain http');
+  await expect(page.getByRole('textbox')).toHaveCount(0);
+});
+
+test('both screens are accessible, and fit a small phone and one on its side', async ({
+  page,
+  stack,
+  sandbox,
+}) => {
+  async function expectToFit(...names) {
+    for (const size of [{ width: 667, height: 375 }, sizes.smallPhone]) {
+      await page.setViewportSize(size);
+      for (const name of names) await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+    }
+  }
+  const account = sandbox.accounts.twoFactor;
+  await turnOnOAuth(stack);
+  await page.goto('/');
+  await expectToFit('Continue in browser', 'Sign in');
+  await expect(field(page, 'Email')).toHaveAttribute('autocomplete', 'username');
+  await expect(field(page, 'Password')).toHaveAttribute('autocomplete', 'current-password');
+
+  await enterPassword(page, { ...account, password: 'wrong' });
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+  await expectAccessible(page);
+
+  await enterPassword(page, account);
+  await field(page, 'Code').fill(account.wrongCode());
+  await expect(page.getByText('4 tries left')).toBeVisible();
+  await expectToFit('Verify', 'Cancel');
+  await expectAccessible(page);
 });

@@ -1,7 +1,8 @@
-import { App, MAX_CODE_TRIES, type ConsoleSession, type Session } from '@heroku-management/contract';
-import { ApiError, failureOf, type Failure, type FailureKind } from '../src/services/api/ApiError';
+import { App, type ConsoleSession } from '@heroku-management/contract';
+import { failureOf, type FailureKind } from '../src/services/api/ApiError';
 import type { Connection, OutcomeListener, PlatformApi } from '../src/services/api/PlatformApi';
-import { account, makeApp, makeRelease, sizes, type AppRecord } from './inMemoryData';
+import { makeApp, makeRelease, sizes, type AppRecord } from './inMemoryData';
+import { InMemorySignIns, refuse } from './inMemorySignIns';
 import {
   echoConsole,
   emitTimedLines,
@@ -12,17 +13,14 @@ import {
 
 type CallName = keyof PlatformApi;
 
-function refuse(kind: FailureKind, message: string, more?: Partial<Failure>): never {
-  throw new ApiError({ kind, message, ...more });
-}
-
 /** The backend for component tests. One suite runs on this and on the real client, so that they agree. */
 export class InMemoryPlatformApi implements PlatformApi {
   apps: AppRecord[] = [makeApp('shop', 1), makeApp('blog', 2)];
   /** Set to false to push a test's own lines through `logSockets`. */
   emitsLogLines = true;
   readonly calls: CallName[] = [];
-  readonly tokens = new Set<string>();
+  readonly signIns = new InMemorySignIns();
+  readonly tokens = this.signIns.tokens;
   readonly logSockets: InMemoryLogSocket[] = [];
   readonly consoleSockets: InMemoryConsoleSocket[] = [];
   connection: Connection = { backendUrl: '' };
@@ -30,7 +28,6 @@ export class InMemoryPlatformApi implements PlatformApi {
   private readonly listeners = new Set<OutcomeListener>();
   private readonly scripted = new Map<CallName, () => Promise<void>>();
   private readonly consoles = new Map<string, { session: ConsoleSession; text: string }>();
-  private triesLeft = 0;
 
   failNext(name: CallName, kind: FailureKind, message = ''): void {
     this.scripted.set(name, async () => refuse(kind, message));
@@ -51,30 +48,24 @@ export class InMemoryPlatformApi implements PlatformApi {
     return () => this.listeners.delete(listener);
   };
 
-  health: PlatformApi['health'] = () =>
-    this.answer('health', () => ({ ok: true, version: '0.1.0', browserSignIn: false }));
+  health: PlatformApi['health'] = () => this.answer('health', () => this.signIns.health());
+
+  healthAt: PlatformApi['healthAt'] = () => this.answer('healthAt', () => this.signIns.health());
 
   signIn: PlatformApi['signIn'] = (credentials) =>
-    this.answer('signIn', () => {
-      if ('apiKey' in credentials && credentials.apiKey === account.apiKey)
-        return this.issueSession('apiKey');
-      if (
-        'apiKey' in credentials ||
-        credentials.email !== account.email ||
-        credentials.password !== account.password
-      ) {
-        refuse('wrong_credentials', 'Invalid credentials provided.');
-      }
-      this.triesLeft = MAX_CODE_TRIES;
-      return { twoFactorRequired: true, challenge: 'challenge' };
-    });
+    this.answer('signIn', () => this.signIns.begin(credentials));
 
   submitCode: PlatformApi['submitCode'] = ({ code }) =>
-    this.answer('submitCode', () => {
-      if (this.triesLeft > 0 && code === account.code) return this.issueSession('oauth');
-      if (this.triesLeft <= 0) refuse('too_many_attempts', 'Too many wrong codes. Sign in again.');
-      refuse('wrong_code', 'That code is wrong.', { triesLeft: --this.triesLeft });
-    });
+    this.answer('submitCode', () => this.signIns.submitCode(code));
+
+  startBrowserSignIn: PlatformApi['startBrowserSignIn'] = (start) =>
+    this.answer('startBrowserSignIn', () => this.signIns.startInBrowser(start));
+
+  finishBrowserSignIn: PlatformApi['finishBrowserSignIn'] = (finish) =>
+    this.answer('finishBrowserSignIn', () => this.signIns.finishInBrowser(finish));
+
+  signOutLate: PlatformApi['signOutLate'] = (_, tokenHash) =>
+    this.answer('signOutLate', () => this.signIns.endByHash(tokenHash));
 
   signOut: PlatformApi['signOut'] = () => {
     const { token = '' } = this.connection;
@@ -187,12 +178,6 @@ export class InMemoryPlatformApi implements PlatformApi {
     else socket.end({ kind: 'not_found', message: 'No console is open.' });
     return socket;
   };
-
-  private issueSession(tokenKind: Session['tokenKind']): Session {
-    const token = `token-${this.calls.length}`;
-    this.tokens.add(token);
-    return { token, accountEmail: account.email, tokenKind, expiresAt: null };
-  }
 
   private visibleApps(): AppRecord[] {
     return this.tokens.has(this.connection.token ?? '')

@@ -26,3 +26,11 @@ jest.mock('expo-constants', () => ({
     },
   },
 }));
+jest.mock('expo-crypto', () => {
+  const { hash, randomUUID } = require('node:crypto');
+  return {
+    CryptoDigestAlgorithm: jest.requireActual('expo-crypto').CryptoDigestAlgorithm,
+    digestStringAsync: async (algorithm, text) => hash(algorithm.replace('-', ''), text),
+    randomUUID,
+  };
+});

@@ -1,13 +1,15 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { failureOf } from '../../app/src/services/api/ApiError.ts';
 import { createHttpPlatformApi } from '../../app/src/services/api/httpPlatformApi.ts';
 import { account } from '../../app/testing/inMemoryData.ts';
 import { InMemoryPlatformApi } from '../../app/testing/inMemoryPlatformApi.ts';
+import { turnOnOAuth } from '../support/oauth.ts';
 import { startStack } from '../support/stack.ts';
 
 async function real() {
-  const { url, sandbox, close } = await startStack({ sandbox: { timings: { dynoBootMs: Infinity } } });
+  const stack = await startStack({ sandbox: { timings: { dynoBootMs: Infinity } } });
+  const { url, sandbox, close } = stack;
   onTestFinished(close);
   sandbox.logs.setRate(sandbox.apps.main, 20);
   const { currentCode, wrongCode, ...credentials } = sandbox.accounts.twoFactor;
@@ -20,16 +22,24 @@ async function real() {
     ...credentials,
     code: currentCode(),
     wrongCode: wrongCode(),
+    setUpOAuth: () => turnOnOAuth(stack),
+    async logIn(loginUrl) {
+      const answer = await fetch(sandbox.oauth.approve(loginUrl, credentials.email), { redirect: 'manual' });
+      return answer.headers.get('location');
+    },
   };
 }
 
 async function inMemory() {
+  const api = new InMemoryPlatformApi();
   return {
-    api: new InMemoryPlatformApi(),
+    api,
     backendUrl: 'https://backend.example.com',
     app: 'shop',
     ...account,
     wrongCode: '000000',
+    setUpOAuth: () => (api.signIns.browserSignIn = true),
+    logIn: () => api.signIns.returnUrl,
   };
 }
 
@@ -79,6 +89,25 @@ describe.each([
     expect(await api.submitCode({ challenge, code }).catch(failureOf)).toMatchObject({
       kind: 'too_many_attempts',
     });
+  });
+
+  test('signs in through the browser with the right verifier, and signs out by the token’s hash', async () => {
+    const { api, backendUrl, setUpOAuth, logIn } = await start();
+    await setUpOAuth();
+    expect(await api.healthAt(backendUrl)).toMatchObject({ browserSignIn: true });
+    const verifier = randomUUID();
+    const returnTo = 'heroku-management://sign-in';
+    const { url } = await api.startBrowserSignIn({ verifierHash: hash('sha256', verifier), returnTo });
+    const ticket = (await logIn(url)).replace(`${returnTo}?ticket=`, '');
+    expect(await api.finishBrowserSignIn({ ticket, verifier: randomUUID() }).catch(failureOf)).toMatchObject({
+      kind: 'too_many_attempts',
+    });
+
+    const { token } = await api.finishBrowserSignIn({ ticket, verifier });
+    api.connect({ backendUrl, token });
+    expect(await api.listApps()).not.toEqual([]);
+    await api.signOutLate(backendUrl, hash('sha256', token));
+    expect(await api.listApps().catch(failureOf)).toMatchObject({ kind: 'session_expired' });
   });
 
   test('reports an ended session to its listeners', async () => {

@@ -185,12 +185,13 @@ describe('a session', () => {
 });
 
 describe('signing out', () => {
-  test('runs the hooks while the credential works, then revokes what the backend made', async () => {
+  test('runs the hooks while the credential works, even if repeated, then revokes what the backend made', async () => {
     const seen = [];
     const hook = (backend) =>
       backend.route({ method: 'POST', path: '/hook' }, ({ session }) => {
         session.onEnd(() => Promise.reject(new Error('a hook that fails')));
         session.onEnd(async (reason) => {
+          await repeat();
           await session.heroku.perform({ method: 'GET', path: '/account' });
           seen.push(reason);
         });
@@ -198,6 +199,7 @@ describe('signing out', () => {
     const { backend, sandbox } = await testStack({ extraFeatures: [hook] });
     const account = sandbox.accounts.noTwoFactor;
     const client = await backend.client.signIn(passwordOf(account));
+    const repeat = () => client.post('/session/end', { tokenHash: sha256(client.token) });
     await client.post('/hook');
     expect(origins(sandbox, account)).toEqual(['apiKey', 'password']);
 

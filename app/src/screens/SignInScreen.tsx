@@ -1,41 +1,70 @@
-import type { Credentials } from '@heroku-management/contract';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../components/Banner';
-import { Segmented } from '../components/Segmented';
-import { KeyForm, PasswordForm } from '../features/session/CredentialForms';
-import { signIn } from '../features/session/sessionThunks';
+import { Button } from '../components/Button';
+import { AddressForm } from '../features/session/AddressForm';
+import { CredentialForms, type Method } from '../features/session/CredentialForms';
 import { SignInCard } from '../features/session/SignInCard';
-import { failureOf } from '../services/api/ApiError';
-import { describeFailure } from '../services/api/describeFailure';
+import { SignInOffer } from '../features/session/SignInOffer';
+import { checkBackend } from '../features/session/signInThunks';
+import { useStepState } from '../features/session/useStepState';
+import { canChangeBackend } from '../services/backendAddress';
+import { useInForeground } from '../services/foreground';
+import { secureStoreObstacle } from '../services/secureStore';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { space } from '../theme';
 
-const methods = [
-  { value: 'password', label: 'Password' },
-  { value: 'key', label: 'API key' },
-] as const;
+const TITLE = 'Heroku Management';
 
 export function SignInScreen(): ReactNode {
   const dispatch = useAppDispatch();
-  const notice = useAppSelector((state) => state.session.notice);
-  const [method, setMethod] = useState<'password' | 'key'>('password');
-  const [problem, setProblem] = useState<string>();
+  const { backendUrl, tokenKind } = useAppSelector((state) => state.session);
+  const reach = useAppSelector((state) => state.connectivity.reach);
+  const inForeground = useInForeground();
+  const { disabled } = useStepState();
+  const [method, setMethod] = useState<Method>(tokenKind === 'apiKey' ? 'key' : 'password');
+  const [changingAddress, setChangingAddress] = useState(false);
+  const asksAddress = changingAddress || !backendUrl;
 
-  async function submit(credentials: Credentials): Promise<void> {
-    setProblem(undefined);
-    await dispatch(signIn(credentials)).catch((error: unknown) =>
-      setProblem(describeFailure(failureOf(error))),
-    );
+  useEffect(() => {
+    if (backendUrl && inForeground) void dispatch(checkBackend());
+  }, [dispatch, backendUrl, inForeground, reach]);
+
+  if (secureStoreObstacle) {
+    const why = <Banner tone="danger" title="This address is not secure" message={secureStoreObstacle} />;
+    return <SignInCard title={TITLE} subtitle="Sign-in is not possible here" lead={why} />;
   }
 
+  const addressLink = canChangeBackend && !asksAddress && (
+    <Button
+      label={backendUrl.replace('https://', '')}
+      aria-label={`Change backend, now ${backendUrl}`}
+      icon="server"
+      look="link"
+      disabled={disabled}
+      onPress={() => setChangingAddress(true)}
+      style={styles.addressLink}
+    />
+  );
+
   return (
-    <SignInCard title="Heroku Management" subtitle="Sign in with your Heroku account">
-      {problem ? (
-        <Banner tone="danger" message={problem} />
-      ) : (
-        notice && <Banner tone="caution" message={notice} />
-      )}
-      <Segmented label="Way to sign in" options={methods} value={method} onChange={setMethod} />
-      {method === 'password' ? <PasswordForm onSubmit={submit} /> : <KeyForm onSubmit={submit} />}
+    <SignInCard
+      title={TITLE}
+      subtitle={asksAddress ? 'Connect to your backend' : 'Sign in with your Heroku account'}
+      lead={!asksAddress && <SignInOffer onUseKey={() => setMethod('key')} />}
+      footer={addressLink}
+    >
+      {asksAddress && <AddressForm onDone={() => setChangingAddress(false)} />}
+      {/* Hidden, not removed, so that mending the address loses nothing that was typed. */}
+      <View style={asksAddress ? styles.hidden : styles.forms}>
+        <CredentialForms method={method} onMethodChange={setMethod} />
+      </View>
     </SignInCard>
   );
 }
+
+const styles = StyleSheet.create({
+  forms: { gap: space.md },
+  hidden: { display: 'none' },
+  addressLink: { flexShrink: 1 },
+});

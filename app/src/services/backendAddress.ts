@@ -1,4 +1,18 @@
+import { backendAddress } from '@heroku-management/contract';
 import Constants from 'expo-constants';
+import { storedValue } from './storedValue';
 
-/** Empty in a build that was given no address: the user then enters one at sign-in. */
-export const configuredBackendUrl: string = Constants.expoConfig?.extra?.backendUrl ?? '';
+export const canChangeBackend: boolean = true;
+
+export const BackendAddress = backendAddress({ development: __DEV__ });
+
+const chosen = storedValue('backendAddress', 1, BackendAddress);
+
+/** Empty in a build that was given no usable address: the user then enters one at sign-in. */
+export async function readBackendUrl(): Promise<string> {
+  return (
+    (await chosen.read()) ?? BackendAddress.safeParse(Constants.expoConfig?.extra?.backendUrl).data ?? ''
+  );
+}
+
+export const rememberBackendUrl = (backendUrl: string): Promise<void> => chosen.write(backendUrl);

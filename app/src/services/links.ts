@@ -1,10 +1,15 @@
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { Linking } from 'react-native';
 
-const pathOf = (url: string): string => url.replace(/^[a-z][\w+.-]*:\/*/i, '/');
+export const pathOf = (url: string): string => url.replace(/^[a-z][\w+.-]*:\/*/i, '/');
 
-/** The path of the link that started the app. */
+/**
+ * The path of the link that started the app. When Android brings back an app that it had killed, the link comes
+ * before React Native listens, and only Expo's module keeps it.
+ */
 export async function readLaunchPath(): Promise<string | undefined> {
-  const url = await Linking.getInitialURL();
+  const url = getLinkingURL() ?? (await Linking.getInitialURL());
+  clearInitialURL();
   return url ? pathOf(url) : undefined;
 }
 
@@ -14,5 +19,5 @@ export function onLinkOpened(listener: (path: string) => void): () => void {
   return () => subscription.remove();
 }
 
-/** A phone has no address bar to reset. */
-export function resetAddressBar(): void {}
+/** A phone has no address bar. */
+export function showInAddressBar(_path: string): void {}

@@ -5,4 +5,4 @@ export const onLinkOpened =
   (_listener: (path: string) => void): (() => void) =>
   () => {};
 
-export const resetAddressBar = (): void => history.replaceState(null, '', '/');
+export const showInAddressBar = (path: string): void => history.replaceState(null, '', path);

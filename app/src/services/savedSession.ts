@@ -1,5 +1,7 @@
 import { Session } from '@heroku-management/contract';
 import * as z from 'zod';
+import { storedSecret, type SecretReading } from './storedSecret';
+import { storedValue } from './storedValue';
 
 /** The token is stored with the address of the backend that issued it, and goes to no other. */
 export const SavedSession = Session.extend({
@@ -8,3 +10,36 @@ export const SavedSession = Session.extend({
   createdAt: z.string(),
 });
 export type SavedSession = z.infer<typeof SavedSession>;
+
+const stored = storedSecret('session', SavedSession);
+/** Set when the secure store would not delete a session, which must then never be restored. */
+const disowned = storedValue('sessionDisowned', 1, z.literal(true));
+
+export async function readSavedSession(): Promise<SecretReading<SavedSession>> {
+  const [reading, isDisowned] = await Promise.all([stored.read(), disowned.read()]);
+  if (!isDisowned) return reading;
+  await forgetSavedSession();
+  return {};
+}
+
+/** Says whether it was saved. If not, no earlier session is left to come back in its place. */
+export async function saveSession(session: SavedSession): Promise<boolean> {
+  try {
+    await stored.write(session);
+    if (await disowned.read()) await disowned.clear();
+    return true;
+  } catch {
+    await forgetSavedSession();
+    return false;
+  }
+}
+
+/** Says whether it is gone from the secure store. */
+export async function forgetSavedSession(): Promise<boolean> {
+  const isGone = await stored.clear().then(
+    () => true,
+    () => false,
+  );
+  await (isGone ? disowned.clear() : disowned.write(true)).catch(() => {});
+  return isGone;
+}

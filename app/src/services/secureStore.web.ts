@@ -32,3 +32,11 @@ export async function writeSecret(name: string, secret: string): Promise<void> {
 }
 
 export const deleteSecret = (name: string): Promise<void> => del(name, secrets);
+
+/** Whether a failed read will fail for ever. IndexedDB's own failures, such as a lost connection, may pass. */
+export const isDamage = (error: unknown): boolean =>
+  ['OperationError', 'InvalidAccessError', 'TypeError'].includes((error as Error).name);
+
+export const secureStoreObstacle: string | undefined = isSecureContext
+  ? undefined
+  : 'This page came over plain http, so the network could read your password and the browser cannot encrypt a session. Open it over https, or on localhost.';

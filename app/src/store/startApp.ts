@@ -1,5 +1,6 @@
 import { watchConnectivity } from '../features/connectivity/watchConnectivity';
-import { expireSession, restoreSession } from '../features/session/sessionThunks';
+import { restoreSession } from '../features/session/restoreSession';
+import { watchSession } from '../features/session/watchSession';
 import { linkOpened } from '../navigation/placeSlice';
 import type { PlatformApi } from '../services/api/PlatformApi';
 import { onLinkOpened, readLaunchPath } from '../services/links';
@@ -13,9 +14,7 @@ export function startApp(store: AppStore, api: PlatformApi): () => void {
     saveChanges(store, () => toastFailure('This device could not save that setting.')),
     watchConnectivity(store, api),
     onLinkOpened((path) => store.dispatch(linkOpened(path))),
-    api.onOutcome((failure) => {
-      if (failure?.kind === 'session_expired') void store.dispatch(expireSession());
-    }),
+    watchSession(store, api),
   ];
   void restore(store);
   return () => stops.forEach((stop) => stop());
@@ -24,5 +23,5 @@ export function startApp(store: AppStore, api: PlatformApi): () => void {
 async function restore({ dispatch }: AppStore): Promise<void> {
   const [launchPath] = await Promise.all([readLaunchPath(), dispatch(restorePreferences())]);
   if (launchPath) dispatch(linkOpened(launchPath));
-  await dispatch(restoreSession());
+  await dispatch(restoreSession(launchPath));
 }

@@ -6,7 +6,7 @@ import type { Store } from '../store/store.ts';
 
 const StoredSession = Grant.extend({
   /** Lets no request in, while consoles are stopped and the grant is revoked, which may take a refresh. */
-  signedOut: z.literal(true).optional(),
+  signedOutAt: z.number().optional(),
 });
 export type StoredSession = z.infer<typeof StoredSession>;
 export type SessionRecord = SealedRecord<StoredSession>;

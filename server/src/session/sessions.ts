@@ -83,7 +83,7 @@ export class Sessions {
     if (!token || !TOKEN_SHAPE.test(token)) throw sessionExpired();
     const record = sessionRecord(store, sha256(token));
     const grant = await record.renew(tuning.sessionIdleMs);
-    if (!grant || grant.signedOut) throw sessionExpired();
+    if (!grant || grant.signedOutAt) throw sessionExpired();
 
     if (!isAllowed(config.allowedAccounts, grant.account.email)) {
       await this.#signOut(record);
@@ -103,10 +103,15 @@ export class Sessions {
     return this.#signOut(sessionRecord(this.#services.store, tokenHash));
   }
 
-  /** A repeat does the work again, which finishes a sign-out that a crash cut short. */
+  /** A repeat must not revoke while the first still stops consoles, but does finish what a crash cut short. */
   async #signOut(record: SessionRecord): Promise<void> {
-    const grant = await record.update((current) => ({ ...current, signedOut: true }));
-    if (!grant) return;
+    const workMs = 2 * this.#services.tuning.hooksMs;
+    let isUnderWay = false;
+    const grant = await record.update((current) => {
+      isUnderWay = Date.now() - (current.signedOutAt ?? 0) < workMs;
+      return isUnderWay ? current : { ...current, signedOutAt: Date.now() };
+    });
+    if (!grant || isUnderWay) return;
     await this.#endings.announce(record.id, 'signed_out');
     await this.discard(grant, this.#clientFor(record, grant));
     await record.take();

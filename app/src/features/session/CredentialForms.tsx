@@ -1,63 +1,89 @@
 import { KeyCredentials, PasswordCredentials, type Credentials } from '@heroku-management/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
-import { ControlledField } from './ControlledField';
+import { Segmented } from '../../components/Segmented';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { ControlledField, SecretField } from './ControlledField';
+import { signIn } from './signInThunks';
+import { useStepState } from './useStepState';
 
-interface FormProps {
-  onSubmit: (credentials: Credentials) => Promise<void>;
+export type Method = 'password' | 'key';
+
+const methods = [
+  { value: 'password', label: 'Password' },
+  { value: 'key', label: 'API key' },
+] as const;
+
+interface CredentialFormsProps {
+  method: Method;
+  onMethodChange: (method: Method) => void;
 }
 
-export function PasswordForm({ onSubmit }: FormProps): ReactNode {
-  const { control, handleSubmit, setFocus, formState } = useForm({
-    resolver: zodResolver(PasswordCredentials),
-    defaultValues: { email: '', password: '' },
-  });
-  const submit = handleSubmit(onSubmit);
-  return (
-    <>
-      <ControlledField
-        control={control}
-        name="email"
-        label="Email"
-        inputMode="email"
-        autoComplete="username"
-        enterKeyHint="next"
-        onSubmitEditing={() => setFocus('password')}
-      />
-      <ControlledField
-        control={control}
-        name="password"
-        label="Password"
-        secureTextEntry
-        autoComplete="current-password"
-        enterKeyHint="go"
-        onSubmitEditing={() => submit()}
-      />
-      <Button label="Sign in" busy={formState.isSubmitting} onPress={() => submit()} />
-    </>
+/** Both forms live here, so that a look at the other tab loses nothing that was typed. */
+export function CredentialForms({ method, onMethodChange }: CredentialFormsProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const email = useAppSelector((state) => state.session.accountEmail) ?? '';
+  const hasBetterWay = useAppSelector(
+    ({ session }) =>
+      session.browserSignIn || (method === 'password' && session.notice?.cause === 'browser_required'),
   );
-}
-
-export function KeyForm({ onSubmit }: FormProps): ReactNode {
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(KeyCredentials),
-    defaultValues: { apiKey: '' },
+  const state = useStepState(method);
+  const passwordForm = useForm({
+    resolver: zodResolver(PasswordCredentials),
+    defaultValues: { email, password: '' },
   });
-  const submit = handleSubmit(onSubmit);
+  const keyForm = useForm({ resolver: zodResolver(KeyCredentials), defaultValues: { apiKey: '' } });
+
+  function send(credentials: Credentials): void {
+    if (state.disabled) return;
+    // On a small phone the keyboard would hide the answer.
+    Keyboard.dismiss();
+    void dispatch(signIn(credentials));
+  }
+  const submit = (): void =>
+    void (method === 'password' ? passwordForm.handleSubmit(send) : keyForm.handleSubmit(send))();
+
   return (
     <>
-      <ControlledField
-        control={control}
-        name="apiKey"
-        label="API key"
-        hint="Make one with: heroku authorizations:create"
-        secureTextEntry
-        enterKeyHint="go"
-        onSubmitEditing={() => submit()}
-      />
-      <Button label="Sign in" busy={formState.isSubmitting} onPress={() => submit()} />
+      <Segmented label="Way to sign in" options={methods} value={method} onChange={onMethodChange} />
+      {method === 'password' ? (
+        <Fragment key="password">
+          <ControlledField
+            control={passwordForm.control}
+            name="email"
+            label="Email"
+            inputMode="email"
+            autoComplete="username"
+            enterKeyHint="next"
+            submitBehavior="submit"
+            blurOnSubmit={false}
+            onSubmitEditing={() => passwordForm.setFocus('password')}
+          />
+          <SecretField
+            control={passwordForm.control}
+            name="password"
+            label="Password"
+            autoComplete="current-password"
+            enterKeyHint="go"
+            onSubmitEditing={submit}
+          />
+        </Fragment>
+      ) : (
+        <SecretField
+          key="key"
+          control={keyForm.control}
+          name="apiKey"
+          label="API key"
+          hint="Run “heroku authorizations:create”, or copy the key under Account settings in Heroku’s Dashboard."
+          autoComplete="off"
+          enterKeyHint="go"
+          onSubmitEditing={submit}
+        />
+      )}
+      <Button label="Sign in" look={hasBetterWay ? 'neutral' : 'primary'} {...state} onPress={submit} />
     </>
   );
 }

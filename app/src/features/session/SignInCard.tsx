@@ -1,45 +1,79 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { Mark } from '../../components/Mark';
 import { Text } from '../../components/Text';
 import { useColumnStyle } from '../../components/useColumnStyle';
-import { space } from '../../theme';
+import { useAppSelector } from '../../store/hooks';
+import { space, useLayout } from '../../theme';
 import { ThemeSwitch } from '../settings/ThemeSwitch';
+import { inContext } from './notices';
 
 /** Leaves the button beneath a field in view above the keyboard. */
 const KEYBOARD_CLEARANCE = 96;
+const TWO_COLUMN_WIDTH = 560;
+const ROOMY_HEIGHT = 720;
 
-export function SignInCard({
-  title,
-  subtitle,
-  children,
-}: {
+interface SignInCardProps {
   title: string;
   subtitle: string;
-  children: ReactNode;
-}): ReactNode {
+  /** Follows the title and the notice, and stays with them when a phone on its side puts the form beside them. */
+  lead?: ReactNode;
+  /** Beneath the card, beside the theme switch. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function SignInCard({ title, subtitle, lead, footer, children }: SignInCardProps): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const twoColumns = useLayout().short && width >= TWO_COLUMN_WIDTH;
+  const tight = height < ROOMY_HEIGHT;
+  const notice = useAppSelector((state) => state.session.notice);
+  const offline = useAppSelector((state) => state.connectivity.reach === 'offline');
+  const hasBrowser = useAppSelector((state) => state.session.browserSignIn === true);
+  const shown = notice && inContext(notice, { offline, hasBrowser });
+  const spoken = shown && [shown.title, shown.message].filter(Boolean).join('. ');
+
+  const page = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  useEffect(() => {
+    if (!spoken) return;
+    page.current?.scrollTo({ y: 0, animated: false });
+    AccessibilityInfo.announceForAccessibility(spoken);
+  }, [spoken]);
+
+  const column = [tight ? styles.tightGap : styles.roomyGap, twoColumns && styles.half];
   return (
     <KeyboardAwareScrollView
+      ref={page}
       role="main"
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[useColumnStyle(), styles.page]}
+      contentContainerStyle={[useColumnStyle(), styles.page, !twoColumns && styles.narrow]}
     >
-      <Card style={styles.card}>
-        <View style={styles.centred}>
-          <Mark size={48} />
-          <Text role="heading" aria-level={1} variant="title">
-            {title}
-          </Text>
-          <Text color="muted" style={styles.subtitle}>
-            {subtitle}
-          </Text>
+      <Card style={[!tight && styles.roomyCard, twoColumns && styles.columns]}>
+        <View style={column}>
+          <View style={styles.heading}>
+            <View style={tight ? styles.markBeside : styles.markAbove}>
+              <View>
+                <Mark size={tight ? 32 : 56} />
+              </View>
+              <Text role="heading" aria-level={1} variant={tight ? 'title' : 'figure'} style={styles.centred}>
+                {title}
+              </Text>
+            </View>
+            <Text color="muted" style={styles.centred}>
+              {subtitle}
+            </Text>
+          </View>
+          {shown && <Banner tone={shown.tone} title={shown.title} message={shown.message} />}
+          {lead}
         </View>
-        {children}
+        {children && <View style={column}>{children}</View>}
       </Card>
-      <View style={styles.centred}>
+      <View style={styles.footer}>
+        {footer}
         <ThemeSwitch />
       </View>
     </KeyboardAwareScrollView>
@@ -47,8 +81,16 @@ export function SignInCard({
 }
 
 const styles = StyleSheet.create({
-  page: { maxWidth: 440, justifyContent: 'center' },
-  card: { gap: space.lg, paddingVertical: space.xl },
-  centred: { alignItems: 'center', gap: space.sm },
-  subtitle: { textAlign: 'center' },
+  page: { justifyContent: 'center', gap: space.xs, paddingTop: space.lg },
+  narrow: { maxWidth: 440 },
+  roomyCard: { gap: space.lg, padding: space.xl },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: space.xl },
+  half: { flex: 1 },
+  tightGap: { gap: space.md },
+  roomyGap: { gap: space.lg },
+  heading: { gap: space.xs, paddingBottom: space.xs },
+  markAbove: { alignItems: 'center', gap: space.md },
+  markBeside: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  centred: { flexShrink: 1, textAlign: 'center' },
+  footer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
 });

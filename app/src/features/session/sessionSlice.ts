@@ -1,34 +1,63 @@
+import type { Session } from '@heroku-management/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Notice } from './notices';
 
 /** The token is not here: it stays in the secure store and the API client. */
 interface SessionState {
   status: 'restoring' | 'signedOut' | 'signedIn';
   backendUrl: string;
-  accountEmail?: string;
+  /** Undefined until the address has answered as this backend. No credential goes to it before. */
+  browserSignIn?: boolean | undefined;
+  /** Also while signed out, as the email that the form starts with. */
+  accountEmail?: string | undefined;
+  tokenKind?: Session['tokenKind'] | undefined;
   /** Whose data the store holds: an account on a backend. It outlives an expired session. */
-  owner?: string;
-  challenge?: string;
-  /** Why the user is back at Sign-in. */
-  notice?: string;
+  owner?: string | undefined;
+  challenge?: string | undefined;
+  notice?: Notice | undefined;
 }
+
+type SignedIn = Required<Pick<SessionState, 'backendUrl' | 'accountEmail' | 'tokenKind' | 'owner'>>;
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState: { status: 'restoring', backendUrl: '' } as SessionState,
   reducers: {
-    signedIn: (
-      _,
-      { payload }: PayloadAction<{ backendUrl: string; accountEmail: string; owner: string }>,
-    ) => ({ status: 'signedIn', ...payload }),
-    signedOut(state, { payload }: PayloadAction<{ backendUrl: string; notice?: string }>) {
-      return { status: 'signedOut', accountEmail: state.accountEmail, owner: state.owner, ...payload };
+    signedIn: ({ browserSignIn }, { payload }: PayloadAction<SignedIn>) => ({
+      status: 'signedIn',
+      browserSignIn,
+      ...payload,
+    }),
+    signedOut: (state, { payload }: PayloadAction<Partial<Omit<SessionState, 'status'>>>) => ({
+      ...state,
+      status: 'signedOut',
+      challenge: undefined,
+      notice: undefined,
+      ...payload,
+    }),
+    challenged(state, { payload }: PayloadAction<{ challenge: string; email: string }>) {
+      Object.assign(state, {
+        challenge: payload.challenge,
+        accountEmail: payload.email,
+        tokenKind: undefined,
+      });
     },
-    challenged(state, { payload: challenge }: PayloadAction<string>) {
-      state.challenge = challenge;
+    backendAnswered(state, { payload: browserSignIn }: PayloadAction<boolean>) {
+      state.browserSignIn = browserSignIn;
+      if (state.notice?.passing) delete state.notice;
+    },
+    noticeChanged(state, { payload: notice }: PayloadAction<Notice | undefined>) {
+      if (state.status === 'signedOut') state.notice = notice;
     },
     /** The root reducer empties every account's slice on this. */
-    accountForgotten: ({ status, backendUrl }) => ({ status, backendUrl }),
+    accountForgotten: ({ status, backendUrl, browserSignIn, challenge }) => ({
+      status,
+      backendUrl,
+      browserSignIn,
+      challenge,
+    }),
   },
 });
 
-export const { signedIn, signedOut, challenged, accountForgotten } = sessionSlice.actions;
+export const { signedIn, signedOut, challenged, backendAnswered, noticeChanged, accountForgotten } =
+  sessionSlice.actions;

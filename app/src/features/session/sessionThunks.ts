@@ -1,81 +1,95 @@
-import type { Credentials, Session } from '@heroku-management/contract';
-import { failureOfKind } from '../../services/api/ApiError';
-import { describeFailure } from '../../services/api/describeFailure';
-import { configuredBackendUrl } from '../../services/backendAddress';
-import { resetAddressBar } from '../../services/links';
-import { SavedSession } from '../../services/savedSession';
-import { deleteSecret, readSecret, writeSecret } from '../../services/secureStore';
+import type { Session } from '@heroku-management/contract';
+import { failureOf } from '../../services/api/ApiError';
+import { showInAddressBar } from '../../services/links';
+import {
+  forgetSavedSession,
+  readSavedSession,
+  saveSession,
+  type SavedSession,
+} from '../../services/savedSession';
+import { toastFailure } from '../../services/toast';
 import type { AppThunk } from '../../store/hooks';
 import { clearAccountData, restoreAccountData } from '../../store/persistence';
-import { accountForgotten, challenged, signedIn, signedOut } from './sessionSlice';
+import { oweSignOut, settleSignOut } from './lateSignOuts';
+import { notices, type Notice } from './notices';
+import { dropPending } from './pendingSignIn';
+import { accountForgotten, noticeChanged, signedIn, signedOut } from './sessionSlice';
 
-const SESSION_KEY = 'session';
+/** Kept out of the Redux state, since it holds the token. */
+let current: SavedSession | undefined;
 
-const enter =
-  ({ backendUrl, token, accountEmail }: SavedSession): AppThunk =>
+export const enterSession =
+  (session: SavedSession): AppThunk =>
   async (dispatch, getState, api) => {
+    const { backendUrl, token, accountEmail, tokenKind } = session;
     const owner = `${accountEmail.toLowerCase()} ${backendUrl}`;
     const previousOwner = getState().session.owner;
-    if (previousOwner !== owner) {
-      if (previousOwner) dispatch(accountForgotten());
-      await dispatch(restoreAccountData(owner));
+    if (previousOwner && previousOwner !== owner) {
+      dispatch(accountForgotten());
+      showInAddressBar('/');
     }
+    await dispatch(restoreAccountData(owner));
+    current = session;
     api.connect({ backendUrl, token });
-    dispatch(signedIn({ backendUrl, accountEmail, owner }));
+    dispatch(signedIn({ backendUrl, accountEmail, tokenKind, owner }));
   };
 
-export const returnToSignIn =
-  (notice?: string): AppThunk<void> =>
-  (dispatch, getState, api) => {
-    const backendUrl = getState().session.backendUrl || configuredBackendUrl;
-    api.connect({ backendUrl });
-    dispatch(signedOut({ backendUrl, notice }));
-  };
-
-export const restoreSession = (): AppThunk => async (dispatch) => {
-  const saved = await readSecret(SESSION_KEY)
-    .then((text) => SavedSession.parse(JSON.parse(text ?? '')))
-    .catch(() => undefined);
-  await (saved ? dispatch(enter(saved)) : dispatch(returnToSignIn()));
-};
-
-const begin =
+/** A device that cannot save the session still gets to use it: its owner may be in the middle of an incident. */
+export const beginSession =
   (session: Session): AppThunk =>
   async (dispatch, getState) => {
-    const saved: SavedSession = {
-      ...session,
-      version: 1,
-      backendUrl: getState().session.backendUrl,
-      createdAt: new Date().toISOString(),
-    };
-    await writeSecret(SESSION_KEY, JSON.stringify(saved));
-    await dispatch(enter(saved));
+    const { backendUrl } = getState().session;
+    const saved: SavedSession = { ...session, version: 1, backendUrl, createdAt: new Date().toISOString() };
+    const [isSaved] = await Promise.all([saveSession(saved), dropPending()]);
+    await dispatch(enterSession(saved));
+    if (!isSaved)
+      toastFailure('This device could not save the session. You will have to sign in again next time.');
   };
 
-export const signIn =
-  (credentials: Credentials): AppThunk =>
-  async (dispatch, _, api) => {
-    const answer = await api.signIn(credentials);
-    await ('token' in answer ? dispatch(begin(answer)) : dispatch(challenged(answer.challenge)));
-  };
-
-export const submitCode =
-  (code: string): AppThunk =>
-  async (dispatch, getState, api) => {
-    await dispatch(begin(await api.submitCode({ challenge: getState().session.challenge ?? '', code })));
+/** Connecting anew also drops the answer to any call that is still under way. */
+export const returnToSignIn =
+  (notice?: Notice): AppThunk<void> =>
+  (dispatch, getState, api) => {
+    current = undefined;
+    api.connect({ backendUrl: getState().session.backendUrl });
+    dispatch(signedOut({ notice }));
   };
 
 export const expireSession = (): AppThunk => async (dispatch, getState) => {
   if (getState().session.status !== 'signedIn') return;
-  dispatch(returnToSignIn(describeFailure(failureOfKind('session_expired'))));
-  await deleteSecret(SESSION_KEY);
+  const expiredToken = current?.token;
+  dispatch(returnToSignIn(notices.sessionExpired));
+  // Another tab of the browser may have saved a newer session.
+  const { value: saved } = await readSavedSession();
+  if (!saved || saved.token === expiredToken) await forgetSavedSession();
 };
 
-/** The device forgets at once, whether or not the backend can be told. */
-export const signOut = (): AppThunk => async (dispatch, _, api) => {
-  api.signOut().catch(() => {});
+/** The device forgets at once. A backend that cannot be told now is told later. */
+export const signOut = (): AppThunk => async (dispatch, getState, api) => {
+  const session = current;
+  if (!session) return;
+  const telling = api.signOut().then(
+    () => true,
+    (error: unknown) => failureOf(error).kind === 'session_expired',
+  );
   dispatch(returnToSignIn());
   dispatch(accountForgotten());
-  resetAddressBar();
-  await Promise.all([deleteSecret(SESSION_KEY), clearAccountData()]);
+  showInAddressBar('/');
+
+  const [isTokenGone, isCacheGone, tokenHash] = await Promise.all([
+    forgetSavedSession(),
+    clearAccountData().then(
+      () => true,
+      () => false,
+    ),
+    // Noted before the answer comes, since the app may be closed first.
+    oweSignOut(session).catch(() => undefined),
+  ]);
+  if (!isTokenGone || !isCacheGone) dispatch(noticeChanged(notices.notErased));
+
+  if (await telling) return tokenHash === undefined ? undefined : settleSignOut(tokenHash);
+  const { notice } = getState().session;
+  if (!notice || notice.passing) {
+    dispatch(noticeChanged(tokenHash ? notices.backendNotTold : notices.backendNeverTold));
+  }
 };

@@ -1,6 +1,8 @@
 import type {
   App,
   AppDetail,
+  BrowserFinish,
+  BrowserStart,
   CodeAnswer,
   ConsoleClientFrame,
   ConsoleFrame,
@@ -13,6 +15,7 @@ import type {
   FormationUpdate,
   Health,
   LogFrame,
+  LoginPage,
   Release,
   Session,
   TwoFactorChallenge,
@@ -48,7 +51,13 @@ export interface PlatformApi {
   health(): Promise<Health>;
   signIn(credentials: Credentials): Promise<Session | TwoFactorChallenge>;
   submitCode(answer: CodeAnswer): Promise<Session>;
+  startBrowserSignIn(start: BrowserStart): Promise<LoginPage>;
+  finishBrowserSignIn(finish: BrowserFinish): Promise<Session>;
+
+  // These three outlast a change of connection, and no outcome listener hears of them.
+  healthAt(backendUrl: string): Promise<Health>;
   signOut(): Promise<void>;
+  signOutLate(backendUrl: string, tokenHash: string): Promise<void>;
 
   listApps(): Promise<App[]>;
   getApp(app: string): Promise<AppDetail>;

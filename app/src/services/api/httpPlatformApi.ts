@@ -59,7 +59,13 @@ export function createHttpPlatformApi(newWriteKey: () => string): PlatformApi {
     health: () => call(routes.health),
     signIn: (body) => call(routes.signIn, { body }),
     submitCode: (body) => call(routes.submitCode, { body }),
-    signOut: () => call(routes.signOut),
+    startBrowserSignIn: (body) => call(routes.startBrowserSignIn, { body }),
+    finishBrowserSignIn: (body) => call(routes.finishBrowserSignIn, { body }),
+
+    healthAt: (backendUrl) => callRoute({ backendUrl }, routes.health, {}, newWriteKey),
+    signOut: () => callRoute(connection, routes.signOut, {}, newWriteKey),
+    signOutLate: (backendUrl, tokenHash) =>
+      callRoute({ backendUrl }, routes.signOutLate, { body: { tokenHash } }, newWriteKey),
 
     listApps: () => call(routes.listApps),
     getApp: (app) => call(routes.getApp, { app }),

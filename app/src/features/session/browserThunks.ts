@@ -1,0 +1,67 @@
+import { BROWSER_RETURN_PATH } from '@heroku-management/contract';
+import { randomUUID } from 'expo-crypto';
+import { ApiError } from '../../services/api/ApiError';
+import { openLoginPage, returnAddress } from '../../services/loginBrowser';
+import { sha256 } from '../../services/sha256';
+import type { AppThunk } from '../../store/hooks';
+import { notices } from './notices';
+import { keepPending, pendingSignIn } from './pendingSignIn';
+import { noticeChanged } from './sessionSlice';
+import { beginSession } from './sessionThunks';
+import { runStep } from './signInThunks';
+
+export const isBrowserReturn = (path: string): boolean => path.startsWith(`${BROWSER_RETURN_PATH}?`);
+
+const failWith = (message: string) => (): never => {
+  throw new ApiError({ kind: 'internal', message });
+};
+
+export const continueInBrowser = (): AppThunk => async (dispatch, _, api) => {
+  await dispatch(
+    runStep('browser', async () => {
+      const verifier = randomUUID() + randomUUID();
+      const { url } = await api.startBrowserSignIn({
+        verifierHash: await sha256(verifier),
+        returnTo: returnAddress,
+      });
+      await dispatch(keepPending({ verifier })).catch(
+        failWith('This device’s secure storage refused to save the sign-in. Try again, or use an API key.'),
+      );
+      const path = await openLoginPage(url).catch(
+        failWith('No browser could be opened. Use an API key instead.'),
+      );
+      if (path) await dispatch(finishInBrowser(path));
+    }),
+  );
+};
+
+/** Any app or page can open this link, so it acts only while signed out, and only with this device's verifier. */
+export const finishInBrowser =
+  (path: string): AppThunk =>
+  async (dispatch, getState, api) => {
+    if (!isBrowserReturn(path) || getState().session.status !== 'signedOut') return;
+    const query = new URL(path, 'https://localhost').searchParams;
+    const ticket = query.get('ticket');
+    if (!ticket) {
+      dispatch(
+        noticeChanged(query.get('error') === 'denied' ? notices.browserDenied : notices.browserFailed),
+      );
+      return;
+    }
+    await dispatch(
+      runStep('ticket', async () => {
+        const { value: pending } = await pendingSignIn.read();
+        if (
+          !pending ||
+          pending.backendUrl !== getState().session.backendUrl ||
+          !('verifier' in pending.step)
+        ) {
+          dispatch(noticeChanged(notices.begunElsewhere));
+          return;
+        }
+        await dispatch(
+          beginSession(await api.finishBrowserSignIn({ ticket, verifier: pending.step.verifier })),
+        );
+      }),
+    );
+  };
