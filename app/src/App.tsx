@@ -1,18 +1,18 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ConfirmProvider } from './components/Confirm';
+import { KeyboardProvider } from './components/keyboard';
+import { SheetHost } from './components/Sheet';
 import { Toasts } from './components/Toasts';
 import { Shell } from './navigation/Shell';
 import { SignInStack } from './navigation/SignInStack';
 import { PlatformApiContext } from './services/api/context';
 import type { PlatformApi } from './services/api/PlatformApi';
 import { useFontsReady } from './services/useFontsReady';
+import { useWindowChrome } from './services/useWindowChrome';
 import type { AppStore } from './store/createStore';
 import { useAppSelector } from './store/hooks';
 import { startApp } from './store/startApp';
@@ -23,13 +23,11 @@ export function App({ api, store }: { api: PlatformApi; store: AppStore }): Reac
   return (
     <Provider store={store}>
       <PlatformApiContext value={api}>
-        <GestureHandlerRootView>
-          <SafeAreaProvider>
-            <KeyboardProvider>
-              <Window />
-            </KeyboardProvider>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <Window />
+          </KeyboardProvider>
+        </SafeAreaProvider>
       </PlatformApiContext>
     </Provider>
   );
@@ -39,13 +37,14 @@ function Window(): ReactNode {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = useAppSelector((state) => state.preferences.colorScheme) ?? systemScheme;
   const status = useAppSelector((state) => state.session.status);
-  const fontsReady = useFontsReady();
+  const isReady = useFontsReady() && status !== 'restoring';
+  useWindowChrome(scheme, isReady);
   const { top, left, right } = useSafeAreaInsets();
 
   return (
     <SchemeContext value={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <BottomSheetModalProvider>
+      <SheetHost>
         <View
           style={{
             flex: 1,
@@ -55,14 +54,14 @@ function Window(): ReactNode {
             backgroundColor: palettes[scheme].page,
           }}
         >
-          {fontsReady && status !== 'restoring' && (
+          {isReady && (
             // Keyed, so that a question does not outlive the session that it was asked in.
             <ConfirmProvider key={status}>
               {status === 'signedIn' ? <Shell /> : <SignInStack />}
             </ConfirmProvider>
           )}
         </View>
-      </BottomSheetModalProvider>
+      </SheetHost>
       <Toasts />
     </SchemeContext>
   );

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { usePalette } from '../theme';
+import { mark } from '../theme/mark';
 
-/** The app's mark: a prompt whose cursor is a pulse. */
 export function Mark({ size }: { size: number }): ReactNode {
   const { accent, onAccent } = usePalette();
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 48 48">
-      <Rect width={48} height={48} rx={11} fill={accent} />
+    <Svg aria-hidden width={size} height={size} viewBox={`0 0 ${mark.side} ${mark.side}`}>
+      <Rect width={mark.side} height={mark.side} rx={mark.cornerRadius} fill={accent} />
       <Path
-        d="M10 16l8 8-8 8M21 32h4l4-14 4 14h5"
+        d={mark.path}
         fill="none"
         stroke={onAccent}
-        strokeWidth={3.5}
+        strokeWidth={mark.strokeWidth}
         strokeLinecap="round"
         strokeLinejoin="round"
       />

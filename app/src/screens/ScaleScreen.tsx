@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
+import { KeyboardAwareScrollView } from '../components/keyboard';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { Text } from '../components/Text';
 import { useColumnStyle } from '../components/useColumnStyle';

@@ -1,8 +1,8 @@
 import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
+import { KeyboardAwareScrollView } from '../../components/keyboard';
 import { Mark } from '../../components/Mark';
 import { Text } from '../../components/Text';
 import { useColumnStyle } from '../../components/useColumnStyle';
