@@ -15,7 +15,12 @@ const steps: Record<string, (extra: string[]) => Promise<unknown>> = {
       runTool('prettier', ['--check', '--log-level', 'warn', '.']),
       runTool('depcruise', codeFolders),
     ]),
-  types: () => Promise.all([runTool('tsc', []), runTool('tsc', ['-p', 'app'])]),
+  types: () =>
+    Promise.all([
+      runTool('tsc', []),
+      runTool('tsc', ['-p', 'app']),
+      runTool('tsc', ['-p', 'app/serviceWorker']),
+    ]),
   async bundles() {
     await ensureWebBuild();
     await exportApp('ios', path.join(root, 'dist/ios'));

@@ -6,3 +6,4 @@ export * from './logs.ts';
 export * from './routes.ts';
 export * from './session.ts';
 export * from './sockets.ts';
+export * from './webPaths.ts';

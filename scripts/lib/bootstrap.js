@@ -1,9 +1,10 @@
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 
-export const root = path.resolve(import.meta.dirname, '../..');
+export const root = path.resolve(fileURLToPath(import.meta.url), '../../..');
 
 /** Keeps the build tools from phoning home or waiting for a network. */
 export const offlineEnv = {
@@ -64,6 +65,32 @@ export function installFromConda(name, packageSpec, advice) {
   return path.join(prefix, 'bin');
 }
 
+/** Returns a Node that is new enough: this one, or else one under .tools/, which then comes first on PATH. */
+export function ensureNode() {
+  const [major = 0, minor = 0] = process.versions.node.split('.').map(Number);
+  if (major > 24 || (major === 24 && minor >= 5)) return process.execPath;
+
+  const advice =
+    `Heroku Management needs Node 24.5 or newer, and this is Node ${process.versions.node}. ` +
+    'Install it from https://nodejs.org, or with: nvm install 24';
+  const bin = installFromConda('node', 'nodejs=24', advice);
+  putOnPath(bin);
+  return path.join(bin, 'node');
+}
+
+/**
+ * Runs a program in this one's stead: it gets the signals, and gives the exit code.
+ * @param {string} program
+ * @param {string[]} programArguments
+ */
+export function handOver(program, programArguments) {
+  const child = spawn(program, programArguments, { stdio: 'inherit' });
+  for (const signal of /** @type {const} */ (['SIGINT', 'SIGTERM', 'SIGHUP'])) {
+    process.on(signal, () => child.kill(signal));
+  }
+  child.on('exit', (code) => process.exit(code ?? 1));
+}
+
 /** @param {string} folder A folder with a lockfile. */
 export function ensurePackages(folder = root) {
   const stamp = path.join(folder, 'node_modules/.installed');
@@ -82,6 +109,9 @@ export function ensurePackages(folder = root) {
       '--include=dev',
       '--ignore-scripts',
       '--loglevel=error',
+      // An outer `npm install --global` or `npm pack --dry-run` hands its flags down.
+      '--no-global',
+      '--no-dry-run',
     ])
   ) {
     stopWith(`The packages did not install. Run: npm ci --prefix ${folder}`);

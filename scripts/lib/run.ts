@@ -6,6 +6,8 @@ import { root } from './bootstrap.js';
 interface RunOptions {
   folder?: string;
   env?: NodeJS.ProcessEnv;
+  /** Takes the place of ending this process on a failure. */
+  onExit?: (code: number) => void;
 }
 
 /** Runs a command of an installed package (or one at an absolute path), and ends this process if it fails. */
@@ -23,5 +25,6 @@ export async function runTool(
   process.once('SIGTERM', stop).once('exit', stop);
   const [code] = (await once(child, 'exit')) as [number | null];
   process.off('SIGTERM', stop).off('exit', stop);
-  if (code !== 0) process.exit(code ?? 1);
+  if (options.onExit) options.onExit(code ?? 0);
+  else if (code !== 0) process.exit(code ?? 1);
 }

@@ -2,7 +2,7 @@
 export function closeOnSignal(close: () => Promise<void>): void {
   let closing: Promise<void> | undefined;
   const onSignal = (): void => {
-    closing ??= close().then(() => process.exit(0));
+    closing ??= close().then(() => process.exit());
   };
   process.on('SIGINT', onSignal).on('SIGTERM', onSignal).on('SIGHUP', onSignal);
 }

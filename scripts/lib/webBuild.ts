@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto';
-import { existsSync, globSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, globSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { root } from './bootstrap.js';
 import { runTool } from './run.ts';
 import { buildTerminalPage } from './terminalBuild.ts';
+import { precompress, writeServiceWorker } from './webFiles.ts';
 
 export const webRoot = path.join(root, 'dist/web');
 const stamp = path.join(root, 'dist/web.hash');
@@ -11,7 +12,7 @@ const stamp = path.join(root, 'dist/web.hash');
 const inputs = [
   'package*.json',
   'app/*.{ts,js,json}',
-  '{app/{src,terminal,assets,public},contract/src,scripts/lib}/**/*.*',
+  '{app/{src,terminal,serviceWorker,assets,public},contract/src,scripts/lib}/**/*.*',
 ];
 
 function hashInputs(): string {
@@ -37,6 +38,10 @@ export async function exportApp(platform: 'web' | 'ios' | 'android', output: str
 export async function ensureWebBuild(): Promise<void> {
   const sourceHash = hashInputs();
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === sourceHash) return;
+  rmSync(stamp, { force: true });
   await exportApp('web', webRoot);
+  rmSync(path.join(webRoot, 'metadata.json'));
+  writeServiceWorker(webRoot);
+  await precompress(webRoot, 'quick');
   writeFileSync(stamp, sourceHash);
 }

@@ -1,5 +1,6 @@
 import { ConfigError, readConfig } from './config.ts';
 import { describeOAuthSetup } from './session/browserSignIn.ts';
+import { drawQrCode } from './qrCode.ts';
 import { startBackend, type RunningBackend, type StartOptions } from './start.ts';
 
 interface RunOptions extends StartOptions {
@@ -20,6 +21,11 @@ export async function runBackend({ webRoot, ...options }: RunOptions = {}): Prom
     const elsewhere = config.publicUrl ? ` (listening on ${backend.url})` : '';
     console.log(`Heroku Management is at ${config.publicUrl ?? backend.url}${elsewhere}`);
     if (!config.oauth) console.log(describeOAuthSetup(config.publicUrl ?? backend.url));
+    if (webRoot && config.publicUrl?.startsWith('https:')) {
+      console.log(
+        `Scan this with a phone, then add the page to its home screen.\n${drawQrCode(config.publicUrl)}`,
+      );
+    }
     return backend;
   } catch (error) {
     if (!(error instanceof ConfigError)) throw error;

@@ -1,9 +1,7 @@
 import path from 'node:path';
 import staticFiles from '@fastify/static';
+import { WEB_APP_PATHS } from '@heroku-management/contract';
 import type { FastifyInstance } from 'fastify';
-
-/** The paths that the app routes itself. `/apps` is the API's. */
-const APP_PATHS = ['/', '/app/*', '/settings', '/sign-in*'];
 
 /** Expo puts a hash of the content in the name of each bundle and asset. */
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
@@ -23,5 +21,5 @@ export async function registerWebApp(http: FastifyInstance, webRoot: string): Pr
       reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
     },
   });
-  for (const url of APP_PATHS) http.get(url, (_request, reply) => reply.sendFile('index.html'));
+  for (const url of WEB_APP_PATHS) http.get(url, (_request, reply) => reply.sendFile('index.html'));
 }
