@@ -32,6 +32,8 @@ const steps: Record<string, (extra: string[]) => Promise<unknown>> = {
     ensureOldRuby();
     ensureRedis();
     ensureHerokuCli();
+    // Several tests need it, and would otherwise build it over each other.
+    await ensureWebBuild();
     await runTool('vitest', ['run', ...extra]);
   },
   async browser(extra) {
