@@ -142,34 +142,55 @@ describe('installed from the packed file', () => {
   });
 });
 
-describe('a fresh repository of these files', () => {
-  const cwd = path.join(scratch.path, 'repository');
-  beforeAll(async () => {
-    const { stdout } = await run('git', ['ls-files', '-zco', '--exclude-standard'], { cwd: root });
-    const files = stdout.split('\0').filter((file) => file && existsSync(path.join(root, file)));
-    for (const file of files) cpSync(path.join(root, file), path.join(cwd, file));
-    const identity = [
-      '-c',
-      'user.name=Test',
-      '-c',
-      'user.email=test@example.com',
-      '-c',
-      'commit.gpgsign=false',
-    ];
-    for (const words of [['init'], ['add', '.'], [...identity, 'commit', '-qnm', 'Test']])
-      await run('git', words, { cwd });
-  });
+async function commitAll(cwd) {
+  const identity = [
+    '-c',
+    'user.name=Test',
+    '-c',
+    'user.email=test@example.com',
+    '-c',
+    'commit.gpgsign=false',
+  ];
+  for (const words of [['init'], ['add', '.'], [...identity, 'commit', '-qnm', 'Test']])
+    await run('git', words, { cwd });
+}
 
-  test('installs from its git URL, and runs the product', { timeout: INSTALL_MS }, async () => {
-    await expectToRunProduct([await install('from-git', `git+file://${cwd}`)]);
-  });
-
-  test('builds nothing on a plain npm install', async () => {
-    const env = { ...userEnv, npm_command: 'install', npm_config_local_prefix: cwd };
-    expect(await run(process.execPath, ['scripts/prepare.js'], { cwd, env })).toEqual({
-      stdout: '',
-      stderr: '',
-    });
-    expect(existsSync(path.join(cwd, 'dist'))).toBe(false);
-  });
+test('installed from a git URL, it runs the product', { timeout: INSTALL_MS }, async () => {
+  const repository = path.join(scratch.path, 'repository');
+  const { stdout } = await run('git', ['ls-files', '-zco', '--exclude-standard'], { cwd: root });
+  const files = stdout.split('\0').filter((file) => file && existsSync(path.join(root, file)));
+  for (const file of files) cpSync(path.join(root, file), path.join(repository, file));
+  await commitAll(repository);
+  await expectToRunProduct([await install('from-git', `git+file://${repository}`)]);
 });
+
+test(
+  'a plain npm install builds nothing, and a global one from git is whole',
+  { timeout: INSTALL_MS },
+  async () => {
+    // The real scripts, around a build that only leaves a mark.
+    const cwd = path.join(scratch.path, 'light');
+    const { workspaces, devDependencies, ...light } = manifest;
+    cpSync(path.join(root, 'scripts'), path.join(cwd, 'scripts'), { recursive: true });
+    writeFileSync(path.join(cwd, 'package.json'), JSON.stringify(light));
+    writeFileSync(
+      path.join(cwd, 'scripts/launch.js'),
+      "import fs from 'node:fs'; fs.cpSync('package.json', 'dist/package/built');",
+    );
+    await commitAll(cwd);
+
+    await run('npm', ['install', '--no-audit'], { cwd, env: userEnv });
+    expect(existsSync(path.join(cwd, 'dist'))).toBe(false);
+
+    const prefix = path.join(scratch.path, 'global');
+    await run('npm', ['install', '--global', '--prefix', prefix, `git+file://${cwd}`], {
+      cwd: scratch.path,
+      env: userEnv,
+    });
+    expect(existsSync(path.join(prefix, 'lib/node_modules/heroku-management/dist/package/built'))).toBe(true);
+    const { stdout } = await run(path.join(prefix, 'bin/heroku-management'), ['--version'], {
+      env: settings,
+    });
+    expect(stdout).toBe(`${manifest.version}\n`);
+  },
+);
