@@ -3,6 +3,7 @@ import { appsSlice } from '../features/apps/appsSlice';
 import { connectivitySlice } from '../features/connectivity/connectivitySlice';
 import { costNoticeSlice } from '../features/console/costNoticeSlice';
 import { recentCommandsSlice } from '../features/console/recentCommandsSlice';
+import { logsSlice } from '../features/logs/logsSlice';
 import { releasesSlice } from '../features/releases/releasesSlice';
 import { requestsSlice } from '../features/requests/requestsSlice';
 import { accountForgotten, sessionSlice } from '../features/session/sessionSlice';
@@ -13,6 +14,7 @@ const allSlices = combineSlices(
   appsSlice,
   connectivitySlice,
   costNoticeSlice,
+  logsSlice,
   placeSlice,
   preferencesSlice,
   recentCommandsSlice,

@@ -2,6 +2,12 @@ export type ColorScheme = 'light' | 'dark';
 
 export type Tone = 'neutral' | 'caution' | 'danger' | 'healthy';
 
+/** The colours of log text: by its role, by its source, and for a terminal's own colours. */
+export type LogInk =
+  | ('plain' | 'strong' | 'faint' | 'error')
+  | ('app' | 'router' | 'platform')
+  | ('red' | 'green' | 'yellow' | 'blue' | 'magenta' | 'cyan');
+
 /** Every pair of text and ground named here has a contrast of at least 4.5. */
 export interface Palette {
   page: string;
@@ -20,6 +26,8 @@ export interface Palette {
   terminal: { background: string; foreground: string; cursor: string; selection: string; ansi: string[] };
   /** `text` reads on `fill`, and on the page and cards too. `dot` is for marks that carry no text. */
   tones: Record<Tone, { text: string; fill: string; dot: string }>;
+  /** Each ink reads on the page, on a card and on `errorGround`. */
+  log: { inks: Record<LogInk, string>; errorGround: string; hit: string; onHit: string };
 }
 
 export const palettes: Record<ColorScheme, Palette> = {
@@ -49,6 +57,26 @@ export const palettes: Record<ColorScheme, Palette> = {
       danger: { text: '#B91C1C', fill: '#FEE2E2', dot: '#DC2626' },
       healthy: { text: '#166534', fill: '#DCFCE7', dot: '#16A34A' },
     },
+    log: {
+      inks: {
+        plain: '#1F2937',
+        strong: '#000000',
+        faint: '#636A77',
+        error: '#991B1B',
+        app: '#0E7490',
+        router: '#1E40AF',
+        platform: '#6B21A8',
+        red: '#B91C1C',
+        green: '#166534',
+        yellow: '#854D0E',
+        blue: '#1D4ED8',
+        magenta: '#A21CAF',
+        cyan: '#0E7490',
+      },
+      errorGround: '#FDECEC',
+      hit: '#FDE047',
+      onHit: '#111827',
+    },
   },
   dark: {
     page: '#121212',
@@ -75,6 +103,26 @@ export const palettes: Record<ColorScheme, Palette> = {
       caution: { text: '#FBBF24', fill: '#78350F', dot: '#FBBF24' },
       danger: { text: '#FECACA', fill: '#7F1D1D', dot: '#F87171' },
       healthy: { text: '#86EFAC', fill: '#14532D', dot: '#4ADE80' },
+    },
+    log: {
+      inks: {
+        plain: '#D9D9DE',
+        strong: '#FFFFFF',
+        faint: '#90909A',
+        error: '#FECACA',
+        app: '#3DD6DF',
+        router: '#9DBDF5',
+        platform: '#CDB0F5',
+        red: '#F87171',
+        green: '#86EFAC',
+        yellow: '#FCD34D',
+        blue: '#7FB0FA',
+        magenta: '#F0ABFC',
+        cyan: '#67E8F9',
+      },
+      errorGround: '#2C1618',
+      hit: '#FDE047',
+      onHit: '#111827',
     },
   },
 };

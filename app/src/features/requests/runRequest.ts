@@ -6,6 +6,13 @@ const RATE_LIMIT_PAUSE_MS = 10_000;
 
 export type Outcome = { result: 'done' } | { result: 'skipped' } | { result: 'failed'; failure: Failure };
 
+export const restAfterRateLimit =
+  (key: string): AppThunk<void> =>
+  (dispatch) => {
+    dispatch(phaseEntered({ key, phase: 'rateLimited' }));
+    setTimeout(() => dispatch(requestReleased(key)), RATE_LIMIT_PAUSE_MS);
+  };
+
 /**
  * Runs one request at a time for a key, so a double tap sends nothing, and rests the key after a 429.
  * One that the session did not outlive counts as skipped: Sign-in has already said why.
@@ -19,12 +26,8 @@ export const runRequest =
     try {
       failure = await dispatch(request).then(() => undefined, failureOf);
     } finally {
-      if (failure?.kind === 'rate_limited') {
-        dispatch(phaseEntered({ key, phase: 'rateLimited' }));
-        setTimeout(() => dispatch(requestReleased(key)), RATE_LIMIT_PAUSE_MS);
-      } else {
-        dispatch(requestReleased(key));
-      }
+      if (failure?.kind === 'rate_limited') dispatch(restAfterRateLimit(key));
+      else dispatch(requestReleased(key));
     }
     if (!failure) return { result: 'done' };
     return failure.kind === 'session_expired' || failure.kind === 'superseded'

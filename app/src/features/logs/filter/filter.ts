@@ -1,0 +1,72 @@
+import { marksGap, type LogEntry, type LogLine, type LogSource } from '../lines/entry';
+import { isEmptySearch, matchesSearch, type Search } from './search';
+
+export interface LogFilter {
+  source: 'all' | LogSource;
+  errorsOnly: boolean;
+  process: string | undefined;
+}
+
+export const sourceNames = { all: 'All', app: 'App', router: 'Router', platform: 'Platform' } as const;
+
+/** A look at one request or one error code, over the filtered list and regardless of it. */
+export type Focus = { requestId: string } | { code: string };
+
+export interface Selection {
+  entries: readonly LogEntry[];
+  /** How many of them match. The rest are gaps. */
+  matches: number;
+}
+
+export function isFiltering({ source, errorsOnly, process }: LogFilter): boolean {
+  return source !== 'all' || errorsOnly || process !== undefined;
+}
+
+export function applyFilter(all: readonly LogEntry[], filter: LogFilter, search: Search): Selection {
+  const searching = !isEmptySearch(search);
+  const { source, errorsOnly, process } = filter;
+  if (!searching && !isFiltering(filter)) return { entries: all, matches: countLines(all) };
+  return select(
+    all,
+    (line) =>
+      (source === 'all' || line.source === source) &&
+      (!errorsOnly || line.level === 'error' || line.level === 'trace') &&
+      (process === undefined || line.process === process) &&
+      (!searching || matchesSearch(line, search)),
+  );
+}
+
+export function applyFocus(all: readonly LogEntry[], focus: Focus): Selection {
+  return select(all, (line) =>
+    'code' in focus ? line.code === focus.code : line.text.includes(focus.requestId),
+  );
+}
+
+export function countLines(entries: readonly LogEntry[]): number {
+  return entries.reduce((count, { kind }) => count + Number(kind === 'line'), 0);
+}
+
+/** No filter hides a gap, since the missing lines might have matched. Gaps with no match between show as one. */
+function select(all: readonly LogEntry[], wanted: (line: LogLine) => boolean): Selection {
+  const entries: LogEntry[] = [];
+  let matches = 0;
+  let afterGap = false;
+  for (const entry of all) {
+    if (entry.kind === 'line' && wanted(entry)) {
+      entries.push(entry);
+      matches++;
+      afterGap = false;
+    } else if (marksGap(entry)) {
+      if (afterGap) entries[entries.length - 1] = { kind: 'gap', id: entry.id, dropped: undefined };
+      else entries.push(entry);
+      afterGap = true;
+    }
+  }
+  return { entries, matches };
+}
+
+export function processesOf(entries: readonly LogEntry[]): string[] {
+  const names = new Set<string>();
+  for (const entry of entries) if (entry.kind === 'line' && entry.process) names.add(entry.process);
+  return [...names].sort(new Intl.Collator('en', { numeric: true }).compare);
+}
