@@ -4,7 +4,6 @@ import path from 'node:path';
 import { build } from 'esbuild';
 import { root } from './lib/bootstrap.js';
 import { ensureWebBuild, webRoot } from './lib/webBuild.ts';
-import { precompress } from './lib/webFiles.ts';
 
 const output = path.join(root, 'dist/package');
 
@@ -26,21 +25,18 @@ await ensureWebBuild();
 rmSync(output, { recursive: true, force: true });
 cpSync(webRoot, path.join(output, 'web'), { recursive: true });
 
-const [{ metafile }] = await Promise.all([
-  build({
-    absWorkingDir: root,
-    entryPoints: ['server/src/index.ts'],
-    outfile: path.join(output, 'backend.js'),
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    target: 'node24',
-    metafile: true,
-    // The CommonJS libraries in the bundle require Node's own modules.
-    banner: { js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);" },
-  }),
-  precompress(path.join(output, 'web'), 'best'),
-]);
+const { metafile } = await build({
+  absWorkingDir: root,
+  entryPoints: ['server/src/index.ts'],
+  outfile: path.join(output, 'backend.js'),
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node24',
+  metafile: true,
+  // The CommonJS libraries in the bundle require Node's own modules.
+  banner: { js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);" },
+});
 
 const { dependencies } = JSON.parse(readFileSync(path.join(root, 'app/package.json'), 'utf8'));
 const appLibraries = Object.keys(dependencies).flatMap((name) =>

@@ -42,6 +42,6 @@ export async function ensureWebBuild(): Promise<void> {
   await exportApp('web', webRoot);
   rmSync(path.join(webRoot, 'metadata.json'));
   writeServiceWorker(webRoot);
-  await precompress(webRoot, 'quick');
+  await precompress(webRoot);
   writeFileSync(stamp, sourceHash);
 }

@@ -36,9 +36,9 @@ export function writeServiceWorker(webRoot: string): void {
   });
 }
 
-/** Writes name.br and name.gz beside each file that gains from it. Brotli's best quality takes ten times as long. */
-export async function precompress(webRoot: string, effort: 'quick' | 'best'): Promise<void> {
-  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: effort === 'best' ? 11 : 9 };
+/** Writes name.br and name.gz beside each file that gains from it. Brotli's 11 takes three times as long for 2% more. */
+export async function precompress(webRoot: string): Promise<void> {
+  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: 10 };
   const files = globSync('**/*.{html,js,css,ttf,svg,webmanifest}', { cwd: webRoot });
   await Promise.all(
     files.map(async (name) => {
