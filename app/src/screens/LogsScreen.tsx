@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView } from '../components/keyboard';
 import { EndedBanner } from '../features/logs/bar/EndedBanner';
 import { LogBar } from '../features/logs/bar/LogBar';
 import { FilterChips, FocusChip, SearchRow } from '../features/logs/bar/Narrowing';

@@ -17,6 +17,7 @@ export class Splicer {
   readonly #settleMs: number;
   /** The cursor's place, until a connection has been joined to it. */
   #start?: Place;
+  #resumed = false;
   #seeker?: Seeker;
   #quiet?: NodeJS.Timeout;
   #limit?: NodeJS.Timeout;
@@ -28,7 +29,8 @@ export class Splicer {
 
   /** For the first connection of a socket that goes on from another. */
   resumeAt(place: Place, history: boolean): void {
-    if (history) this.#start = place;
+    this.#resumed = true;
+    this.#start = place;
     this.rejoin(history, 0);
   }
 
@@ -36,7 +38,7 @@ export class Splicer {
   rejoin(history: boolean, ahead: number): void {
     this.suspend();
     if (!history) this.#join({ gap: true, lines: [], trail: new Trail() });
-    else if (this.#start || this.delivered > 0) this.#seek(HISTORY_LINES + ahead);
+    else if (this.#resumed || this.delivered > 0) this.#seek(HISTORY_LINES + ahead);
   }
 
   /** For a new connection that was read beside the old one. */

@@ -19,13 +19,13 @@ describe.each([
   [PLAIN, (line) => `${line}\n\0`],
   [SSE, (line) => `id: 7\ndata: ${line}\n\n:\n\n`],
 ])('%s', (contentType, frame) => {
-  test('gives the same lines however the bytes are cut', () => {
+  test('gives the same lines however the bytes are cut', async () => {
     const line = fc
       .string({
         unit: fc.oneof(fc.constantFrom(' ', ':', '\r', '\t', 'data:', '🚚'), fc.string({ unit: 'binary' })),
       })
       .map((text) => `t${text.replace(/[\0\n]/g, '')} `);
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(line), fc.array(fc.nat()), (lines, cuts) => {
         expect(decode(contentType, ...cutAt(Buffer.from(lines.map(frame).join('')), cuts))).toEqual(lines);
       }),
@@ -33,9 +33,9 @@ describe.each([
     );
   });
 
-  test('makes only whole, well-formed lines out of any bytes', () => {
+  test('makes only whole, well-formed lines out of any bytes', async () => {
     const piece = fc.oneof(fc.uint8Array(), fc.constantFrom('data:', '\n', '\n\n', '\r\n', '\0'));
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(piece, { maxLength: 40 }), (chunks) => {
         for (const line of decode(contentType, ...chunks)) {
           expect(line).toMatch(/^[^\0\n]+$/);

@@ -4,6 +4,7 @@ import { ApiError } from '../../errors.ts';
 import { getAppRuntime } from '../apps.ts';
 import { herokuPath, type HerokuClient } from '../client.ts';
 import { HerokuRefusal } from '../errors.ts';
+import { pacedConnector } from '../pacedConnector.ts';
 import { checkHerokuUrl } from '../urls.ts';
 import type { LogConnection, OpenLog } from './connection.ts';
 import { createLineDecoder, type LineDecoder } from './lineDecoder.ts';
@@ -19,7 +20,7 @@ export class LogSessions {
   constructor(apiUrl: string, deadlineMs: number) {
     this.#apiUrl = apiUrl;
     this.#deadlineMs = deadlineMs;
-    this.#agent = new Agent({ connectTimeout: deadlineMs, bodyTimeout: 0, allowH2: false });
+    this.#agent = new Agent({ connect: pacedConnector(deadlineMs), bodyTimeout: 0 });
   }
 
   forApp(heroku: HerokuClient, app: string): OpenLog {
