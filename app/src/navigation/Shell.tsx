@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { EmptyState } from '../components/EmptyState';
 import { AppDetailScreen } from '../screens/AppDetailScreen';
 import { AppsScreen } from '../screens/AppsScreen';
+import { LogsScreen } from '../screens/LogsScreen';
 import { ReleasesScreen } from '../screens/ReleasesScreen';
 import { ScaleScreen } from '../screens/ScaleScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -17,7 +18,6 @@ import { screenShown } from './placeSlice';
 import { linkConfig, pathOfState, placeAt, stateForPath, type Place, type ShellRoutes } from './routes';
 import { useNavigationTheme } from './useNavigationTheme';
 
-const LogsScreen = lazy(async () => ({ default: (await import('../screens/LogsScreen')).LogsScreen }));
 const ConsoleScreen = lazy(async () => ({
   default: (await import('../screens/ConsoleScreen')).ConsoleScreen,
 }));

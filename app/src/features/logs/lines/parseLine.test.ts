@@ -1,0 +1,92 @@
+import { readFileSync } from 'node:fs';
+import { ansiRuns } from './ansi';
+import { BUFFER_LINES, withGap, withLines } from './buffer';
+import { describeGap, emptyBuffer, marksGap } from './entry';
+import { fieldsOf, indentedJson, plainText, requestIdOf } from './fields';
+import { parseLine } from './parseLine';
+
+const samples = readFileSync('testing/herokuLogLines.txt', 'utf8').split('\n').filter(Boolean);
+const parse = (raw) => parseLine(raw, 0, 0);
+const from = (origin, text) => parse(`2026-03-14T03:07:01.137911+00:00 ${origin}: ${text}`);
+
+test('classes every sample line', () => {
+  // Model-labelled, in the file's order: a source, then each line's level and code.
+  const labels = [
+    'router: info, error, error H12, error H10, error H14, warning H27, warning H80',
+    'app: info, info, info, info, error, error, error, info, trace, trace, error, info, info',
+    'platform: info, info, info, info, info',
+    'app: info',
+    'platform: info, error R10, error, warning, error R14, error R15, warning, error R12, info, info',
+    'platform: info, info, info, error R16, info, info, info, info, info, info, info, info',
+    'platform: info, info, info, info, warning L10, warning L11',
+  ].flatMap((group) => {
+    const [source, levels] = group.split(': ');
+    return levels.split(', ').map((level) => `${source} ${level}`);
+  });
+  const lines = samples.map(parse);
+  expect(lines.map(({ source, level, code }) => [source, level, code].join(' ').trim())).toEqual(labels);
+  expect(lines.filter(marksGap).map(describeGap)).toEqual([
+    'A log drain lost 14 lines (L10)',
+    'Heroku dropped 640 lines (L11)',
+  ]);
+});
+
+test.each([
+  ['app[api.1]', 'a process of the user’s own', 'app info'],
+  ['app[heroku-router]', 'at=error code=H12 status=503', 'router error'],
+  ['heroku-runtime[web-1234abcde-123ab]', 'Process exited with status 1', 'platform error'],
+  ['app[log-shuttle]', 'Error L12: 222 messages dropped since then.', 'platform warning'],
+  ['heroku[router]', 'at=info path="/error" fwd="x at=error status=500" status=200', 'router info'],
+  ['app[web.1]', 'INFO -- : Rendered errors/show.html.erb, ERROR count 0', 'app info'],
+  ['app[web.1]', 'time=now level=warn msg=slow', 'app warning'],
+  ['app[web.1]', '{"severity":"ERROR","message":"no"}', 'app error'],
+  ['app[web.1]', 'ActiveRecord::RecordNotFound (Couldn’t find Order):', 'app error'],
+  ['app[web.1]', 'TypeError: x is not a function', 'app error'],
+  ['app[web.1]', '    at handle (/app/index.js:3:9)', 'app trace'],
+  ['app[web.1]', '  File "/app/main.py", line 3, in <module>', 'app trace'],
+])('%s: %s is %s', (origin, text, expected) => {
+  const { source, level } = from(origin, text);
+  expect(`${source} ${level}`).toBe(expected);
+});
+
+test('keeps a line of unknown shape whole', () => {
+  expect(parse(' no stamp here')).toMatchObject({ text: ' no stamp here', time: '', source: 'app' });
+});
+
+test('draws colours, and drops every other escape', () => {
+  const { text, coloured } = from(
+    'app[web.1]',
+    '\x1b[2K\x1b]0;title\x07\x1b[1;31mred\x1b[0m\x1b(B \x1b[38;5;34mgreen\x1b[m\r50%\x07\u202e\r\x1b[3',
+  );
+  expect(text).toMatch(/^red green 50% ?$/);
+  expect(ansiRuns(coloured).flatMap(({ text, hue }) => (hue ? `${text}=${hue}` : []))).toEqual([
+    'red=red',
+    'green=green',
+  ]);
+});
+
+test('lays out fields and JSON without changing a value', () => {
+  const fields = Object.fromEntries(fieldsOf(parse(samples[3]).text));
+  expect(fields).toMatchObject({ desc: 'App crashed', dyno: '', status: '503' });
+  expect(fieldsOf('WHERE a=1 is only a sentence')).toEqual([]);
+  expect(indentedJson('{"id":12345678901234567890,"2":["a,b"],"1":{}}')).toBe(
+    '{\n  "id": 12345678901234567890,\n  "2": [\n    "a,b"\n  ],\n  "1": {}\n}',
+  );
+  expect(indentedJson('{"order"=>1}')).toBeUndefined();
+});
+
+test('finds a request’s id in the router’s line, a Rails tag and JSON', () => {
+  const id = '00000000-0000-4000-8000-000000000003';
+  const lines = [parse(samples[1]), parse(samples[7]), from('app[web.1]', `{"requestId":"${id}"}`)];
+  expect(lines.map(requestIdOf)).toEqual([id, id, id]);
+  expect(plainText(lines[0])).toBe(samples[1]);
+});
+
+test('the buffer keeps the newest 5,000 entries, and joins gaps in a row', () => {
+  const numbers = Array.from({ length: BUFFER_LINES + 10 }, (_, index) => `${index}`);
+  const full = withLines(emptyBuffer, numbers, 0);
+  const { entries, received } = withLines(withGap(withGap(full, 2), 3), ['last'], 0);
+  expect([entries.length, entries[0].text, received]).toEqual([BUFFER_LINES, '12', BUFFER_LINES + 11]);
+  expect(entries.slice(-2)).toMatchObject([{ kind: 'gap', dropped: 5 }, { text: 'last' }]);
+  expect(full.entries[0].text).toBe('10');
+});

@@ -1,0 +1,105 @@
+import { displayedText, matchesSearch, parseSearch } from '../filter/search';
+import { fieldsOf, indentedJson, requestIdOf } from '../lines/fields';
+import { parseLine } from '../lines/parseLine';
+import { pageWindow } from './pages';
+import { createFormatter } from './pieces';
+
+const from = (origin, text) => parseLine(`2026-03-14T03:07:01+00:00 ${origin}: ${text}`, 0, 0);
+const format = (line, query = '', narrow = true) => createFormatter(parseSearch(query).wanted, narrow)(line);
+const textOf = (pieces) => pieces.map(({ text }) => text).join('');
+const hitsOf = (pieces) => pieces.flatMap(({ text, ink }) => (ink === 'hit' ? text : []));
+
+test.each([
+  ['ORDER load', true],
+  ['  web.1  (1.4ms) ', true],
+  ['“order load”', true],
+  ['"load order"', false],
+  ['"order lo', true],
+  ['"id"=$1', true],
+  ['order -select', false],
+  ['order -', true],
+  ['-"no such phrase"', true],
+  ['i̇x', false],
+  ['istanbul', true],
+  ['.*', false],
+  ['[36m', false],
+])('searching for %s gives %s', (query, expected) => {
+  const line = from('app[web.1]', 'İstanbul - \x1b[36mOrder\x1b[0m Load (1.4ms) SELECT "id"=$1');
+  expect(matchesSearch(line, parseSearch(query))).toBe(expected);
+});
+
+test('a hit is marked across a change of colour', () => {
+  expect(hitsOf(format(from('app[web.1]', 'İ \x1b[36mOrder\x1b[0m Load'), '"der lo"'))).toEqual(['der Lo']);
+});
+
+test('a narrow row folds the router’s routine fields, but for one with a hit', () => {
+  const line = from(
+    'heroku[router]',
+    'at=info method=GET path="/" host=a.example.com fwd="203.0.113.7" status=200',
+  );
+  expect(textOf(format(line))).toMatch(/ router method=GET path="\/" status=200 …$/);
+  expect(textOf(format(line, '113.7'))).toContain('path="/" fwd="203.0.113.7" status');
+  expect(textOf(format(line, '', false))).toBe(displayedText(line));
+});
+
+test('a long line is clamped around its hit', () => {
+  const line = from('app[web.1]', `${'🚚'.repeat(2000)}needle${'x'.repeat(2000)}`);
+  const pieces = format(line, 'needle');
+  expect(hitsOf(pieces)).toEqual(['needle']);
+  expect(textOf(pieces).length).toBeLessThan(400);
+  expect(textOf(pieces).isWellFormed()).toBe(true);
+});
+
+test('any line is drawn as its own text, with no control character', () => {
+  const parts = [
+    '\x1b',
+    '\x1b[',
+    '\x1b]',
+    '31',
+    ';',
+    'm',
+    '38;5;',
+    '\x07',
+    '\r',
+    '\x9b',
+    '"',
+    '\\',
+    '{',
+    '}',
+    ' ',
+    'a=',
+    'ab',
+    'İ',
+    '🚚',
+    '[',
+    ']',
+    'Error',
+    ':',
+    '\u2028',
+  ];
+  let seed = 7;
+  const next = (below) => (seed = (seed * 48271) % 2147483647) % below;
+  for (let run = 0; run < 3000; run++) {
+    const text = Array.from({ length: next(30) }, () => parts[next(parts.length)]).join('');
+    const line =
+      run % 4
+        ? from(['app[web.1]', 'heroku[router]', 'heroku[web.1]'][run % 3], text)
+        : parseLine(text, 0, 0);
+    const pieces = format(line, 'ab m', false);
+    expect(textOf(pieces)).toBe(displayedText(line));
+    expect(line.text).not.toMatch(/\p{Cc}/u);
+    expect(hitsOf(pieces).join('')).toMatch(/^(ab|m)*$/);
+    expect(() => [
+      fieldsOf(line.text),
+      indentedJson(line.text),
+      requestIdOf(line),
+      format(line, text),
+    ]).not.toThrow();
+  }
+});
+
+test('pages far from the screen are replaced by their measured height', () => {
+  const heights = Array(20).fill(100);
+  expect(pageWindow(heights, 550, 100)).toEqual({ first: 4, last: 8, below: 400, above: 1200 });
+  expect(pageWindow(heights, 1900, 100)).toMatchObject({ last: 21, above: 0 });
+});

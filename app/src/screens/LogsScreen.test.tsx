@@ -1,0 +1,64 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { InMemoryPlatformApi } from '../../testing/inMemoryPlatformApi';
+import { renderApp } from '../../testing/renderApp';
+import { reachChanged } from '../features/connectivity/connectivitySlice';
+
+async function openLogs() {
+  const api = new InMemoryPlatformApi();
+  api.emitsLogLines = false;
+  const { store } = await renderApp({ path: '/app/shop/logs', api });
+  await screen.findByText('Live');
+  const socket = () => api.logSockets.at(-1);
+  const push = (frame) => act(async () => socket().push(frame));
+  const write = (text) => push({ type: 'lines', lines: [text], cursor: text });
+  return { api, store, socket, push, write };
+}
+
+const scrollTo = (y) =>
+  fireEvent.scroll(screen.getByTestId('log-list'), { nativeEvent: { contentOffset: { y } } });
+
+test('a native drag holds the lines until the list is back at its end', async () => {
+  const { write } = await openLogs();
+  await write('first');
+  const list = await screen.findByTestId('log-list');
+  for (const event of ['touchStart', 'scrollBeginDrag', 'touchCancel']) await fireEvent(list, event);
+  await write('second');
+  await screen.findByText('Paused · 1 new');
+  await scrollTo(300);
+  await fireEvent(list, 'scrollEndDrag');
+  expect(screen.getByLabelText('Jump to newest')).toBeOnTheScreen();
+  expect(screen.queryByText('second')).toBeNull();
+
+  await scrollTo(0);
+  expect(await screen.findByText('second', {}, { timeout: 10_000 })).toBeOnTheScreen();
+});
+
+test('an ended stream reconnects from its cursor, but not offline or rate limited', async () => {
+  const { api, store, socket, write } = await openLogs();
+  const opened = jest.spyOn(api, 'openLogs');
+  const reconnect = () => screen.getByRole('button', { name: 'Reconnect' });
+  await write('first');
+  await act(async () => store.dispatch(reachChanged('offline')));
+  expect(socket().open).toBe(false);
+  expect(reconnect()).toBeDisabled();
+
+  await act(async () => store.dispatch(reachChanged('online')));
+  await fireEvent.press(reconnect());
+  await screen.findByText('Live');
+  expect(opened).toHaveBeenCalledWith('shop', 'first', expect.anything());
+
+  jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
+  await act(async () => socket().end({ kind: 'rate_limited', message: '' }));
+  expect(reconnect()).toBeDisabled();
+  await act(async () => jest.advanceTimersByTime(10_000));
+  jest.useRealTimers();
+  expect(reconnect()).toBeEnabled();
+});
+
+test('does not read Live while the backend has lost Heroku, and marks a break on Fir before any line', async () => {
+  const { push } = await openLogs();
+  await push({ type: 'link', up: false });
+  expect(screen.getByText('Connecting')).toBeOnTheScreen();
+  await push({ type: 'ready', history: false });
+  expect(screen.getByText('Lines may be missing here')).toBeOnTheScreen();
+});
