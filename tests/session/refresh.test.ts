@@ -105,6 +105,22 @@ test('a log stream renews itself past a refresh', async () => {
   expect(refreshes()).toBe(1);
 });
 
+test('a console goes on past a refresh, and can still be ended', async () => {
+  const { sandbox, session, expire } = await signedIn({ sandbox: { oneOffs: { program: 'echo' } } });
+  const { body } = await session.post('/apps/storefront/console', { command: 'irb', cols: 80, rows: 24 });
+  const socket = await session.socket(body.attachUrl);
+  await socket.frame('output');
+  expire();
+  await session.get('/apps');
+  socket.send({ type: 'input', data: 'still here\r' });
+  await expect.poll(() => socket.frames.map(({ data }) => data ?? '').join('')).toContain('still here');
+
+  expire();
+  expect((await session.delete('/apps/storefront/console')).status).toBe(204);
+  expect((await socket.frame('end')).error).toBeUndefined();
+  expect(sandbox.oneOffs.running()).toEqual([]);
+});
+
 test('sign-out with an expired token still stops the console and revokes', async () => {
   const { sandbox, account, session, expire } = await signedIn({ sandbox: { oneOffs: { program: 'echo' } } });
   await session.post('/apps/storefront/console', { command: 'irb', cols: 80, rows: 24 });

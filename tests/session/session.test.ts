@@ -135,9 +135,7 @@ describe('ALLOWED_ACCOUNTS', () => {
 describe('a session', () => {
   test('is needed for every call but the open ones', async () => {
     const { url, sandbox } = await testStack();
-    for (const route of Object.values(routes).filter(
-      ({ open, path }) => !open && !path.includes('console'),
-    )) {
+    for (const route of Object.values(routes).filter(({ open }) => !open)) {
       for (const token of [undefined, 'x'.repeat(43), sandbox.accounts.twoFactor.apiKey]) {
         const reply = await new Client(url, token).call(
           route.method,

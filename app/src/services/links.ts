@@ -15,7 +15,11 @@ export async function readLaunchPath(): Promise<string | undefined> {
 
 /** Returns the way to stop listening. */
 export function onLinkOpened(listener: (path: string) => void): () => void {
-  const subscription = Linking.addEventListener('url', ({ url }) => listener(pathOf(url)));
+  const subscription = Linking.addEventListener('url', ({ url }) => {
+    // Or it would count as the launch link when Android makes the activity anew.
+    clearInitialURL();
+    listener(pathOf(url));
+  });
   return () => subscription.remove();
 }
 

@@ -5,4 +5,5 @@ export const onLinkOpened =
   (_listener: (path: string) => void): (() => void) =>
   () => {};
 
-export const showInAddressBar = (path: string): void => history.replaceState(null, '', path);
+export const showInAddressBar = (path: string): void =>
+  history.replaceState(null, '', location.origin + path);
