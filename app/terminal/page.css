@@ -46,6 +46,7 @@ body {
   position: absolute;
   top: calc(var(--first-row) * var(--row-height));
   width: 100%;
+  contain: layout style;
   color: transparent;
   line-height: var(--row-height);
   white-space: pre-wrap;

@@ -2,6 +2,7 @@ import { Unicode11Addon } from '@xterm/addon-unicode11';
 import { Terminal, type ITheme } from '@xterm/xterm';
 import { listen, post } from './bridge';
 import { transcript } from './bufferText';
+import { slowFramesInFloods } from './floodFrames';
 import type { TerminalLook, TerminalSize, ToPage } from './messages';
 import { FONT_FAMILY, LINE_HEIGHT, scaleToFit, sizeFor, type Cell } from './sizing';
 import { TextLayer } from './TextLayer';
@@ -15,6 +16,7 @@ const RESET = '\x1bc\x1b[?1047h\x1b[?1047l';
 
 const element = (id: string): HTMLElement => document.getElementById(id)!;
 const scroller = element('scroller');
+const countOutput = slowFramesInFloods();
 
 const terminal = new Terminal({
   allowProposedApi: true,
@@ -82,7 +84,10 @@ function applyLook({ fontSize, colors }: TerminalLook): void {
 
 function write(data: string, replay: boolean, written?: () => void): void {
   // Writes are parsed later and in order, so the switch has to wait in the same queue.
-  terminal.write('', () => (answersQueries = !replay));
+  terminal.write('', () => {
+    answersQueries = !replay;
+    countOutput(data.length);
+  });
   terminal.write(data, written);
 }
 

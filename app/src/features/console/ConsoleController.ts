@@ -13,7 +13,9 @@ import { TerminalLink } from './TerminalLink';
 /** One app's console, from the app's side: it starts or finds the session, holds its socket and feeds the terminal. */
 export class ConsoleController extends Observable<ConsoleState> {
   readonly terminal = new TerminalLink();
-  private readonly feed = new OutputFeed(this.terminal);
+  private readonly feed = new OutputFeed(this.terminal, (offset) =>
+    this.socket?.send({ type: 'ack', offset }),
+  );
   private socket: FrameSocket<ConsoleClientFrame> | undefined;
   /** The start that the user still waits for. */
   private request: Promise<ConsoleSession> | undefined;
@@ -32,7 +34,7 @@ export class ConsoleController extends Observable<ConsoleState> {
     this.isShown = true;
     this.terminal.listen({
       onLoaded: () => this.redraw(),
-      onDrawn: (offset) => this.socket?.send({ type: 'ack', offset }),
+      onDrawn: (offset) => this.feed.drawn(offset),
       onReply: (data) => this.type(data),
     });
     const stopWatching = onForegroundChange((inForeground) => {
