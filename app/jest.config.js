@@ -1,11 +1,18 @@
-const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const untranspiled = 'react-redux|@reduxjs|immer|@sentry|@gorhom|@legendapp|standard-navigation';
+
+const SOURCE_FILES = '\\.[jt]sx?$';
+const [babelJest, babelOptions] = transform[SOURCE_FILES];
 
 module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', './testing/jestSetup.js'],
+  // Jest cannot run the import() that loads a lazy screen.
+  transform: {
+    [SOURCE_FILES]: [babelJest, { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] }],
+  },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${untranspiled}|`),
   ),

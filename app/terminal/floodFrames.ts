@@ -1,9 +1,9 @@
 /** More output than this within one slow frame is a flood, which nobody can read. */
 const FLOOD_LENGTH = 8 * 1024;
-const SLOW_FRAME_MS = 80;
+const SLOW_FRAME_MS = 100;
 
 /**
- * Draws a dozen frames a second during a flood, which leaves the processor to the output and to Ctrl-C.
+ * Draws ten frames a second during a flood, which leaves the processor to the output and to Ctrl-C.
  * xterm.js has no setting for that, so its clock is slowed instead. Returns what to tell of each write's length.
  */
 export function slowFramesInFloods(): (length: number) => void {
@@ -12,7 +12,8 @@ export function slowFramesInFloods(): (length: number) => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let recentLength = 0;
 
-  window.requestAnimationFrame = (callback) => (recentLength > FLOOD_LENGTH ? -held.push(callback) : requestFrame(callback));
+  window.requestAnimationFrame = (callback) =>
+    recentLength > FLOOD_LENGTH ? -held.push(callback) : requestFrame(callback);
 
   function release(): void {
     timer = undefined;

@@ -1,4 +1,4 @@
-/** What the app and the terminal page say to each other. Both travel as JSON text. */
+/** What the app and the terminal page say to each other. */
 
 export interface TerminalSize {
   cols: number;

@@ -37,8 +37,7 @@ body {
   position: absolute;
 }
 
-#screen .xterm-viewport,
-#screen .scrollbar {
+#screen .xterm-viewport {
   display: none;
 }
 

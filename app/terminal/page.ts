@@ -1,9 +1,11 @@
+// First, so that its listener is ahead of xterm.js's.
+import { listen, post } from './bridge';
 import { Unicode11Addon } from '@xterm/addon-unicode11';
 import { Terminal, type ITheme } from '@xterm/xterm';
-import { listen, post } from './bridge';
 import { transcript } from './bufferText';
 import { slowFramesInFloods } from './floodFrames';
 import type { TerminalLook, TerminalSize, ToPage } from './messages';
+import { removeOwnScrolling } from './ownScrolling';
 import { FONT_FAMILY, LINE_HEIGHT, scaleToFit, sizeFor, type Cell } from './sizing';
 import { TextLayer } from './TextLayer';
 import { PADDING, Viewport } from './Viewport';
@@ -131,6 +133,8 @@ function handle(message: ToPage): void {
 // xterm.js measures its cell once, so the font has to be there first.
 void document.fonts.load(`12px ${FONT_FAMILY}`).then(() => {
   terminal.open(element('screen'));
+  removeOwnScrolling(terminal);
+  terminal.textarea?.remove();
   terminal.onData((data) => answersQueries && post({ type: 'reply', data }));
   terminal.onWriteParsed(reportModes);
   new ResizeObserver(fit).observe(scroller);

@@ -99,6 +99,22 @@ test('a socket that draws nothing is dropped, whatever it claims, and the dyno g
   await seen(await client.socket(`${session.attachUrl}?from=${offsetOf(socket)}`), 'done>');
 });
 
+test('Ctrl-C skips a flood that a slow terminal has not drawn, says so, and keeps its end', async () => {
+  const { stack, oneOffs, client } = await setUp();
+  const { socket } = await openAtPrompt(client);
+  const flood = numbered(2 * BACKLOG_LIMIT);
+  oneOffs.print(lastDyno(stack).name, flood);
+  await socket.until(() => offsetOf(socket) >= WINDOW);
+  type(socket, '\x03');
+  socket.ws.on('message', () => socket.send({ type: 'ack', offset: offsetOf(socket) }));
+
+  await seen(socket, `${flood.slice(-8000)}^C\r\nirb(main):001> `);
+  expect(outputOf(socket).length).toBeLessThan(flood.length);
+  const afterGap = socket.frames.slice(socket.frames.findIndex((frame) => frame.type === 'gap'));
+  expect(afterGap.find((frame) => frame.type === 'output')!.data).toMatch(/^\d{7}\n/);
+  expect(offsetOf(socket)).toBe(flood.length + 'irb(main):001> ^C\r\nirb(main):001> '.length);
+});
+
 test('a new socket takes over, and the old one is ended', async () => {
   const { stack, client } = await setUp();
   const { session, socket } = await openAtPrompt(client);

@@ -14,7 +14,7 @@ import {
 } from './support.ts';
 
 test('a console is answered while its dyno boots, drops input until then, and hides Heroku’s address', async () => {
-  const { stack, sandbox, client } = await setUp({ tuning: { herokuDeadlineMs: 5000 } });
+  const { stack, sandbox, client } = await setUp();
   sandbox.setTimings({ oneOffBootMs: Infinity });
   const { session, socket } = await openConsole(client, '  rails console ');
   expect(ConsoleSession.parse(session)).toMatchObject({

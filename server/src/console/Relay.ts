@@ -122,7 +122,7 @@ export class Relay {
     this.#dyno.write(text);
     this.#lastTrafficAt = Date.now();
     this.#prompt.sawInput(text);
-    this.#viewer?.expectEcho();
+    this.#viewer?.typed(text);
   }
 
   #sendStatus(): void {
@@ -145,7 +145,7 @@ export class Relay {
 
   /** Brings the dyno's flow, both timers and the socket's idea of `busy` into line with the present state. */
   #settle(): void {
-    const behind = this.#viewer?.isBehind ?? false;
+    const behind = this.#viewer?.holdsUpDyno ?? false;
     if (behind) this.#dyno?.pause();
     else this.#dyno?.resume();
     this.#stallTimer = keepTimer(this.#stallTimer, behind, this.#times.stallMs, () =>

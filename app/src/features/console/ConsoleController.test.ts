@@ -14,7 +14,7 @@ async function setUp() {
   const controller = new ConsoleController(api, 'shop');
   const toPage = [];
   const fromPage = (message) =>
-    controller.terminal.receive(JSON.stringify(message), (text) => toPage.push(JSON.parse(text)));
+    controller.terminal.receive(JSON.stringify(message), (sent) => toPage.push(sent));
   const hide = controller.show();
   fromPage({ type: 'loaded' });
   await settle();
@@ -79,6 +79,14 @@ test('a console that is being ended is not found open by the next screen', async
   expect(await found).toBeUndefined();
 });
 
+test('a command sent just before the link dropped counts as running', async () => {
+  const { controller, start, drop } = await setUp();
+  await start();
+  controller.type('backfill!\r');
+  await drop();
+  expect(controller.state).toMatchObject({ phase: 'detached', busy: true });
+});
+
 test('nothing typed without a link is sent later', async () => {
   const { api, controller, start, drop } = await setUp();
   await start();
@@ -102,7 +110,7 @@ test('a replay is drawn in silence, and only the query that is still owed is ans
     { type: 'output', data: 'new', offset: 23 },
   );
   expect(toPage.map(({ data, replay }) => [data, replay])).toEqual([
-    [expect.stringContaining('Earlier output is gone'), true],
+    [expect.stringContaining('output is missing'), true],
     ['old\x1b[6n', true],
     ['\x1b[6n', true],
     ['\x1b[6n', false],

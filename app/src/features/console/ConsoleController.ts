@@ -85,7 +85,10 @@ export class ConsoleController extends Observable<ConsoleState> {
 
   /** Whether the text went out. It is never kept for later. */
   type(data: string): boolean {
-    return this.state.phase === 'connected' && (this.socket?.send({ type: 'input', data }) ?? false);
+    if (this.state.phase !== 'connected' || !this.socket?.send({ type: 'input', data })) return false;
+    // The backend will say the same, but the link may drop first.
+    if (data.includes('\r')) this.update({ busy: true });
+    return true;
   }
 
   attach(): void {
@@ -149,7 +152,7 @@ export class ConsoleController extends Observable<ConsoleState> {
 
   private adopt(session: ConsoleSession, startedAt = Date.parse(session.startedAt)): void {
     const phase = session.status === 'connected' ? 'reattaching' : 'booting';
-    this.update({ ...NO_CONSOLE, phase, session, startedAt });
+    this.update({ ...NO_CONSOLE, phase, session, startedAt, busy: phase === 'reattaching' && session.busy });
     this.redraw();
   }
 

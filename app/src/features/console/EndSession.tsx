@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EvenRow } from '../../components/EvenRow';
@@ -63,7 +64,14 @@ export function EndSession({ controller, appName, asked, onAnswered }: EndSessio
         <Button label="Cancel" look="plain" onPress={stay} />
         <ArmedButton label="End session" look="danger" onPress={end} />
       </EvenRow>
-      {leaving && <Button label="Leave it running" look="link" onPress={proceed} />}
+      {leaving && (
+        <View>
+          <Button label="Leave it running" look="link" onPress={proceed} />
+          <Text variant="caption" color="muted" style={{ textAlign: 'center' }}>
+            A command carries on. A console left at its prompt is stopped after a while.
+          </Text>
+        </View>
+      )}
     </Sheet>
   );
 }

@@ -2,13 +2,13 @@ import { CURSOR_QUERY, type ConsoleFrame } from '@heroku-management/contract';
 import type { TerminalSize } from '../../../terminal/messages';
 import type { TerminalLink } from './TerminalLink';
 
-const GAP_NOTE = '\x1b[0m\r\n\x1b[7m Earlier output is gone \x1b[0m\r\n';
+const GAP_NOTE = '\x1b[0m\r\n\x1b[7m Some output is missing here \x1b[0m\r\n';
 
 /**
- * Acks run this far ahead of what is drawn, so that the terminal never idles for a round trip. A slow phone draws it
- * in a tenth of a second, which is all that it adds to Ctrl-C.
+ * Acks run this far ahead of what is drawn, so that the terminal never idles for a round trip. Any further, and
+ * Ctrl-C would wait on it.
  */
-const ACK_LEAD = 384 * 1024;
+const ACK_LEAD = 256 * 1024;
 const ACK_STEP = 32 * 1024;
 
 type StatusFrame = Extract<ConsoleFrame, { type: 'status' }>;

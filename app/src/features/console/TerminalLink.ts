@@ -25,7 +25,7 @@ const BLANK: TerminalState = {
 /** The app's end of the conversation with the terminal page, whether a web view or a frame holds it. */
 export class TerminalLink extends Observable<TerminalState> {
   private listener: TerminalListener | undefined;
-  private deliver: ((text: string) => void) | undefined;
+  private deliver: ((message: ToPage) => void) | undefined;
   private look: TerminalLook | undefined;
   private transcriptWaiters: ((text: string) => void)[] = [];
 
@@ -42,7 +42,7 @@ export class TerminalLink extends Observable<TerminalState> {
   }
 
   post(message: ToPage): void {
-    this.deliver?.(JSON.stringify(message));
+    this.deliver?.(message);
   }
 
   setLook(look: TerminalLook): void {
@@ -56,7 +56,7 @@ export class TerminalLink extends Observable<TerminalState> {
   }
 
   /** Takes a message from the page, with the way to answer it. */
-  receive(text: string, deliver: (text: string) => void): void {
+  receive(text: string, deliver: (message: ToPage) => void): void {
     const message = JSON.parse(text) as FromPage;
     switch (message.type) {
       case 'loaded':

@@ -1,4 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { terminalHtml } from '../../../terminal/html.generated';
 import { usePalette } from '../../theme';
@@ -16,28 +17,29 @@ export function TerminalView({ link, covered }: { link: TerminalLink; covered: b
   const revive = (): void => setLife(life + 1);
 
   return (
-    <WebView<object>
-      key={life}
-      ref={view}
-      aria-hidden={covered}
-      source={SOURCE}
-      style={{ backgroundColor: usePalette().terminal.background }}
-      originWhitelist={EVERY_ORIGIN}
-      onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
-      onMessage={({ nativeEvent }) =>
-        link.receive(nativeEvent.data, (text) => view.current?.postMessage(text))
-      }
-      onContentProcessDidTerminate={revive}
-      onRenderProcessGone={revive}
-      dataDetectorTypes={['none']}
-      allowsLinkPreview={false}
-      setSupportMultipleWindows={false}
-      setBuiltInZoomControls={false}
-      // The page scrolls a box of its own, and its type size is the app's setting.
-      bounces={false}
-      overScrollMode="never"
-      automaticallyAdjustContentInsets={false}
-      textZoom={100}
-    />
+    <View aria-hidden={covered} style={StyleSheet.absoluteFill}>
+      <WebView<object>
+        key={life}
+        ref={view}
+        source={SOURCE}
+        style={{ backgroundColor: usePalette().terminal.background }}
+        originWhitelist={EVERY_ORIGIN}
+        onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
+        onMessage={({ nativeEvent }) =>
+          link.receive(nativeEvent.data, (message) => view.current?.postMessage(JSON.stringify(message)))
+        }
+        onContentProcessDidTerminate={revive}
+        onRenderProcessGone={revive}
+        dataDetectorTypes={['none']}
+        allowsLinkPreview={false}
+        setSupportMultipleWindows={false}
+        setBuiltInZoomControls={false}
+        // The page scrolls a box of its own, and its type size is the app's setting.
+        bounces={false}
+        overScrollMode="never"
+        automaticallyAdjustContentInsets={false}
+        textZoom={100}
+      />
+    </View>
   );
 }

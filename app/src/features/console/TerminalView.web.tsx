@@ -15,7 +15,7 @@ export function TerminalView({ link, covered }: { link: TerminalLink; covered: b
     const receive = ({ source, data }: MessageEvent<string>): void => {
       const page = frame.current?.contentWindow;
       // A sandboxed page has no origin to name, so it is known by its window.
-      if (page && source === page) link.receive(data, (text) => page.postMessage(text, '*'));
+      if (page && source === page) link.receive(data, (message) => page.postMessage(message, '*'));
     };
     window.addEventListener('message', receive);
     return () => window.removeEventListener('message', receive);
