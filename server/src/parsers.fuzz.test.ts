@@ -21,7 +21,7 @@ function failsOnlyWith(type, work) {
   }
 }
 
-test('any setting is read, or refused with a message', () => {
+test('any setting is read, or refused with a message', async () => {
   const name = fc.constantFrom(
     'HOST',
     'PORT',
@@ -33,7 +33,7 @@ test('any setting is read, or refused with a message', () => {
     'CORS_ORIGINS',
     'SENTRY_DSN',
   );
-  fc.assert(
+  await fc.assert(
     fc.property(
       name,
       text,
@@ -42,9 +42,9 @@ test('any setting is read, or refused with a message', () => {
   );
 });
 
-test('any body or query is read, or refused as invalid', () => {
+test('any body or query is read, or refused as invalid', async () => {
   const schemas = Object.values<Route>(routes).flatMap((route) => route.body ?? route.query ?? []);
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.constantFrom(...schemas),
       fc.jsonValue(),
@@ -53,9 +53,9 @@ test('any body or query is read, or refused as invalid', () => {
   );
 });
 
-test('no value leaves its segment of a Heroku path', () => {
+test('no value leaves its segment of a Heroku path', async () => {
   const value = fc.oneof(text, fc.string({ unit: fc.constantFrom('.', '/', '%2e', '\\', '?', '#', '~') }));
-  fc.assert(
+  await fc.assert(
     fc.property(value, (app) => {
       const path = failsOnlyWith(ApiError, () => herokuPath`/apps/${app}/dynos`);
       if (path)
@@ -69,12 +69,12 @@ test('no value leaves its segment of a Heroku path', () => {
   );
 });
 
-test('any failed answer of Heroku’s has a kind, and none by itself ends a session', () => {
+test('any failed answer of Heroku’s has a kind, and none by itself ends a session', async () => {
   const body = fc.oneof(
     fc.jsonValue(),
     fc.record({ id: fc.oneof(text, fc.constantFrom('constructor', 'unauthorized')), message: text }),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.integer({ min: 300, max: 599 }), body, fc.boolean(), (status, answer, isWrite) => {
       const { kind, message } = errorFromAnswer(status, answer, isWrite).detail;
       expect(errorStatus[kind]).toBeGreaterThan(401);
@@ -83,12 +83,12 @@ test('any failed answer of Heroku’s has a kind, and none by itself ends a sess
   );
 });
 
-test('the real Heroku can never name a numeric address', () => {
+test('the real Heroku can never name a numeric address', async () => {
   const host = fc.oneof(
     fc.ipV4Extended(),
     fc.ipV6().map((address) => `[${address}]`),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.constantFrom('https:', 'rendezvous:'), host, (protocol, name) => {
       expect(() => checkHerokuUrl(`${protocol}//${name}/x`, protocol, 'https://api.heroku.com')).toThrow(
         ApiError,
