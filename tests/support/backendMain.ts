@@ -7,7 +7,8 @@ await runBackend({ tuning, webRoot: webRoot && (() => webRoot) });
 
 process.on('disconnect', () => process.kill(process.pid, 'SIGTERM'));
 process.on('message', ({ collect }: { collect: boolean }) => {
-  if (collect) globalThis.gc!();
+  // An ordinary collection frees the objects, but keeps the pages that held them.
+  if (collect) globalThis.gc!({ type: 'major', execution: 'sync', flavor: 'last-resort' });
   const resources = process.getActiveResourcesInfo();
   const { rss, heapUsed } = process.memoryUsage();
   const { maxRSS, userCPUTime, systemCPUTime } = process.resourceUsage();

@@ -26,7 +26,7 @@ export class FrameClient {
     token: string | undefined,
     { asBrowser, onFrame, ...options }: FrameClientOptions = {},
   ) {
-    const headers = token && !asBrowser ? { authorization: `Bearer ${token}` } : {};
+    const headers = token && !asBrowser ? { authorization: `Bearer ${token}` } : undefined;
     const protocols = token && asBrowser ? ['bearer', token] : [];
     this.ws = new WebSocket(url.replace(/^http/, 'ws'), protocols, { headers, ...options });
     this.closed = new Promise((resolve) => this.ws.on('close', resolve));
