@@ -131,7 +131,7 @@ test.describe('with scripted dynos', () => {
     expect(sandbox.oneOffs.list()).toHaveLength(2);
 
     await page.clock.setSystemTime(Date.now() + 14_400_000 - 5 * 60_000);
-    await expect(shownText(page, /^Ends in [4-6]:\d\d$/)).toBeVisible();
+    await expect(shownText(page, /^The time limit stops this dyno in [4-6]:\d\d$/)).toBeVisible();
   });
 
   test('every way of leaving asks first, and says when a command is running', async ({

@@ -12,6 +12,7 @@ import { OptionsSheet } from '../features/console/OptionsSheet';
 import { StartForm } from '../features/console/StartForm';
 import { bootStage } from '../features/console/statusWords';
 import { TerminalPane } from '../features/console/TerminalPane';
+import { TimeLimitWarning } from '../features/console/TimeLimitWarning';
 import { useConsole } from '../features/console/useConsole';
 import { useKeyboardHeight } from '../features/console/useKeyboardHeight';
 import type { ScreenProps } from '../navigation/routes';
@@ -62,6 +63,7 @@ export function ConsoleScreen({ route }: ScreenProps<'Console'>): ReactNode {
         onOptions={() => setSheet('options')}
         onEnd={() => setSheet('end')}
       />
+      <TimeLimitWarning state={state} />
       <TerminalPane link={controller.terminal} cover={cover} />
       <ClosedBanner controller={controller} />
       {mayHaveDyno(state) && (

@@ -122,7 +122,7 @@ test('a terminal that stops drawing stops the acks', async () => {
   const { fromPage, start, push, socket } = await setUp();
   await start();
   await push({ type: 'output', data: 'x'.repeat(1e6), offset: 1e6 });
-  expect(socket().sent.at(-1).offset).toBeLessThan(5e5);
+  expect(socket().sent.at(-1).offset).toBeLessThan(1e5);
   fromPage({ type: 'drawn', offset: 1e6 });
   expect(socket().sent.at(-1)).toEqual({ type: 'ack', offset: 1e6 });
 });

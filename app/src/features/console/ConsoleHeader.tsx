@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
-import { Pill } from '../../components/Pill';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { StatusDot } from '../../components/StatusDot';
 import { Text } from '../../components/Text';
 import { useNow } from '../../services/useNow';
 import { space } from '../../theme';
 import { mayHaveDyno, type ConsoleState } from './consoleState';
-import { formatElapsed, statusOf, timeLeftToWarnOf } from './statusWords';
+import { formatElapsed, statusOf } from './statusWords';
 
 interface ConsoleHeaderProps {
   appName: string;
@@ -42,7 +41,6 @@ export function ConsoleHeader({ appName, state, slim, onOptions, onEnd }: Consol
 function Status({ state }: { state: ConsoleState }): ReactNode {
   const now = useNow(1000);
   const { label, tone } = statusOf(state);
-  const timeLeft = timeLeftToWarnOf(state, now);
   const isRunning = state.phase === 'connected' && state.busy && state.hasOutput;
   return (
     <View style={styles.row}>
@@ -53,9 +51,6 @@ function Status({ state }: { state: ConsoleState }): ReactNode {
       <Text variant="caption" color="muted" numberOfLines={1} style={[styles.shrinks, styles.figures]}>
         {`· ${formatElapsed((state.endedAt ?? now) - state.startedAt)}${isRunning ? ' · Running' : ''}`}
       </Text>
-      {timeLeft !== undefined && (
-        <Pill tone="caution" icon="clock" label={`Ends in ${formatElapsed(timeLeft)}`} />
-      )}
     </View>
   );
 }

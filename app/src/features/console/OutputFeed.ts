@@ -1,15 +1,9 @@
 import { CURSOR_QUERY, type ConsoleFrame } from '@heroku-management/contract';
 import type { TerminalSize } from '../../../terminal/messages';
+import { AckPacer } from './AckPacer';
 import type { TerminalLink } from './TerminalLink';
 
 const GAP_NOTE = '\x1b[0m\r\n\x1b[7m Some output is missing here \x1b[0m\r\n';
-
-/**
- * Acks run this far ahead of what is drawn, so that the terminal never idles for a round trip. Any further, and
- * Ctrl-C would wait on it.
- */
-const ACK_LEAD = 256 * 1024;
-const ACK_STEP = 32 * 1024;
 
 type StatusFrame = Extract<ConsoleFrame, { type: 'status' }>;
 
@@ -17,8 +11,7 @@ type StatusFrame = Extract<ConsoleFrame, { type: 'status' }>;
 export class OutputFeed {
   /** How much output the terminal has been given, and so where the next socket starts. */
   offset = 0;
-  private drawnOffset = 0;
-  private ackedOffset = 0;
+  private pacer = new AckPacer();
   private replayEnd = 0;
   private owesCursor = false;
 
@@ -28,7 +21,8 @@ export class OutputFeed {
   ) {}
 
   restart({ cols, rows }: TerminalSize): void {
-    this.offset = this.drawnOffset = this.ackedOffset = 0;
+    this.offset = 0;
+    this.pacer = new AckPacer();
     this.terminal.post({ type: 'open', size: { cols, rows } });
   }
 
@@ -46,7 +40,7 @@ export class OutputFeed {
   }
 
   drawn(offset: number): void {
-    this.drawnOffset = offset;
+    this.pacer.drawn(offset);
     this.askForMore();
   }
 
@@ -55,10 +49,8 @@ export class OutputFeed {
   }
 
   private askForMore(): void {
-    const offset = Math.min(this.offset, this.drawnOffset + ACK_LEAD);
-    if (offset - this.ackedOffset < ACK_STEP) return;
-    this.ackedOffset = offset;
-    this.acknowledge(offset);
+    const offset = this.pacer.next(this.offset);
+    if (offset !== undefined) this.acknowledge(offset);
   }
 
   /** irb 1.4 waits for ever on a query that was missed, or whose answer was lost with the link. */
