@@ -4,7 +4,6 @@ import { KeyboardAvoidingView } from '../components/keyboard';
 import { EndedBanner } from '../features/logs/bar/EndedBanner';
 import { LogBar } from '../features/logs/bar/LogBar';
 import { FilterChips, FocusChip, SearchRow } from '../features/logs/bar/Narrowing';
-import { isFiltering } from '../features/logs/filter/filter';
 import { LogLines } from '../features/logs/LogLines';
 import { LogSheets } from '../features/logs/sheets/LogSheets';
 import { useLogStream } from '../features/logs/stream/useLogStream';
@@ -28,13 +27,7 @@ function AppLogs({ appName }: { appName: string }): ReactNode {
 
   return (
     <>
-      <LogBar
-        appName={appName}
-        held={paused ? buffer : undefined}
-        searching={searching}
-        filtering={isFiltering(filter) && !focused}
-        actions={actions}
-      />
+      <LogBar appName={appName} held={paused ? buffer : undefined} searching={searching} actions={actions} />
       <EndedBanner appName={appName} onReconnect={reconnect} />
       {searching && <SearchRow query={query} matches={filtered.matches} onChange={actions.setQuery} />}
       {focused ? (

@@ -29,12 +29,11 @@ export class AppLog {
     this.#history = [];
   }
 
-  write(lines: string[], linesPerEvent: number): void {
+  /** Lines are encoded once for each format, however many read them. `encoded` carries that over to a repeat. */
+  write(lines: string[], linesPerEvent: number, encoded: Partial<Record<WireFormat, Buffer>> = {}): void {
     for (const line of lines) this.#history.push(line);
     if (this.#history.length > 2 * HISTORY_LINES) this.#history = this.#history.slice(-HISTORY_LINES);
 
-    // Encoded once for each format, however many read it.
-    const encoded: Partial<Record<WireFormat, Buffer>> = {};
     for (const stream of this.streams) {
       const { format, filter } = stream;
       const wanted = filter ? lines.filter(filter) : lines;

@@ -96,8 +96,9 @@ export class Logs {
   async flood(app: string, count: number): Promise<void> {
     const log = this.#logOf(app);
     const batch = log.traffic(Math.min(count, FLOOD_BATCH));
+    const encoded = {};
     for (let left = count; left > 0; left -= FLOOD_BATCH) {
-      log.write(batch.slice(0, left), this.#settings.linesPerEvent);
+      log.write(batch.slice(0, left), this.#settings.linesPerEvent, left >= batch.length ? encoded : {});
       await Promise.all([nextTurn(), ...[...log.streams].map((stream) => stream.drained())]);
     }
   }

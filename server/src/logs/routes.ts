@@ -2,6 +2,7 @@ import { LOGS_SOCKET_PATH, LogsQuery, type LogFrame } from '@heroku-management/c
 import type { Backend } from '../backend.ts';
 import { LogSessions } from '../heroku/logs/logSessions.ts';
 import { Follower } from './follower.ts';
+import type { SendFrame } from './outbox.ts';
 import { defaultLogTiming } from './timing.ts';
 
 export function registerLogs({ config, tuning, http, socket: addSocket }: Backend): void {
@@ -11,6 +12,9 @@ export function registerLogs({ config, tuning, http, socket: addSocket }: Backen
 
   addSocket<LogFrame, LogsQuery>(LOGS_SOCKET_PATH, LogsQuery, (socket, { session, app, query }) => {
     const open = logSessions.forApp(session.heroku, app);
-    return new Follower(open, socket.send.bind(socket), timing, socket.signal).follow(query.after);
+    // Lines are UTF-8 bytes already, which JSON's escaping leaves alone.
+    const send: SendFrame = (frame, sent) =>
+      socket.sendJson(Buffer.from(JSON.stringify(frame), 'latin1'), sent);
+    return new Follower(open, send, timing, socket.signal).follow(query.after);
   });
 }

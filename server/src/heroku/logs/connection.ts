@@ -4,7 +4,7 @@ export const HISTORY_LINES = 1500;
 /** One connection to an app's log: its history, if it has any, and then the live lines, with no mark between. */
 export interface LogConnection {
   history: boolean;
-  /** Whole lines. An empty batch is a sign of life. */
+  /** Whole lines, as `LineDecoder` gives them. An empty batch is a sign of life. */
   batches: AsyncIterable<string[]>;
 }
 

@@ -1,20 +1,22 @@
-import { StringDecoder } from 'node:string_decoder';
+import { isUtf8 } from 'node:buffer';
 import { createParser } from 'eventsource-parser';
 
 /** Heroku cuts lines at 10,000 bytes, so a stream that holds this much with no line end is not a log. */
 const LONGEST_UNFINISHED = 1024 * 1024;
 
-/** Takes the next bytes of a log stream and returns the lines that they complete. */
+/**
+ * Takes the next bytes of a log stream and returns the lines that they complete. A line is valid UTF-8, held one
+ * byte to a character: decoding it only to encode it again for the phone would be half of the backend's work.
+ */
 export type LineDecoder = (chunk: Buffer) => string[];
 
 export function createLineDecoder(contentType: string): LineDecoder {
   const split = /^\s*text\/event-stream/i.test(contentType) ? eventSplitter() : splitLines;
-  const utf8 = new StringDecoder('utf8');
   let unfinished = '';
 
   return (chunk) => {
     // A NUL is the plain format's heartbeat.
-    const text = utf8.write(chunk.includes(0) ? chunk.filter(Boolean) : chunk);
+    const text = chunk.toString('latin1').replaceAll('\0', '');
     const end = text.lastIndexOf('\n') + 1;
     if (end === 0) {
       unfinished += text;
@@ -23,7 +25,8 @@ export function createLineDecoder(contentType: string): LineDecoder {
     }
     const finished = unfinished + text.slice(0, end);
     unfinished = text.slice(end);
-    return split(finished);
+    const bytes = Buffer.from(finished, 'latin1');
+    return split(isUtf8(bytes) ? finished : Buffer.from(bytes.toString()).toString('latin1'));
   };
 }
 

@@ -13,17 +13,10 @@ interface LogBarProps {
   /** The buffer on screen, while paused. */
   held: LogBuffer | undefined;
   searching: boolean;
-  filtering: boolean;
   actions: LogActions;
 }
 
-export const LogBar = memo(function LogBar({
-  appName,
-  held,
-  searching,
-  filtering,
-  actions,
-}: LogBarProps): ReactNode {
+export const LogBar = memo(function LogBar({ appName, held, searching, actions }: LogBarProps): ReactNode {
   return (
     <ScreenHeader title={appName} subtitle={<StreamStatus appName={appName} pausedAt={held?.received} />}>
       <ShownErrors appName={appName} held={held} actions={actions} />
@@ -33,7 +26,7 @@ export const LogBar = memo(function LogBar({
         active={searching}
         onPress={searching ? actions.closeSearch : actions.openSearch}
       />
-      <IconButton icon="filter" label="Filter" active={filtering} onPress={actions.openFilter} />
+      <IconButton icon="filter" label="Filter" onPress={actions.openFilter} />
       <IconButton
         icon={held ? 'play' : 'pause'}
         label={held ? 'Resume' : 'Pause'}

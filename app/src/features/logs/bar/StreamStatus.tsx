@@ -28,7 +28,7 @@ export const StreamStatus = memo(function StreamStatus({ appName, pausedAt }: St
   return (
     <View style={styles.status}>
       <StatusDot tone={tone} />
-      <Text testID="log-status" variant="caption" color="muted" numberOfLines={1} style={styles.words}>
+      <Text testID="log-status" variant="caption" color="muted" numberOfLines={2} style={styles.words}>
         {words}
       </Text>
     </View>

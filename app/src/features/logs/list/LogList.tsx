@@ -7,6 +7,7 @@ import type { LogEntry, LogLine } from '../lines/entry';
 import type { HoldReason, Holds } from '../stream/useHeldBuffer';
 import { EndScroller } from './EndScroller';
 import { LogRow } from './LogRow';
+import { Measured } from './Measured';
 import { columnsIn, rowsToFill } from './metrics';
 import { PAGE_ROWS } from './pages';
 import { createFormatter, type Formatter } from './pieces';
@@ -109,7 +110,7 @@ export const LogList = memo(function LogList(props: LogListProps): ReactNode {
   );
 });
 
-interface PageProps extends Pick<LogListProps, 'entries' | 'onOpen'> {
+interface PageProps extends Pick<LogListProps, 'entries' | 'paused' | 'onOpen'> {
   page: number;
   count: number;
   format: Formatter;
@@ -120,6 +121,7 @@ interface PageProps extends Pick<LogListProps, 'entries' | 'onOpen'> {
 const Page = memo(function Page({
   page,
   count,
+  paused,
   entries,
   format,
   onOpen,
@@ -127,11 +129,11 @@ const Page = memo(function Page({
 }: PageProps): ReactNode {
   const end = entries.length - page * PAGE_ROWS;
   return (
-    <View onLayout={({ nativeEvent }) => onPageLayout(page, nativeEvent.layout.height)}>
+    <Measured needed={paused} onHeight={(height) => onPageLayout(page, height)}>
       {entries.slice(end - count, end).map((entry, index) => (
         <LogRow key={count - index} entry={entry} format={format} onOpen={onOpen} />
       ))}
-    </View>
+    </Measured>
   );
 });
 

@@ -15,3 +15,9 @@ export interface EndScrollerProps {
   onTouch(down: boolean): void;
   children: ReactNode;
 }
+
+export interface MeasuredProps {
+  needed: boolean;
+  onHeight(height: number): void;
+  children: ReactNode;
+}

@@ -29,7 +29,7 @@ export function LineSheet({ line, actions }: { line: LogLine; actions: LogAction
         <Banner
           tone={level === 'error' ? 'danger' : 'caution'}
           title={`${code}: ${help.title}`}
-          message={`${help.meaning}\nTry: ${help.advice}`}
+          message={`${help.meaning} ${help.advice}`}
         />
       )}
       <EvenRow>

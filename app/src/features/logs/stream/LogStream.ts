@@ -3,6 +3,7 @@ import type { Failure } from '../../../services/api/ApiError';
 import type { FrameSocket, PlatformApi } from '../../../services/api/PlatformApi';
 import { withGap, withLines } from '../lines/buffer';
 import { closedLogs, type LogsState } from '../logsSlice';
+import { DrawPacer } from './DrawPacer';
 
 /** One app's socket and buffer. Each connection goes on from where the last one stopped. */
 export class LogStream {
@@ -10,7 +11,7 @@ export class LogStream {
   private socket: FrameSocket | undefined;
   private cursor: string | undefined;
   private wasReady = false;
-  private frame: number | undefined;
+  private readonly pacer = new DrawPacer(() => this.change({}));
 
   constructor(
     private readonly api: PlatformApi,
@@ -42,7 +43,7 @@ export class LogStream {
 
   close(): void {
     this.socket?.close();
-    this.cancelFrame();
+    this.pacer.cancel();
   }
 
   private receive(frame: LogFrame): void {
@@ -63,20 +64,14 @@ export class LogStream {
         this.cursor = frame.cursor;
         const change = { buffer: withLines(buffer, frame.lines, Date.now()) };
         if (buffer.received === 0) return this.change(change);
-        // However many batches come while a frame is drawn, the next frame shows them all.
         this.state = { ...this.state, ...change };
-        this.frame ??= requestAnimationFrame(() => this.change({}));
+        this.pacer.request();
       }
     }
   }
 
   private change(change: Partial<LogsState>): void {
-    this.cancelFrame();
+    this.pacer.cancel();
     this.publish((this.state = { ...this.state, ...change }));
-  }
-
-  private cancelFrame(): void {
-    if (this.frame !== undefined) cancelAnimationFrame(this.frame);
-    this.frame = undefined;
   }
 }

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, Text } from 'react-native';
+import { MONO_FONT, pressedStyle, usePalette } from '../../../theme';
+import { ROW } from './metrics';
+import { inkColours, levelColours, type LineRowProps } from './rowLook';
+
+export function LineRow({ pieces, level, label, onPress }: LineRowProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <Pressable
+      role="button"
+      testID="log-line"
+      aria-label={label}
+      onPress={onPress}
+      style={({ pressed }) => [styles.row, levelColours(palette, level), pressed && pressedStyle]}
+    >
+      <Text style={styles.text}>
+        {pieces.map(({ text, ink }, index) => (
+          <Text key={index} style={inkColours(palette, ink)}>
+            {text}
+          </Text>
+        ))}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: ROW.lineHeight + 2 * ROW.padding,
+    paddingVertical: ROW.padding,
+    paddingLeft: ROW.inset - ROW.stripe,
+    paddingRight: ROW.inset,
+    borderLeftWidth: ROW.stripe,
+  },
+  // The font would join characters such as => and != into one sign.
+  text: {
+    fontFamily: MONO_FONT,
+    fontSize: ROW.fontSize,
+    lineHeight: ROW.lineHeight,
+    fontVariant: ['no-contextual'],
+  },
+});
