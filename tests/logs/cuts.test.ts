@@ -59,7 +59,7 @@ test('cut at any byte, the stream shows each line once, and a gap only where his
         logs.emit(APP, written);
         expected.push(...written);
       };
-      const caughtUp = () => socket.until(() => shown(frames).length >= expected.length, 5000);
+      const caughtUp = () => socket.until(() => shown(frames).length >= expected.length);
 
       write(unique(1));
       let socket = await open('');

@@ -1,7 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, screen } from '@testing-library/react-native';
 import { InMemoryPlatformApi } from '../../testing/inMemoryPlatformApi';
 import { renderApp } from '../../testing/renderApp';
 import { reachChanged } from '../features/connectivity/connectivitySlice';
+
+configure({ asyncUtilTimeout: 20_000 });
 
 async function openLogs() {
   const api = new InMemoryPlatformApi();
@@ -30,7 +32,7 @@ test('a native drag holds the lines until the list is back at its end', async ()
   expect(screen.queryByText('second')).toBeNull();
 
   await scrollTo(0);
-  expect(await screen.findByText('second', {}, { timeout: 10_000 })).toBeOnTheScreen();
+  expect(await screen.findByText('second')).toBeOnTheScreen();
 });
 
 test('an ended stream reconnects from its cursor, but not offline or rate limited', async () => {

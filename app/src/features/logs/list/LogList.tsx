@@ -84,7 +84,7 @@ export const LogList = memo(function LogList(props: LogListProps): ReactNode {
   const pages: ReactNode[] = [];
   for (let page = Math.ceil(rows / PAGE_ROWS) - 1; page >= (window?.first ?? 0); page--) {
     const count = Math.min(PAGE_ROWS, rows - page * PAGE_ROWS);
-    pages.push(<Page key={page} {...{ page, count, entries, format, onOpen, onPageLayout }} />);
+    pages.push(<Page key={page} {...{ page, count, paused, entries, format, onOpen, onPageLayout }} />);
   }
 
   return (
