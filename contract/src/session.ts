@@ -95,5 +95,11 @@ export type Session = z.infer<typeof Session>;
 export const TwoFactorChallenge = z.object({ twoFactorRequired: z.literal(true), challenge: z.string() });
 export type TwoFactorChallenge = z.infer<typeof TwoFactorChallenge>;
 
-export const Health = z.object({ ok: z.boolean(), version: z.string(), browserSignIn: z.boolean() });
+export const Health = z.object({
+  ok: z.boolean(),
+  version: z.string(),
+  browserSignIn: z.boolean(),
+  /** Where the app sends crash reports, if anywhere. */
+  sentryDsn: z.string().optional(),
+});
 export type Health = z.infer<typeof Health>;

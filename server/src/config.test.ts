@@ -32,7 +32,7 @@ test.each([
   [{ TRUST_PROXY: '10.0.0.0/8, ::1' }, { trustProxy: ['10.0.0.0/8', '::1'] }],
   [{ HEROKU_API_URL: 'http://[::1]:5000/' }, { herokuApiUrl: 'http://[::1]:5000' }],
   [{ HEROKU_OAUTH_ID: 'a', HEROKU_OAUTH_SECRET: 'b' }, { oauth: { id: 'a', secret: 'b' } }],
-  [{ SENTRY_DSN: 'https://key@crashes.example.com/7' }, { sentryOrigin: 'https://crashes.example.com' }],
+  [{ SENTRY_DSN: 'https://key@crashes.example.com/7' }, { sentryDsn: 'https://key@crashes.example.com/7' }],
   [{ LOG_LEVEL: 'WARN' }, { logLevel: 'warn' }],
 ])('%j is read as %j', (env, config) => {
   expect(readConfig(env)).toMatchObject(config);

@@ -22,8 +22,8 @@ export interface Config {
   consoleGraceMs: number;
   consoleMaxSeconds: number;
   corsOrigins: string[];
-  /** Where the web app may send crash reports. */
-  sentryOrigin?: string;
+  /** Where the app sends crash reports. A DSN is no secret. */
+  sentryDsn?: string;
   logLevel: string;
   /** The folder of the built web app. Unset, only the API is served. */
   webRoot?: string;
@@ -145,7 +145,7 @@ export function readConfig(env: Record<string, string | undefined>): Config {
     consoleGraceMs: settings.CONSOLE_GRACE_SECONDS * 1000,
     consoleMaxSeconds: settings.CONSOLE_MAX_SECONDS,
     corsOrigins: settings.CORS_ORIGINS,
-    sentryOrigin: settings.SENTRY_DSN?.origin,
+    sentryDsn: settings.SENTRY_DSN?.href,
     logLevel: settings.LOG_LEVEL,
   };
 }

@@ -53,7 +53,12 @@ export interface RunningBackend {
 }
 
 function registerHealth({ http, config }: Backend): void {
-  const body: Health = { ok: true, version: manifest.version, browserSignIn: config.oauth !== undefined };
+  const body: Health = {
+    ok: true,
+    version: manifest.version,
+    browserSignIn: config.oauth !== undefined,
+    sentryDsn: config.sentryDsn,
+  };
   http.get(routes.health.path, (_request, reply) => sendAnswer(reply, { status: 200, body }));
 }
 

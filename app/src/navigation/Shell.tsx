@@ -2,6 +2,7 @@ import { NavigationContainer, type LinkingOptions } from '@react-navigation/nati
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { lazy, Suspense, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { CrashBoundary } from '../components/CrashBoundary';
 import { EmptyState } from '../components/EmptyState';
 import { AppDetailScreen } from '../screens/AppDetailScreen';
 import { AppsScreen } from '../screens/AppsScreen';
@@ -36,8 +37,12 @@ const linking: LinkingOptions<ShellRoutes> = {
 
 const APP_NAME = 'Heroku Management';
 
-function whileLoading({ children }: { children: ReactNode }): ReactElement {
-  return <Suspense fallback={<EmptyState title="Loading" />}>{children}</Suspense>;
+function guardScreen({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <CrashBoundary>
+      <Suspense fallback={<EmptyState title="Loading" />}>{children}</Suspense>
+    </CrashBoundary>
+  );
 }
 
 /** The signed-in app: one stack, mounted once, with the app list beside it where there is room. */
@@ -83,7 +88,7 @@ export function Shell(): ReactNode {
         )}
         <View style={styles.stackPane}>
           <Stack.Navigator
-            screenLayout={whileLoading}
+            screenLayout={guardScreen}
             screenOptions={{ headerShown: false, headerBackButtonMenuEnabled: false }}
           >
             <Stack.Screen name="Apps" component={AppsScreen} />

@@ -1,6 +1,7 @@
 import { watchConnectivity } from '../features/connectivity/watchConnectivity';
 import { restoreSession } from '../features/session/restoreSession';
 import { watchSession } from '../features/session/watchSession';
+import { watchCrashReporting } from '../features/settings/watchCrashReporting';
 import { linkOpened } from '../navigation/placeSlice';
 import type { PlatformApi } from '../services/api/PlatformApi';
 import { onLinkOpened, readLaunchPath } from '../services/links';
@@ -13,6 +14,7 @@ export function startApp(store: AppStore, api: PlatformApi): () => void {
   const stops = [
     saveChanges(store, () => toastFailure('This device could not save that setting.')),
     watchConnectivity(store, api),
+    watchCrashReporting(store, api),
     onLinkOpened((path) => store.dispatch(linkOpened(path))),
     watchSession(store, api),
   ];

@@ -5,10 +5,11 @@ import { isPublic, type Config } from '../config.ts';
 import { ApiError } from '../errors.ts';
 import { isLoopback } from '../loopback.ts';
 
-function contentSecurityPolicy({ publicUrl, sentryOrigin }: Config): Record<string, string[]> {
+function contentSecurityPolicy({ publicUrl, sentryDsn }: Config): Record<string, string[]> {
   const [self, none] = ["'self'", "'none'"];
   // Older Safari does not count a socket to the page's own host as 'self'.
   const socketOrigin = publicUrl?.replace(/^http/, 'ws');
+  const sentryOrigin = sentryDsn && new URL(sentryDsn).origin;
   return {
     defaultSrc: [none],
     scriptSrc: [self],

@@ -1,0 +1,133 @@
+import {
+  answerSheet,
+  appCard,
+  button,
+  expect,
+  expectAccessible,
+  shownText,
+  sizes,
+  test,
+} from './support/fixtures.ts';
+
+const search = (page) => page.getByRole('searchbox', { name: 'Search apps' });
+
+test('acceptance 12: from half a tablet to a third, the screen and its form stay', async ({
+  page,
+  openSignedIn,
+}) => {
+  await page.setViewportSize({ width: 683, height: 1024 });
+  await openSignedIn();
+  await appCard(page, 'storefront').click();
+  await button(page, 'Scale').click();
+  const web = page.getByRole('textbox', { name: 'Number of web dynos' });
+  await web.fill('7');
+  await expect(search(page)).toBeVisible();
+
+  await page.setViewportSize({ width: 341, height: 1366 });
+  await expect(search(page)).toBeHidden();
+  await expect(web).toHaveValue('7');
+
+  await page.setViewportSize(sizes.phoneLandscape);
+  await expect(search(page)).toBeVisible();
+  await expect(web).toHaveValue('7');
+});
+
+test('on a tablet, the list leads to any app and the tabs to Settings', async ({ page, openSignedIn }) => {
+  await page.setViewportSize(sizes.tablet);
+  await openSignedIn('/app/storefront/releases');
+  await appCard(page, 'orders-api').click();
+  await expect(page.getByRole('heading', { name: 'orders-api' })).toBeVisible();
+  await expect(page).toHaveURL('/app/orders-api');
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(page.getByText('oncall@example.com')).toBeVisible();
+  await expect(appCard(page, 'orders-api')).toBeVisible();
+});
+
+test('the list costs one call, and its search takes words in any case', async ({
+  page,
+  sandbox,
+  openSignedIn,
+}) => {
+  await openSignedIn();
+  await expect(appCard(page, 'legacy-admin')).toContainText('Maintenance');
+  await search(page).fill(' STAGING Store');
+  await expect(page.getByTestId('app-list').getByRole('button')).toHaveText([/^storefront-staging/]);
+  await search(page).fill('.*');
+  await expect(page.getByText('No app has that in its name')).toBeVisible();
+  await button(page, 'Clear search').click();
+  await expect(appCard(page, 'legacy-admin')).toBeVisible();
+  expect(sandbox.journal.count({ path: /^\/apps/ })).toBe(1);
+});
+
+test('a link opens its screen after sign-in and starts nothing, and Back walks down from it', async ({
+  page,
+  sandbox,
+  openSignedIn,
+}) => {
+  await openSignedIn('/app/StoreFront/console?command=rails+db:drop&start=1');
+  await expect(page).toHaveURL('/app/storefront/console');
+  await button(page, 'Back').click();
+  await expect(page.getByText('All up')).toBeVisible();
+  expect(sandbox.oneOffs.list()).toEqual([]);
+
+  await button(page, 'Releases').click();
+  await expect(page).toHaveURL('/app/storefront/releases');
+  await page.goBack();
+  await expect(button(page, 'Restart')).toBeVisible();
+
+  await page.goto('/app/no-such-app');
+  await expect(shownText(page, "Couldn't find that app.")).toBeVisible();
+});
+
+test('the theme follows the system until it is switched, and is then remembered', async ({
+  page,
+  openSignedIn,
+}) => {
+  const dark = page.getByRole('switch', { name: 'Dark theme' });
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await openSignedIn();
+  await expect(dark).toBeChecked();
+  await dark.click();
+  await page.reload();
+  await expect(dark).not.toBeChecked();
+});
+
+test('each plain screen passes axe in both themes, and fits the smallest phone', async ({
+  page,
+  sandbox,
+  openSignedIn,
+}) => {
+  test.slow();
+  const name = 'a-very-long-name-for-an-app-eu';
+  sandbox.addApp({ name, maintenance: true, releases: 4 });
+  async function check(landmark) {
+    await expect(landmark).toBeVisible();
+    await expectAccessible(page);
+    const pastTheEdge = await page.evaluate(() =>
+      [...document.querySelectorAll('[dir=auto], button')]
+        .filter((node) => node.getBoundingClientRect().right > 320.5)
+        .map((node) => node.textContent),
+    );
+    expect(pastTheEdge).toEqual([]);
+  }
+
+  await page.setViewportSize(sizes.smallPhone);
+  await openSignedIn();
+  await check(appCard(page, name));
+  await appCard(page, name).click();
+  await check(page.getByText('All up'));
+  await button(page, 'Restart').click();
+  await expect(button(page, 'Confirm restart')).toBeEnabled();
+  await check(page.getByRole('dialog'));
+  await page.keyboard.press('Escape');
+  await button(page, 'Scale').click();
+  await check(button(page, 'Apply'));
+  await button(page, /^Size of web/).click();
+  await check(page.getByRole('combobox'));
+  await answerSheet(page, 'Done');
+  await page.goto(`/app/${name}/releases`);
+  await check(page.getByTestId('release-v3'));
+  await page.goto('/settings');
+  await check(button(page, 'Sign out'));
+});
