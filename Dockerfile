@@ -1,7 +1,6 @@
 FROM node:24-slim AS build
 WORKDIR /source
 COPY . .
-ARG SENTRY_DSN
 RUN npm pack
 
 FROM node:24-slim

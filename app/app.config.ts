@@ -62,7 +62,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  extra: { backendUrl: process.env.BACKEND_URL, sentryDsn: process.env.SENTRY_DSN },
+  extra: { backendUrl: process.env.BACKEND_URL },
 };
 
 export default config;

@@ -12,6 +12,6 @@ config.resolver.resolveRequest = (context, moduleName, platform) =>
     : context.resolveRequest(context, moduleName, platform);
 
 // Expo writes these into the web bundle, and would go on using the cached values.
-config.cacheVersion = JSON.stringify([version, process.env.BACKEND_URL, process.env.SENTRY_DSN]);
+config.cacheVersion = JSON.stringify([version, process.env.BACKEND_URL]);
 
 module.exports = config;

@@ -31,6 +31,13 @@ const crash = (page, name, message) =>
     [name, message],
   );
 
+/** Leaves time for a reporter to load, if one were going to. */
+async function reloadAndSettle(page) {
+  await page.reload();
+  await page.getByRole('tab', { name: 'Settings' }).waitFor();
+  await page.waitForTimeout(1500);
+}
+
 const sentryStarted = (page) => page.waitForFunction(() => window.onerror !== null);
 
 test('a crash is reported with its place in the code and no text of the user', async ({
@@ -75,7 +82,7 @@ test('opting out stops reports at once, and the reporter is then not even loaded
   await optOut.click();
   await crash(page, 'RangeError', 'after opting out');
 
-  await page.reload({ waitUntil: 'networkidle' });
+  await reloadAndSettle(page);
   await expect(optOut).toBeChecked();
   expect(await page.evaluate(() => window.onerror)).toBeNull();
 
@@ -87,7 +94,7 @@ test('opting out stops reports at once, and the reporter is then not even loaded
 
 base('with no DSN the reporter is never loaded', async ({ page, openSignedIn }) => {
   await openSignedIn();
-  await page.reload({ waitUntil: 'networkidle' });
+  await reloadAndSettle(page);
   await expect(page.getByRole('searchbox')).toBeVisible();
   expect(await page.evaluate(() => window.onerror)).toBeNull();
 });

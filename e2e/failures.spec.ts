@@ -155,8 +155,8 @@ test('a damaged cache is dropped', async ({ page, openSignedIn }) => {
 
 test('a screen that fails to load leaves a way out', async ({ page, openSignedIn }) => {
   await openSignedIn('/app/storefront');
-  await page.route('**/LogsScreen-*.js', (route) => route.abort());
-  await page.goto('/app/storefront/logs');
+  await page.route('**/ConsoleScreen-*.js', (route) => route.abort());
+  await page.goto('/app/storefront/console');
   await expect(page.getByText("This screen couldn't be shown")).toBeVisible();
   await button(page, 'Back').click();
   await expect(page.getByText('All up')).toBeVisible();

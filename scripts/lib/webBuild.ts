@@ -16,7 +16,7 @@ const inputs = [
 ];
 
 function hashInputs(): string {
-  const hash = createHash('sha256').update(process.env.SENTRY_DSN ?? '');
+  const hash = createHash('sha256');
   for (const file of globSync(inputs, {
     cwd: root,
     exclude: ['**/*.test.*', '**/*.generated.*', 'app/public/terminal.html'],

@@ -1,13 +1,11 @@
-import { createContext, use, useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { createContext, use, useCallback, useRef, useState, type ReactNode } from 'react';
 import { warnByTouch } from '../services/haptics';
+import { ArmedButton } from './ArmedButton';
 import { Banner } from './Banner';
 import { Button, type ButtonLook } from './Button';
 import { EvenRow } from './EvenRow';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
-
-/** The sheet rises under the finger, so the second touch of a double tap could land on its button. */
-const ARMING_MS = 400;
 
 export interface Question {
   title: string;
@@ -58,22 +56,16 @@ function QuestionSheet({
   question: Question;
   onAnswer: (confirmed: boolean) => void;
 }): ReactNode {
-  const [armed, setArmed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), ARMING_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   return (
     <Sheet title={question.title} onClose={() => onAnswer(false)}>
       <Text>{question.message}</Text>
       {question.warning !== undefined && <Banner tone="caution" message={question.warning} />}
       <EvenRow>
         <Button label={question.cancelLabel ?? 'Cancel'} look="plain" onPress={() => onAnswer(false)} />
-        <Button
+        <ArmedButton
           label={question.confirmLabel}
           look={question.look ?? 'danger'}
-          disabled={!armed}
+
           onPress={() => onAnswer(true)}
         />
       </EvenRow>

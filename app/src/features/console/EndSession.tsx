@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { failureOf } from '../../services/api/ApiError';
 import { describeFailure } from '../../services/api/describeFailure';
 import { toastFailure } from '../../services/toast';
-import { ArmedButton } from './ArmedButton';
+import { ArmedButton } from '../../components/ArmedButton';
 import type { ConsoleController } from './ConsoleController';
 import { isTakenOver, mayHaveDyno } from './consoleState';
 import { useObserved } from './Observable';

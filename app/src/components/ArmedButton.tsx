@@ -1,5 +1,5 @@
 import { useEffect, useState, type ComponentProps, type ReactNode } from 'react';
-import { Button } from '../../components/Button';
+import { Button } from './Button';
 
 const ARMING_MS = 400;
 
