@@ -82,3 +82,11 @@ describe('the cache', () => {
     expect(await AsyncStorage.getItem('appList')).toBeNull();
   });
 });
+
+test('a question that is cancelled before it has slid in goes away', async () => {
+  const { api } = await renderApp({ path: '/app/shop' });
+  await press('Restart');
+  await press('Cancel');
+  await waitFor(() => expect(screen.queryByText('Restart shop?')).toBeNull());
+  expect(api.calls).not.toContain('restart');
+});

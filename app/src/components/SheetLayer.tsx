@@ -1,15 +1,19 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SheetHost } from './SheetHost';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SlidingSheet, type SheetProps } from './SlidingSheet';
 
-/** A sheet with a host of its own, so that all its libraries can be one lazy chunk of the web app. */
+/**
+ * A sheet with a provider of its own. A shared provider keeps a sheet on screen for good if it is unmounted
+ * before it starts to slide in. This also lets all its libraries be one lazy chunk of the web app.
+ */
 export function SheetLayer(props: SheetProps): ReactNode {
   return (
-    <View style={StyleSheet.absoluteFill}>
-      <SheetHost>
+    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      <BottomSheetModalProvider>
         <SlidingSheet {...props} />
-      </SheetHost>
-    </View>
+      </BottomSheetModalProvider>
+    </GestureHandlerRootView>
   );
 }
