@@ -1,0 +1,38 @@
+// Makes the README's pictures from the real app on the sandbox: npm run screenshots
+import { chromium } from '@playwright/test';
+import { webRoot } from '../scripts/lib/webBuild.ts';
+import { startStack } from '../tests/support/stack.ts';
+import { ConsolePage } from './console/consolePage.ts';
+import { button, enterApiKey, sizes } from './support/actions.ts';
+
+const { url, sandbox, close } = await startStack({ webRoot, sandbox: { liveTraffic: true } });
+const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+const page = await browser.newPage({ viewport: sizes.phone, deviceScaleFactor: 2, locale: 'en-GB' });
+
+async function capture(name: string, colorScheme: 'light' | 'dark'): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await page.waitForTimeout(1200);
+  await page.screenshot({ path: `docs/images/${name}.png` });
+}
+
+await page.goto(`${url}/app/${sandbox.apps.main}`);
+await enterApiKey(page, sandbox.accounts.twoFactor.apiKey);
+await capture('detail', 'light');
+
+await button(page, 'Logs').click();
+await capture('logs', 'dark');
+await page.setViewportSize(sizes.tablet);
+await capture('tablet', 'light');
+await page.setViewportSize(sizes.phone);
+await button(page, 'Back').click();
+
+await button(page, 'Console').click();
+const terminal = new ConsolePage(page, sandbox);
+await terminal.start('rails console');
+await terminal.run('totals = [1999, 4500, 250]', '=> [1999, 4500, 250]');
+await terminal.run('totals.sum / 100.0', '=> 67.49');
+await terminal.input.fill('totals.max');
+await capture('console', 'dark');
+
+await browser.close();
+await close();
