@@ -1,6 +1,6 @@
 const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const untranspiled = 'react-redux|@reduxjs|immer|@sentry|@gorhom|@legendapp|standard-navigation';
+const untranspiled = 'react-redux|@reduxjs|immer|@sentry|@gorhom|standard-navigation';
 
 const SOURCE_FILES = '\\.[jt]sx?$';
 const [babelJest, babelOptions] = transform[SOURCE_FILES];

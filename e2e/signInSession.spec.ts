@@ -70,6 +70,8 @@ for (const way of ['at once', 'through the browser', 'after a restart']) {
     await expire(page, sandbox, first);
 
     sandbox.faults.add({ path: '/apps', kind: 'hold' });
+    // Sign-in shows a moment before the dead token is deleted.
+    await expect.poll(() => readSecrets(page)).not.toHaveProperty('session');
     if (way === 'after a restart') await page.goto('/');
     await (way === 'through the browser'
       ? signInThroughBrowser(page, second)
