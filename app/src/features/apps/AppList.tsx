@@ -1,4 +1,5 @@
-import { useMemo, type ReactNode } from 'react';
+import type { App } from '@heroku-management/contract';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -27,6 +28,10 @@ export function AppList({ chosenApp, onOpen }: AppListProps): ReactNode {
   const read = useRead('list:apps', loadAppList(), () => isOld(list?.cachedAt));
   const refreshControl = usePullToRefresh(read);
   const found = useMemo(() => searchApps(list?.apps ?? [], search), [list, search]);
+  const renderApp = useCallback(
+    ({ item }: { item: App }) => <AppCard app={item} chosen={item.name === chosenApp} onOpen={onOpen} />,
+    [chosenApp, onOpen],
+  );
 
   if (!list) return <NothingLoaded read={read} subject="your apps" />;
   const hasApps = list.apps.length > 0;
@@ -50,9 +55,11 @@ export function AppList({ chosenApp, onOpen }: AppListProps): ReactNode {
       <FlatList
         testID="app-list"
         data={found}
-        keyExtractor={(app) => app.id}
-        renderItem={({ item }) => <AppCard app={item} chosen={item.name === chosenApp} onOpen={onOpen} />}
-        extraData={chosenApp}
+        renderItem={renderApp}
+        // Small batches of new cards each fit in a frame.
+        maxToRenderPerBatch={2}
+        updateCellsBatchingPeriod={16}
+        strictMode
         windowSize={5}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
