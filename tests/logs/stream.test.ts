@@ -3,6 +3,9 @@ import { startStack } from '../support/stack.ts';
 import { GAP, lastCursor, numbered, shown } from './reader.ts';
 
 const CEDAR = 'storefront';
+const NEW_SESSION = { method: 'POST', path: '/apps/*/log-sessions' };
+const refusal = (status, id) => ({ kind: 'error', status, body: { id, message: 'No.' } });
+const sessionOptions = () => stack.sandbox.journal.list(NEW_SESSION).map(({ body }) => body);
 let stack;
 afterEach(() => stack.close());
 
@@ -162,6 +165,35 @@ describe('Heroku’s stream', () => {
     logs.cut(apps.fir);
     await expectShown(socket, ['one', GAP]);
     await expectShown(await open(apps.fir, lastCursor(socket.frames)), [GAP]);
+  });
+
+  test('is asked for again while Heroku limits the account’s calls', async () => {
+    const { logs, faults, open } = await start();
+    const socket = await open();
+    logs.emit(CEDAR, numbered(1, 5));
+    await expectShown(socket, numbered(1, 5));
+    faults.add({ ...NEW_SESSION, ...refusal(429, 'rate_limit'), times: 3 });
+    logs.cut(CEDAR);
+    logs.emit(CEDAR, numbered(6, 5));
+    await expectShown(socket, numbered(1, 10));
+  });
+
+  test.each([400, 422])('opens on Fir although Heroku answers %i to Cedar’s options', async (status) => {
+    const { logs, faults, apps, open } = await start();
+    faults.add({ ...NEW_SESSION, ...refusal(status, 'invalid_params') });
+    const socket = await open(apps.fir);
+    logs.emit(apps.fir, ['one']);
+    await expectShown(socket, ['one']);
+    logs.cut(apps.fir);
+    await expectShown(socket, ['one', GAP]);
+    expect(sessionOptions()).toEqual([{ lines: 100, tail: true }, {}, {}]);
+  });
+
+  test('is not asked for without its options on Cedar, which would then not follow', async () => {
+    const { faults, open } = await start();
+    faults.add({ ...NEW_SESSION, ...refusal(422, 'invalid_params') });
+    expect((await (await open()).frame('end')).error.kind).toBe('refused');
+    expect(sessionOptions()).toHaveLength(1);
   });
 
   test('says when it is down and back, and ends if it stays down', async () => {

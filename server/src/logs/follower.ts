@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { ErrorKind } from '@heroku-management/contract';
 import { ApiError, errorDetail } from '../errors.ts';
 import { HISTORY_LINES, type OpenLog } from '../heroku/logs/connection.ts';
 import { Leg, type LinesListener } from './leg.ts';
@@ -10,6 +11,7 @@ import type { LogTiming } from './timing.ts';
 
 const OPENING_LINES = 100;
 const MOST_FRUITLESS_TRIES = 6;
+const PASSING_FAULTS: ErrorKind[] = ['platform_unavailable', 'timeout', 'rate_limited', 'store_unavailable'];
 
 /** Follows one app's log for one socket, over as many connections to Heroku as that takes. */
 export class Follower {
@@ -82,7 +84,7 @@ export class Follower {
 
     return new Promise((resolve) => {
       // The switch is one synchronous step, so that no line can arrive in the middle of it.
-      const overlap = new Overlap(splicer.trail, this.#timing.settleMs, (handover) => {
+      const overlap = new Overlap(splicer.trail, this.#timing, (handover) => {
         old.close();
         this.#overlap = undefined;
         splicer.takeOver(handover, splicer.delivered - deliveredBefore);
@@ -130,7 +132,7 @@ export class Follower {
       try {
         return await this.#openLeg(HISTORY_LINES);
       } catch (error) {
-        if (!['platform_unavailable', 'timeout'].includes(errorDetail(error).kind)) throw error;
+        if (!PASSING_FAULTS.includes(errorDetail(error).kind)) throw error;
         failure = error;
       }
     }

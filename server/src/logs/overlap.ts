@@ -1,4 +1,5 @@
 import { LineQueue, MOST_HELD } from './lineQueue.ts';
+import type { LogTiming } from './timing.ts';
 import type { Trail } from './trail.ts';
 
 export interface Handover {
@@ -15,23 +16,28 @@ export interface Handover {
 export class Overlap {
   #onDone?: (handover: Handover) => void;
   #trail: Trail;
-  #settleMs: number;
+  #timing: LogTiming;
   #held = new LineQueue();
   #oldIsAlive = false;
-  #oldLines = 0;
+  #oldLastLineAt = -Infinity;
   #settle?: NodeJS.Timeout;
+  #limit: NodeJS.Timeout;
 
   /** `trail` is the old connection's, and goes on growing. */
-  constructor(trail: Trail, settleMs: number, onDone: (handover: Handover) => void) {
+  constructor(trail: Trail, timing: LogTiming, onDone: (handover: Handover) => void) {
     this.#trail = trail;
-    this.#settleMs = settleMs;
+    this.#timing = timing;
     this.#onDone = onDone;
+    // The next renewal waits for this one. By this time a connection that works has shown it.
+    this.#limit = setTimeout(() => this.finish(), timing.stallMs);
   }
 
   oldSent(lines: readonly string[]): void {
     this.#oldIsAlive = true;
-    this.#oldLines += lines.length;
-    if (lines.length > 0) this.#settle?.refresh();
+    if (lines.length > 0) {
+      this.#oldLastLineAt = performance.now();
+      this.#settle?.refresh();
+    }
     this.#check();
   }
 
@@ -46,19 +52,25 @@ export class Overlap {
   oldEnded(): void {
     if (!this.#onDone) return;
     clearTimeout(this.#settle);
-    this.#settle = setTimeout(() => this.finish(), this.#settleMs);
+    this.#settle = setTimeout(() => this.finish(), this.#timing.settleMs);
   }
 
   finish(): void {
     if (!this.#onDone) return;
     const held = this.#held.lines;
     const seen = held.findLastIndex((_, index) => this.#isOldEnding(held, index + 1)) + 1;
-    const nothingToMiss = held.length === 0 && this.#oldIsAlive && this.#oldLines === 0;
+    const nothingToMiss = held.length === 0 && this.#oldIsAlive && this.#oldIsQuiet;
     this.#resolve({ held, seen: seen > 0 || nothingToMiss ? seen : 'unknown' });
+  }
+
+  /** A line that the new connection has not sent in all this time was written before it opened. */
+  get #oldIsQuiet(): boolean {
+    return performance.now() - this.#oldLastLineAt >= this.#timing.stallMs / 2;
   }
 
   #resolve(handover: Handover): void {
     clearTimeout(this.#settle);
+    clearTimeout(this.#limit);
     const onDone = this.#onDone;
     this.#onDone = undefined;
     this.#held = new LineQueue();
@@ -78,7 +90,7 @@ export class Overlap {
     }
     this.#settle ??= setTimeout(() => {
       // Lines that only the old one has sent may still be on their way through the new one.
-      if (this.#oldLines === 0 || this.#held.lines.length > 0) this.finish();
-    }, this.#settleMs);
+      if (this.#oldIsQuiet || this.#held.lines.length > 0) this.finish();
+    }, this.#timing.settleMs);
   }
 }

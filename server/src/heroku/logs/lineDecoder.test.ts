@@ -66,6 +66,10 @@ test('splits an event of several lines, with either line end, and skips events w
   expect(decode(SSE, 'data: a\r\ndata:  b\r', '\n\r\nevent: ping\ndata:\n\n')).toEqual(['a', ' b']);
 });
 
+test('takes lines from message events only, as Heroku’s CLI does', () => {
+  expect(decode(SSE, 'event: ping\ndata: 17\n\nevent: message\ndata: a\n\ndata: b\n\n')).toEqual(['a', 'b']);
+});
+
 test('refuses an event that never ends', () => {
   expect(() => decode(SSE, `data: ${'x'.repeat(9000)}\n`.repeat(200))).toThrow();
 });

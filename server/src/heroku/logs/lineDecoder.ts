@@ -46,7 +46,8 @@ function eventSplitter(): (text: string) => string[] {
     onError(error) {
       if (error.type === 'max-buffer-size-exceeded') throw error;
     },
-    onEvent({ data }) {
+    onEvent({ event = 'message', data }) {
+      if (event !== 'message') return;
       const text = data.includes('\0') ? data.replaceAll('\0', '\r') : data;
       if (text.includes('\n')) for (const line of splitLines(text)) lines.push(line);
       else if (text) lines.push(text);
