@@ -10,6 +10,8 @@ interface RunOptions extends StartOptions {
 
 /** Runs the backend as this process's one job, with the settings of its environment. */
 export async function runBackend({ webRoot, ...options }: RunOptions = {}): Promise<RunningBackend> {
+  // A closed terminal or pipe must not end the process, which may have dynos to stop.
+  process.stderr.on('error', () => {});
   try {
     const config = readConfig(process.env);
     const backend = await startBackend({ ...config, webRoot: await webRoot?.() }, options);

@@ -27,14 +27,7 @@ import { settleWithin } from './waiting.ts';
 
 type Feature = (backend: Backend) => void | Promise<void>;
 
-const features: Feature[] = [
-  registerHealth,
-  registerSession,
-  registerApps,
-  registerConsole,
-  registerLogs,
-  // Each feature adds its routes and sockets here.
-];
+const features: Feature[] = [registerHealth, registerSession, registerApps, registerConsole, registerLogs];
 
 /** How long running calls may hold back the shutdown hooks, which must get their turn before a host's SIGKILL. */
 const HOOKS_START_MS = 2_000;

@@ -19,6 +19,17 @@ test('a second SIGTERM does not cut short a running write', async () => {
   expect(await backend.exited).toBe(0);
 });
 
+test('the backend outlives whatever reads its log', async () => {
+  const { signIn, spawnBackend } = await testStack();
+  const backend = await spawnBackend();
+  const client = (await signIn()).at(backend.url);
+  backend.child.stderr.destroy();
+  for (let call = 0; call < 3; call++)
+    expect((await client.post('/apps/storefront/restart')).status).toBe(204);
+  await backend.close();
+  expect(await backend.exited).toBe(0);
+});
+
 test('shutdown runs each hook once, outlasts one that fails or hangs, and then ends the sockets', async () => {
   let runs = 0;
   const hooks = ({ onShutdown }) => {

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import {
   CREATE,
   lastDyno,
@@ -74,6 +74,23 @@ test('a dyno whose connection Heroku drops is stopped too', async () => {
   const { socket } = await openAtPrompt(client, STUBBORN);
   oneOffs.dropConnection(lastDyno(stack).name);
   await socket.frame('end');
+  await expect.poll(() => oneOffs.running()).toEqual([]);
+});
+
+test.each([
+  ['names Heroku’s hour of silence', 60, /hour with no input or output/],
+  ['does not blame an hour that had traffic', 30, /^$/],
+])('a console that Heroku hangs up on %s', async (_, silentMinutes, cause) => {
+  const { stack, oneOffs, client } = await setUp({ program: 'pty' });
+  const { socket } = await openAtPrompt(client, STUBBORN);
+  onTestFinished(() => void vi.useRealTimers());
+  const wait = (minutes) => vi.setSystemTime(Date.now() + minutes * 60_000);
+  wait(60);
+  oneOffs.print(lastDyno(stack).name, 'still working');
+  await seen(socket, 'still working');
+  wait(silentMinutes);
+  oneOffs.dropConnection(lastDyno(stack).name);
+  expect((await socket.frame('end')).error?.message ?? '').toMatch(cause);
   await expect.poll(() => oneOffs.running()).toEqual([]);
 });
 

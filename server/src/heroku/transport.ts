@@ -19,8 +19,6 @@ export interface HerokuCall {
   body?: unknown;
   /** With lower-case names. */
   headers?: Record<string, string>;
-  /** The API's version, `3` unless given. */
-  variant?: '3.sdk';
   /** A POST that changes nothing for the user, so that its failure needs no warning. */
   harmless?: true;
 }
@@ -69,7 +67,7 @@ export class HerokuTransport {
         path: call.path,
         method: call.method,
         headers: {
-          accept: `application/vnd.heroku+json; version=${call.variant ?? '3'}`,
+          accept: 'application/vnd.heroku+json; version=3',
           'user-agent': 'heroku-management',
           authorization,
           ...(hasBody && { 'content-type': 'application/json' }),

@@ -43,11 +43,6 @@ export class FrameSocket<Frame extends { type: string }> {
     return !this.#closing.signal.aborted;
   }
 
-  /** Bytes that were sent and that the network has not taken yet. */
-  get bufferedAmount(): number {
-    return this.#socket.bufferedAmount;
-  }
-
   /** `onFlushed` is called when the network has taken the frame, or the link has broken. */
   send(frame: Frame, onFlushed?: () => void): void {
     this.sendJson(JSON.stringify(frame), onFlushed);

@@ -15,7 +15,11 @@ const options = {
 
 /** A stream stands for the socket, so that a test decides where each packet ends. */
 function attach(packets: string[]) {
-  const socket = Object.assign(new PassThrough(), { write: vi.fn(), setNoDelay: () => socket });
+  const socket = Object.assign(new PassThrough(), {
+    write: vi.fn(),
+    setNoDelay: () => socket,
+    setKeepAlive: vi.fn(() => socket),
+  });
   vi.mocked(connect).mockReturnValue(socket as never);
   const attached = attachToDyno('rendezvous://127.0.0.1:5000/secret?x=1', options);
   socket.emit('secureConnect');
@@ -29,6 +33,15 @@ test('the secret goes with its query, and output that shares a packet with the g
   expect(await text(await attached)).toBe('first\r\nsecond');
   expect(socket.write).toHaveBeenCalledExactlyOnceWith('secret?x=1\r\n');
   expect(connect).toHaveBeenCalledWith(expect.objectContaining({ port: 5000, rejectUnauthorized: true }));
+});
+
+test('a silent link is probed more often than a NAT gateway forgets it, which can be four minutes', async () => {
+  const { attached, socket } = attach(['rendezvous\r\n']);
+  await attached;
+  expect(socket.setKeepAlive).toHaveBeenCalledWith(
+    true,
+    expect.toSatisfy((ms) => ms < 240_000),
+  );
 });
 
 test.each([

@@ -7,6 +7,9 @@ import { checkHerokuUrl } from '../urls.ts';
 const DEFAULT_PORT = 5000;
 const MAX_GREETING_BYTES = 4096;
 
+/** A NAT gateway forgets a connection after a few silent minutes, and the dyno's job would die with it. */
+const KEEP_ALIVE_MS = 60_000;
+
 export interface RendezvousOptions {
   apiUrl: string;
   connectMs: number;
@@ -46,7 +49,10 @@ export async function attachToDyno(attachUrl: string, options: RendezvousOptions
   let greetingBytes = 0;
 
   function sendSecret(): void {
-    socket.setNoDelay(true).write(`${url.pathname.slice(1)}${url.search}\r\n`);
+    socket
+      .setNoDelay(true)
+      .setKeepAlive(true, KEEP_ALIVE_MS)
+      .write(`${url.pathname.slice(1)}${url.search}\r\n`);
     failure = () => unavailable('Heroku hung up before the dyno started. The app’s logs may say why.');
     clearTimeout(deadline);
     deadline = setTimeout(() => {
