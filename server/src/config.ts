@@ -1,4 +1,5 @@
 import { isIP } from 'node:net';
+import { homedir } from 'node:os';
 import envPaths from 'env-paths';
 import * as z from 'zod';
 import { isLoopback } from './loopback.ts';
@@ -87,13 +88,18 @@ const Settings = z.object({
   PORT: wholeNumber(0, 65_535).default(8787),
   PUBLIC_URL: origin.optional(),
   ALLOWED_ACCOUNTS: commaList
+    .transform((entries) => entries.map((entry) => entry.replace(/^\*@/, '@')))
     .refine(
       (entries) => entries.every((entry) => /^(\*|[^@*]*@[^@*]+)$/.test(entry)),
-      'must be emails, @domain or *, with commas',
+      'must be emails, @domain or *, with commas. Write a whole domain with its @, as in @example.com',
     )
     .default([]),
   TRUST_PROXY: trustProxy.default(0),
-  DATA_DIR: z.string().default(() => envPaths('heroku-management', { suffix: '' }).data),
+  // An environment file has no shell to expand the ~.
+  DATA_DIR: z
+    .string()
+    .overwrite((folder) => folder.replace(/^~(?=$|[/\\])/, homedir))
+    .default(() => envPaths('heroku-management', { suffix: '' }).data),
   REDIS_URL: z.url({ protocol: /^rediss?$/, error: 'must start with redis:// or rediss://' }).optional(),
   HEROKU_API_URL: herokuOrigin.default('https://api.heroku.com'),
   HEROKU_ID_URL: herokuOrigin.default('https://id.heroku.com'),
@@ -123,6 +129,17 @@ export function readConfig(env: Record<string, string | undefined>): Config {
   const { HEROKU_OAUTH_ID: id, HEROKU_OAUTH_SECRET: secret } = settings;
   if (!id !== !secret) throw new ConfigError('HEROKU_OAUTH_ID and HEROKU_OAUTH_SECRET must be set together.');
 
+  // Development on a local network has only a sandbox's passwords to lose.
+  if (
+    isPublic(settings.PUBLIC_URL) &&
+    isPublic(settings.HEROKU_API_URL) &&
+    settings.PUBLIC_URL!.startsWith('http:')
+  ) {
+    throw new ConfigError(
+      'PUBLIC_URL must start with https://. Plain http would show passwords to the network, so the app refuses it.',
+    );
+  }
+
   const othersCanReach = !isLoopback(settings.HOST) || isPublic(settings.PUBLIC_URL);
   if (othersCanReach && settings.ALLOWED_ACCOUNTS.length === 0) {
     throw new ConfigError(
@@ -150,6 +167,6 @@ export function readConfig(env: Record<string, string | undefined>): Config {
   };
 }
 
-export function isPublic(publicUrl: string | undefined): boolean {
-  return publicUrl !== undefined && !isLoopback(new URL(publicUrl).hostname);
+export function isPublic(url: string | undefined): boolean {
+  return url !== undefined && !isLoopback(new URL(url).hostname);
 }

@@ -21,7 +21,8 @@ export async function runBackend({ webRoot, ...options }: RunOptions = {}): Prom
     process.on('SIGTERM', exit).on('SIGINT', exit).on('SIGHUP', exit);
 
     const elsewhere = config.publicUrl ? ` (listening on ${backend.url})` : '';
-    console.log(`Heroku Management is at ${config.publicUrl ?? backend.url}${elsewhere}`);
+    const what = webRoot ? 'Heroku Management' : 'The backend, with no web app,';
+    console.log(`${what} is at ${config.publicUrl ?? backend.url}${elsewhere}`);
     if (!config.oauth) console.log(describeOAuthSetup(config.publicUrl ?? backend.url));
     if (webRoot && config.publicUrl?.startsWith('https:')) {
       console.log(
