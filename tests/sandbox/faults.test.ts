@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { startSandbox } from '../../sandbox/src/index.ts';
 import { refusal, test } from './fixtures.ts';
 
 const turnOn = (call, options?) =>
@@ -21,6 +22,15 @@ test.for([false, true])('a reset with afterApplying %s', async (afterApplying, {
   await expect(turnOn(call)).rejects.toMatchObject({ cause: { code: 'ECONNRESET' } });
   expect(sandbox.app('storefront').maintenance).toBe(afterApplying);
   expect(sandbox.journal.list()).toMatchObject([{ ...write, body: { maintenance: true } }]);
+});
+
+test('a relay lets another sandbox answer', async ({ sandbox, call, onTestFinished }) => {
+  const other = await startSandbox();
+  onTestFinished(other.close);
+  sandbox.faults.add({ ...write, kind: 'relay', to: other.apiUrl });
+  const { body } = await turnOn(call, { token: other.accounts.twoFactor.apiKey });
+  expect(body).toMatchObject({ id: other.app('storefront').id, maintenance: true });
+  expect(sandbox.app('storefront').maintenance).toBe(false);
 });
 
 test.for(['html', 'brokenJson'])('%s does not parse', async (kind, { sandbox, call }) => {

@@ -1,4 +1,4 @@
-import type { ServerResponse } from 'node:http';
+import { request as httpRequest, type ServerResponse } from 'node:http';
 import { Schedule } from '../timings.ts';
 
 export interface RequestPattern {
@@ -11,6 +11,8 @@ type Effect =
   | { kind: 'error'; status: number; body?: unknown; headers?: Record<string, string> }
   | { kind: 'html'; status?: number }
   | { kind: 'delay'; ms: number }
+  /** Another sandbox's API answers, so that one Heroku can be spread over processes. */
+  | { kind: 'relay'; to: string }
   /** `hold` waits for `release()`. `unknownFields` adds fields to every object of the real answer. */
   | { kind: 'hang' | 'hangMidBody' | 'reset' | 'brokenJson' | 'unknownFields' | 'hold' };
 
@@ -55,6 +57,15 @@ export function withUnknownFields(json: string): string {
 const jsonType = { 'content-type': 'application/json' };
 const halfAnAnswer = '{"id":"01234567-89ab-cdef-0123-456789abcdef","name":"exam';
 
+function relay(origin: string, body: unknown, response: ServerResponse): void {
+  const { method, url, headers } = response.req;
+  const text = JSON.stringify(body);
+  httpRequest(origin + url, { method, headers: { ...headers, 'content-length': Buffer.byteLength(text) } })
+    .on('response', (answer) => answer.pipe(response.writeHead(answer.statusCode!, answer.headers)))
+    .on('error', () => response.destroy())
+    .end(text);
+}
+
 /** Failures that a test has scripted. The oldest that matches a request strikes it. */
 export class Faults {
   #scripted: { fault: Fault; timesLeft: number }[] = [];
@@ -92,11 +103,11 @@ export class Faults {
   }
 
   /** Answers in Heroku's place, or calls `proceed` when the real answer may go on. */
-  strike(fault: Fault, response: ServerResponse, proceed: () => void): void {
+  strike(fault: Fault, body: unknown, response: ServerResponse, proceed: () => void): void {
     switch (fault.kind) {
       case 'error': {
-        const body = fault.body ?? { id: 'internal_server_error', message: 'Internal server error.' };
-        response.writeHead(fault.status, { ...jsonType, ...fault.headers }).end(JSON.stringify(body));
+        const error = fault.body ?? { id: 'internal_server_error', message: 'Internal server error.' };
+        response.writeHead(fault.status, { ...jsonType, ...fault.headers }).end(JSON.stringify(error));
         break;
       }
       case 'html':
@@ -117,6 +128,9 @@ export class Faults {
         break;
       case 'delay':
         this.#delays.after(fault.ms, proceed);
+        break;
+      case 'relay':
+        relay(fault.to, body, response);
         break;
       case 'hold':
         this.#held.push(proceed);

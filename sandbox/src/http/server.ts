@@ -36,7 +36,8 @@ export function createHost({ faults, journal, timings, appName }: Interception):
     const fault = faults.take(received);
     const isLate = fault?.afterApplying || fault?.kind === 'unknownFields';
     if (fault && isLate) lateFaults.set(request, fault);
-    const arrive = (): void => (fault && !isLate ? faults.strike(fault, reply.raw, proceed) : proceed());
+    const arrive = (): void =>
+      fault && !isLate ? faults.strike(fault, request.body, reply.raw, proceed) : proceed();
     if (timings.latencyMs > 0) setTimeout(arrive, timings.latencyMs).unref();
     else arrive();
   });
@@ -45,7 +46,9 @@ export function createHost({ faults, journal, timings, appName }: Interception):
     const fault = lateFaults.get(request);
     if (!fault) return proceed(null, payload);
     const widen = fault.kind === 'unknownFields' && typeof payload === 'string';
-    faults.strike(fault, reply.raw, () => proceed(null, widen ? withUnknownFields(payload) : payload));
+    faults.strike(fault, request.body, reply.raw, () =>
+      proceed(null, widen ? withUnknownFields(payload) : payload),
+    );
   });
 
   host.setNotFoundHandler(() => {
