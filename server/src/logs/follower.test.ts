@@ -18,7 +18,7 @@ function followFir(onRenewal) {
       batches.destroy();
     });
     if (connections.push(batches) === 2) setImmediate(onRenewal, ...connections);
-    return { history: false, batches };
+    return { history: false, read: (listener) => batches.forEach(listener) };
   }
   const send = (frame, sent) => {
     shown.push(...(frame.type === 'gap' ? ['<gap>'] : (frame.lines ?? [])));

@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { ErrorKind } from '@heroku-management/contract';
 import { ApiError, errorDetail } from '../errors.ts';
-import { HISTORY_LINES, type OpenLog } from '../heroku/logs/connection.ts';
-import { Leg, type LinesListener } from './leg.ts';
+import { HISTORY_LINES, type LinesListener, type OpenLog } from '../heroku/logs/connection.ts';
+import { Leg } from './leg.ts';
 import { Outbox, type SendFrame } from './outbox.ts';
 import { Overlap } from './overlap.ts';
 import { fromCursor } from './place.ts';

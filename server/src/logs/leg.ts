@@ -1,11 +1,9 @@
-import type { LogConnection, OpenLog } from '../heroku/logs/connection.ts';
-
-export type LinesListener = (lines: string[]) => Promise<void> | void;
+import type { LinesListener, LogConnection, OpenLog } from '../heroku/logs/connection.ts';
 
 /** One of the connections that, end to end, make up a phone's stream. */
 export class Leg {
   readonly history: boolean;
-  #batches: LogConnection['batches'];
+  #connection: LogConnection;
   #closer: AbortController;
   #stallMs: number;
   #listener?: LinesListener;
@@ -16,9 +14,9 @@ export class Leg {
     return new Leg(await open(historyLines, AbortSignal.any([signal, closer.signal])), closer, stallMs);
   }
 
-  constructor({ history, batches }: LogConnection, closer: AbortController, stallMs: number) {
-    this.history = history;
-    this.#batches = batches;
+  constructor(connection: LogConnection, closer: AbortController, stallMs: number) {
+    this.history = connection.history;
+    this.#connection = connection;
     this.#closer = closer;
     this.#stallMs = stallMs;
   }
@@ -40,12 +38,11 @@ export class Leg {
   async #read(): Promise<void> {
     const stall = setTimeout(() => this.close(), this.#stallMs);
     try {
-      for await (const lines of this.#batches) {
-        if (this.isClosed) break;
-        const wait = this.#listener?.(lines);
-        if (wait) await wait;
+      await this.#connection.read((lines) => {
+        if (this.isClosed) return undefined;
         stall.refresh();
-      }
+        return this.#listener?.(lines);
+      });
     } catch {
       // A break is mended in the same way as an end.
     } finally {

@@ -1,5 +1,6 @@
 import { LOGS_SOCKET_PATH, LogsQuery, type LogFrame } from '@heroku-management/contract';
 import type { Backend } from '../backend.ts';
+import { forSending } from '../byteText.ts';
 import { LogSessions } from '../heroku/logs/logSessions.ts';
 import { Follower } from './follower.ts';
 import type { SendFrame } from './outbox.ts';
@@ -13,8 +14,7 @@ export function registerLogs({ config, tuning, http, socket: addSocket }: Backen
   addSocket<LogFrame, LogsQuery>(LOGS_SOCKET_PATH, LogsQuery, (socket, { session, app, query }) => {
     const open = logSessions.forApp(session.heroku, app);
     // Lines are UTF-8 bytes already, which JSON's escaping leaves alone.
-    const send: SendFrame = (frame, sent) =>
-      socket.sendJson(Buffer.from(JSON.stringify(frame), 'latin1'), sent);
+    const send: SendFrame = (frame, sent) => socket.sendJson(forSending(JSON.stringify(frame)), sent);
     return new Follower(open, send, timing, socket.signal).follow(query.after);
   });
 }

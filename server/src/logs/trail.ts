@@ -1,7 +1,7 @@
 import { crc32 } from 'node:zlib';
+import { HISTORY_LINES } from '../heroku/logs/connection.ts';
 import { isTailOverflow } from '../heroku/logs/lineDecoder.ts';
 import { NOWHERE, type Place } from './place.ts';
-import { HISTORY_LINES } from '../heroku/logs/connection.ts';
 
 const CAPACITY = HISTORY_LINES + 512;
 const WIDEST_MARGIN = 32;

@@ -9,7 +9,7 @@ const strictUtf8 = new TextDecoder('utf-8', { fatal: true, ignoreBOM: true });
 function decode(contentType, ...chunks) {
   const decoder = createLineDecoder(contentType);
   return chunks
-    .flatMap((chunk) => decoder(Buffer.from(chunk)))
+    .flatMap((chunk) => decoder(Buffer.from(chunk).toString('latin1')))
     .map((line) => strictUtf8.decode(Buffer.from(line, 'latin1')));
 }
 

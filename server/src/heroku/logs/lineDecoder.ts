@@ -1,14 +1,11 @@
-import { isUtf8 } from 'node:buffer';
 import { createParser } from 'eventsource-parser';
+import { wellFormed } from '../../byteText.ts';
 
 /** Heroku cuts lines at 10,000 bytes, so a stream that holds this much with no line end is not a log. */
 const LONGEST_UNFINISHED = 1024 * 1024;
 
-/**
- * Takes the next bytes of a log stream and returns the lines that they complete. A line is valid UTF-8, held one
- * byte to a character: decoding it only to encode it again for the phone would be half of the backend's work.
- */
-export type LineDecoder = (chunk: Buffer) => string[];
+/** Takes the next bytes of a log stream and returns the lines that they complete, both one byte to a character. */
+export type LineDecoder = (chunk: string) => string[];
 
 export function createLineDecoder(contentType: string): LineDecoder {
   const split = /^\s*text\/event-stream/i.test(contentType) ? eventSplitter() : splitLines;
@@ -16,7 +13,7 @@ export function createLineDecoder(contentType: string): LineDecoder {
 
   return (chunk) => {
     // A NUL is the plain format's heartbeat.
-    const text = chunk.toString('latin1').replaceAll('\0', '');
+    const text = chunk.replaceAll('\0', '');
     const end = text.lastIndexOf('\n') + 1;
     if (end === 0) {
       unfinished += text;
@@ -25,8 +22,7 @@ export function createLineDecoder(contentType: string): LineDecoder {
     }
     const finished = unfinished + text.slice(0, end);
     unfinished = text.slice(end);
-    const bytes = Buffer.from(finished, 'latin1');
-    return split(isUtf8(bytes) ? finished : Buffer.from(bytes.toString()).toString('latin1'));
+    return split(wellFormed(finished));
   };
 }
 
@@ -40,7 +36,7 @@ function splitLines(text: string): string[] {
 }
 
 function eventSplitter(): (text: string) => string[] {
-  let lines: string[] = [];
+  const lines: string[] = [];
   const parser = createParser({
     maxBufferSize: LONGEST_UNFINISHED,
     onError(error) {
@@ -55,9 +51,8 @@ function eventSplitter(): (text: string) => string[] {
   });
 
   return (text) => {
-    lines = [];
     // SSE ends a field at a bare CR, which would lose the rest of a progress bar's line. NUL stands in for it.
     parser.feed(text.includes('\r') ? text.replace(/\r(?!\n)/g, '\0') : text);
-    return lines;
+    return lines.splice(0);
   };
 }

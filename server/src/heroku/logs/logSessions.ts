@@ -7,7 +7,7 @@ import { HerokuRefusal } from '../errors.ts';
 import { pacedConnector } from '../pacedConnector.ts';
 import { checkHerokuUrl } from '../urls.ts';
 import type { LogConnection, OpenLog } from './connection.ts';
-import { createLineDecoder, type LineDecoder } from './lineDecoder.ts';
+import { createLineDecoder } from './lineDecoder.ts';
 
 const WireLogSession = z.object({ logplex_url: z.string() });
 
@@ -49,7 +49,7 @@ export class LogSessions {
               return create({});
             });
       const [{ logplex_url }, keepsHistory] = await Promise.all([session, hasHistory]);
-      return { history: keepsHistory, batches: await this.#read(logplex_url, giveUpAt - Date.now(), signal) };
+      return { history: keepsHistory, read: await this.#connect(logplex_url, giveUpAt - Date.now(), signal) };
     };
   }
 
@@ -58,7 +58,7 @@ export class LogSessions {
   }
 
   /** The address is its own secret, and gets no token. No status from it says anything of the session. */
-  async #read(address: string, limitMs: number, signal: AbortSignal): Promise<LogConnection['batches']> {
+  async #connect(address: string, limitMs: number, signal: AbortSignal): Promise<LogConnection['read']> {
     const url = checkHerokuUrl(address, 'https:', this.#apiUrl);
     const { statusCode, headers, body } = await this.#agent
       .request({
@@ -81,10 +81,9 @@ export class LogSessions {
       body.destroy();
       throw new ApiError('platform_unavailable', `Heroku did not open the log stream (HTTP ${statusCode}).`);
     }
-    return decode(body, createLineDecoder(contentType));
+    const decode = createLineDecoder(contentType);
+    return async (listener) => {
+      for await (const chunk of body.setEncoding('latin1')) await listener(decode(chunk));
+    };
   }
-}
-
-async function* decode(chunks: AsyncIterable<Buffer>, decoder: LineDecoder): AsyncGenerator<string[]> {
-  for await (const chunk of chunks) yield decoder(chunk);
 }
