@@ -25,7 +25,9 @@ export function openFrameSocket<Frame, Sent>(
 
   function close(): void {
     clearInterval(watchdog);
-    socket.onopen = socket.onmessage = socket.onclose = null;
+    socket.onmessage = socket.onclose = null;
+    // Android ignores a close while it connects, and would then keep the socket open for good.
+    socket.onopen = () => socket.close();
     socket.close();
   }
 
