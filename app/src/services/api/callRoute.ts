@@ -6,7 +6,7 @@ import {
   type Route,
   type RouteAnswer,
 } from '@heroku-management/contract';
-import { AxiosError, create, isAxiosError, type AxiosResponse } from 'axios';
+import { create, type AxiosResponse } from 'axios';
 import type * as z from 'zod';
 import { ApiError, failureOfKind, type Failure } from './ApiError';
 import type { Connection } from './PlatformApi';
@@ -17,12 +17,10 @@ export interface RouteInput<R extends Route> {
   body?: R extends { body: z.ZodType } ? z.input<R['body']> : never;
 }
 
-const http = create({
-  timeout: REQUEST_TIMEOUT_MS,
-  validateStatus: null,
-  maxRedirects: 0,
-  transitional: { clarifyTimeoutError: true },
-});
+const http = create({ timeout: REQUEST_TIMEOUT_MS, validateStatus: null, maxRedirects: 0 });
+
+/** Android reports a time-out as any other network error, so one is told by the wait. Timers can be a little early. */
+const TIMED_OUT_AFTER_MS = REQUEST_TIMEOUT_MS - 100;
 
 /** Makes one call, never repeats it, and checks the answer against the contract. */
 export async function callRoute<R extends Route>(
@@ -31,6 +29,7 @@ export async function callRoute<R extends Route>(
   input: RouteInput<R>,
   newWriteKey: () => string,
 ): Promise<RouteAnswer<R>> {
+  const sentAt = Date.now();
   const response = await http
     .request({
       baseURL: connection.backendUrl,
@@ -45,10 +44,10 @@ export async function callRoute<R extends Route>(
         'Content-Type': input.body === undefined ? false : 'application/json',
       },
     })
-    .catch((error: unknown) => {
+    .catch(() => {
       // Axios's error holds the request, with its token and password, so it goes no further.
       throw new ApiError(
-        failureOfKind(isAxiosError(error) && error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'unreachable'),
+        failureOfKind(Date.now() - sentAt >= TIMED_OUT_AFTER_MS ? 'timeout' : 'unreachable'),
       );
     });
 
