@@ -16,6 +16,8 @@ const RETRY_MS = 3000;
 export function watchConnectivity(store: Store<RootState>, api: PlatformApi): () => void {
   let hasNetwork = true;
   let probing = false;
+  /** The backend answered, or the system suspended the app, while the probe was under way. */
+  let isProbeOutdated = false;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let watchedUrl = '';
   let stopNetInfo = (): void => {};
@@ -29,10 +31,12 @@ export function watchConnectivity(store: Store<RootState>, api: PlatformApi): ()
   async function probe(): Promise<void> {
     if (probing || !watchedUrl || !isInForeground()) return;
     probing = true;
+    isProbeOutdated = false;
     const failure = await api.health().then(() => undefined, failureOf);
     probing = false;
-    if (failure?.kind === 'superseded') return probe();
-    if (failure) settle(hasNetwork ? 'backendDown' : 'offline');
+    if (!failure) return;
+    if (failure.kind === 'superseded' || isProbeOutdated) return probe();
+    settle(hasNetwork ? 'backendDown' : 'offline');
   }
 
   function followBackendAddress(): void {
@@ -59,8 +63,12 @@ export function watchConnectivity(store: Store<RootState>, api: PlatformApi): ()
 
   const stops = [
     store.subscribe(followBackendAddress),
-    onForegroundChange(() => void probe()),
+    onForegroundChange(() => {
+      isProbeOutdated = true;
+      void probe();
+    }),
     api.onOutcome((failure) => {
+      isProbeOutdated ||= !failure;
       if (!failure) settle('online');
       else if (failure.kind === 'unreachable' || failure.kind === 'timeout') void probe();
     }),

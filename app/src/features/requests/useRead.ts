@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { Failure } from '../../services/api/ApiError';
 import { useInForeground } from '../../services/foreground';
 import { useAppDispatch, useAppSelector, type AppThunk } from '../../store/hooks';
@@ -31,12 +31,17 @@ export function useRead(key: string, load: AppThunk, isWanted: () => boolean, in
       setRefreshing(false);
     });
 
+  // An older request for the key may fail unheard, or bring what was true before a spell in the background.
+  const awaitsTurn = useRef(false);
   const loadIfWanted = useEffectEvent(() => {
-    if (failure || isWanted()) void run();
+    if (!inView || !inForeground || !online) return;
+    awaitsTurn.current = phase !== undefined;
+    if (!phase && (failure || isWanted())) void run();
   });
+  useEffect(() => loadIfWanted(), [key, inView, inForeground, online]);
   useEffect(() => {
-    if (inView && inForeground && online) loadIfWanted();
-  }, [key, inView, inForeground, online]);
+    if (!phase && awaitsTurn.current) loadIfWanted();
+  }, [phase]);
 
   return {
     loading: phase === 'running',

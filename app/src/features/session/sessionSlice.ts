@@ -23,6 +23,9 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState: { status: 'restoring', backendUrl: '' } as SessionState,
   reducers: {
+    restoring(state) {
+      state.status = 'restoring';
+    },
     signedIn: ({ browserSignIn }, { payload }: PayloadAction<SignedIn>) => ({
       status: 'signedIn',
       browserSignIn,
@@ -59,5 +62,12 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { signedIn, signedOut, challenged, backendAnswered, noticeChanged, accountForgotten } =
-  sessionSlice.actions;
+export const {
+  restoring,
+  signedIn,
+  signedOut,
+  challenged,
+  backendAnswered,
+  noticeChanged,
+  accountForgotten,
+} = sessionSlice.actions;
