@@ -1,3 +1,6 @@
+/** A browser keeps no copy. */
+export async function deleteSharedText(): Promise<void> {}
+
 /** Opens the system's share sheet where the browser has one, and else saves the file. */
 export async function shareText(fileName: string, text: string): Promise<void> {
   const files = [new File([text], fileName, { type: 'text/plain' })] as const;

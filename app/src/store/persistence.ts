@@ -4,6 +4,7 @@ import { AppList, appListRestored, CachedDetails, detailsRestored } from '../fea
 import { RecentCommands, recentCommandsRestored } from '../features/console/recentCommandsSlice';
 import { CachedReleases, releasesRestored } from '../features/releases/releasesSlice';
 import { Preferences, preferencesRestored } from '../features/settings/preferencesSlice';
+import { deleteSharedText } from '../services/share';
 import { storedValue } from '../services/storedValue';
 import type { AppThunk } from './hooks';
 import type { RootState } from './rootReducer';
@@ -59,13 +60,14 @@ export const restorePreferences = (): AppThunk => async (dispatch) => {
 export const restoreAccountData =
   (owner: string): AppThunk =>
   async (dispatch) => {
+    deleteSharedText().catch(ignore);
     for (const action of await Promise.all(accountParts.map((part) => part.restore(owner)))) {
       if (action) dispatch(action);
     }
   };
 
 export async function clearAccountData(): Promise<void> {
-  await Promise.all(accountParts.map((part) => part.clear()));
+  await Promise.all([deleteSharedText(), ...accountParts.map((part) => part.clear())]);
 }
 
 /** Returns the way to stop saving. */

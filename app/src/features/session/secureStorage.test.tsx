@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { account } from '../../../testing/inMemoryData';
 import { InMemoryPlatformApi } from '../../../testing/inMemoryPlatformApi';
 import { press, renderApp } from '../../../testing/renderApp';
@@ -13,6 +15,9 @@ import {
   seeApps,
   type,
 } from '../../../testing/signInHelpers';
+import { shareText } from '../../services/share';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 // The words of expo-secure-store's own errors.
 const IOS_LOCKED =
@@ -117,6 +122,33 @@ describe('signing out', () => {
     await waitFor(() => expect([keychain.size, api.tokens.size]).toEqual([0, 0]));
     expect(await asyncStorageText()).toBe('[]');
     expect(screen.getByLabelText('Email').props.value).toBe('');
+  });
+
+  test('of a session that turns out to have expired leaves nothing either', async () => {
+    const { api } = await renderApp({ path: '/settings' });
+    await waitFor(async () => expect(await asyncStorageText()).toContain('blog'));
+    api.failNext('listConsoles', 'session_expired');
+    await press('Sign out');
+    await screen.findByRole('button', { name: 'Sign in' });
+    await waitFor(async () => expect([keychain.size, await asyncStorageText()]).toEqual([0, '[]']));
+    expect(screen.queryByText('Session expired')).toBeNull();
+  });
+
+  test('deletes the file of what was last shared, as the next launch does', async () => {
+    const share = async () => {
+      await shareText('shop-console.txt', 'irb> User.first');
+      const file = new File(shareAsync.mock.lastCall[0]);
+      expect(await file.text()).toBe('irb> User.first');
+      return file;
+    };
+    const beforeLaunch = await share();
+    await renderApp({ path: '/settings' });
+    await screen.findByText('Sign out');
+    expect(beforeLaunch.exists).toBe(false);
+
+    const beforeSignOut = await share();
+    await press('Sign out');
+    await waitFor(() => expect(beforeSignOut.exists).toBe(false));
   });
 
   test('when the keychain will not delete says so, and the session never comes back', async () => {

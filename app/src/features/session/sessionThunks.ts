@@ -66,12 +66,14 @@ export const expireSession = (): AppThunk => async (dispatch, getState) => {
 
 /** The device forgets at once. A backend that cannot be told now is told later. */
 export const signOut = (): AppThunk => async (dispatch, getState, api) => {
+  // Undefined when the session expired just before, which leaves the account's data to forget.
   const session = current;
-  if (!session) return;
-  const telling = api.signOut().then(
-    () => true,
-    (error: unknown) => failureOf(error).kind === 'session_expired',
-  );
+  const telling =
+    !session ||
+    api.signOut().then(
+      () => true,
+      (error: unknown) => failureOf(error).kind === 'session_expired',
+    );
   dispatch(returnToSignIn());
   dispatch(accountForgotten());
   showInAddressBar('/');
@@ -83,7 +85,7 @@ export const signOut = (): AppThunk => async (dispatch, getState, api) => {
       () => false,
     ),
     // Noted before the answer comes, since the app may be closed first.
-    oweSignOut(session).catch(() => undefined),
+    session && oweSignOut(session).catch(() => undefined),
   ]);
   if (!isTokenGone || !isCacheGone) dispatch(noticeChanged(notices.notErased));
 
