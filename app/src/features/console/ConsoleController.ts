@@ -58,7 +58,8 @@ export class ConsoleController extends Observable<ConsoleState> {
 
   /** Gives the failure, where Heroku started no dyno for this command. */
   async start(command: string, size: TerminalSize): Promise<Failure | undefined> {
-    if (mayHaveDyno(this.state)) return undefined;
+    // A link, or a browser's Back, can close the screen while the cost notice waits for its answer.
+    if (!this.isShown || mayHaveDyno(this.state)) return undefined;
     const startedAt = Date.now();
     this.update({ ...NO_CONSOLE, phase: 'requesting', startedAt });
     this.feed.restart(size);

@@ -10,6 +10,9 @@ const SOURCE = { html: terminalHtml };
 /** An address outside this list would go to the system's browser, so all are let in here and refused below. */
 const EVERY_ORIGIN = ['*'];
 
+/** A list, since Android takes nothing else, and one list, since iOS warns of each new one. */
+const NO_DETECTORS: ['none'] = ['none'];
+
 export function TerminalView({ link, covered }: { link: TerminalLink; covered: boolean }): ReactNode {
   const view = useRef<WebView<object>>(null);
   // A view whose process the system killed cannot be used again, so a new one takes its place.
@@ -30,7 +33,7 @@ export function TerminalView({ link, covered }: { link: TerminalLink; covered: b
         }
         onContentProcessDidTerminate={revive}
         onRenderProcessGone={revive}
-        dataDetectorTypes={['none']}
+        dataDetectorTypes={NO_DETECTORS}
         allowsLinkPreview={false}
         setSupportMultipleWindows={false}
         setBuiltInZoomControls={false}

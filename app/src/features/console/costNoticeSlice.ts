@@ -1,10 +1,12 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { signedIn } from '../session/sessionSlice';
 
-/** Never stored and gone with the account, so the notice comes again after each launch and sign-in. */
+/** The notice comes again after each launch and sign-in. */
 export const costNoticeSlice = createSlice({
   name: 'costNotice',
   initialState: { accepted: false },
   reducers: { costNoticeAccepted: () => ({ accepted: true }) },
+  extraReducers: (builder) => builder.addCase(signedIn, () => ({ accepted: false })),
 });
 
 export const { costNoticeAccepted } = costNoticeSlice.actions;

@@ -1,4 +1,4 @@
-import { interpretEdit, MAX_INPUT_LENGTH, straightenEdit, withoutSentText } from './fieldEdit';
+import { interpretEdit, MAX_INPUT_LENGTH, rebaseEdit, straightenEdit } from './fieldEdit';
 import { encodeKey, encodeText } from './keys';
 
 const plain = { bracketedPaste: false, applicationCursor: false };
@@ -8,6 +8,9 @@ test.each([
   ['puts ', 'puts “', 'puts "', 6],
   ['it', 'it’', "it'", 3],
   ['p(a)', 'p(„a)', 'p("a)', 3],
+  ['p ', 'p «', 'p "', 3],
+  ['p ', 'p «\u00a0', 'p "', 3],
+  ['p "a', 'p "a\u00a0»', 'p "a"', 5],
   ['a-', 'a—', 'a--', 3],
   ['a--', 'a—', 'a--', 3],
   ['a--', 'a-—', 'a---', 4],
@@ -49,11 +52,25 @@ test('a paste past the limit is refused', () => {
   expect(interpretEdit('', 'x'.repeat(MAX_INPUT_LENGTH + 1), plain)).toEqual({ kind: 'tooLong' });
 });
 
-test('text that was just sent does not come back with the next key', () => {
-  expect(withoutSentText('1+1x', '1+1', '')).toBe('x');
-  expect(withoutSentText('1+1xy', '1+1', 'x')).toBe('xy');
-  expect(withoutSentText('y', 'y', '')).toBe('y');
-  expect(withoutSentText('yy', 'y', 'y')).toBe('yy');
+test.each([
+  // The field refused the written text.
+  ['1+1', '', '1+1x', 'x'],
+  ['1+1x', 'x', '1+1xy', 'xy'],
+  ['1+1', '', '1+1xyz', 'xyz'],
+  ['1+1', '', '1+', ''],
+  ['1+1', '', '1+1', ''],
+  ['p()', '', 'p(x)', 'x'],
+  ['p(x)', 'x', 'p(xy)', 'xy'],
+  ['p(“)', 'p(")', 'p(“a)', 'p("a)'],
+  ['“a-', '"a-', '“a—', '"a—'],
+  // It took it.
+  ['y', '', 'y', 'y'],
+  ['User.first', '', 'pasted', 'pasted'],
+  ['😀', '', '😁', '😁'],
+  ['p “', 'p "', 'p "a', 'p "a'],
+  ['a', 'a', 'a.b', 'a.b'],
+])('a field that held %j, was given %j and reports %j means %j', (held, wrote, next, meant) => {
+  expect(rebaseEdit(held, wrote, next)).toBe(meant);
 });
 
 test('keys and text follow the modes that the remote program set', () => {

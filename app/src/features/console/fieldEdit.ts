@@ -35,7 +35,8 @@ function findChange(old: string, next: string): Change {
 
 /** Undoes iOS's smart punctuation, which no prop turns off. It changes one character a key; a paste is longer. */
 function asTyped({ removed, inserted }: Change): string {
-  if (/^[“”„]$/.test(inserted)) return '"';
+  // The marks are those of the keyboard's language, and French ones come with a space that does not break.
+  if (/^(?:[“”„]|«[\u00a0\u202f]?|[\u00a0\u202f]?»)$/.test(inserted)) return '"';
   if (/^[‘’‚]$/.test(inserted)) return "'";
   if (/^[—–]$/.test(inserted) && /^--?$/.test(removed)) return '--';
   if (inserted === '…' && /^\.{2,3}$/.test(removed)) return '...';
@@ -63,11 +64,19 @@ export function interpretEdit(old: string, next: string, modes: TerminalModes): 
     : { kind: 'text', text, caret: Math.max(0, text.length - change.after.length) };
 }
 
-/** A key pressed before a native field was emptied brings back, in front of it, the text that was just sent. */
-export function withoutSentText(next: string, sent: string, current: string): string {
-  const isStale =
-    sent !== '' && next.startsWith(sent + current) && next.length === sent.length + current.length + 1;
-  return isStale ? next.slice(sent.length) : next;
+const sizeOf = ({ removed, inserted }: Change): number => removed.length + inserted.length;
+
+/**
+ * A native field refuses the text that JavaScript `wrote` if the user has typed meanwhile, and goes on from what it
+ * `held`. Where `next` is nearer to that, its edit is made to the written text instead.
+ */
+export function rebaseEdit(held: string, wrote: string, next: string): string {
+  const edit = findChange(held, next);
+  if (sizeOf(findChange(wrote, next)) <= Math.max(1, sizeOf(edit))) return next;
+  const after = wrote.endsWith(edit.after) ? edit.after : '';
+  return (
+    wrote.slice(0, Math.max(0, wrote.length - after.length - edit.removed.length)) + edit.inserted + after
+  );
 }
 
 /** For a one-line field that holds a shell command. */

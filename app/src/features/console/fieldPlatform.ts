@@ -1,4 +1,4 @@
-import type { TextInputInstance, TextInputProps, ViewProps } from 'react-native';
+import { Platform, type TextInputInstance, type TextInputProps, type ViewProps } from 'react-native';
 import type { Key } from './keys';
 
 export interface Selection {
@@ -9,7 +9,17 @@ export interface Selection {
 export type KeyPress = Parameters<NonNullable<TextInputProps['onKeyPress']>>[0];
 
 /** A native field edits itself and tells JavaScript later, so for this long the two may disagree. */
-export const FIELD_LAG_MS: number = 150;
+const FIELD_LAG_MS = 150;
+
+/** A key that is held for longer than this repeats. */
+const KEY_HOLD_MS = 400;
+
+/** Whether the field made an event before it can have known of a change. The times are `performance.now()`'s. */
+export const mayPredate = (eventAt: number, changedAt: number): boolean => eventAt - changedAt < FIELD_LAG_MS;
+
+/** Android submits a multi-line field when a hardware Return goes down, and again when it comes up. */
+export const isSameReturn = (eventAt: number, returnAt: number): boolean =>
+  Platform.OS === 'android' && eventAt - returnAt < KEY_HOLD_MS;
 
 export const fieldProps: TextInputProps = {
   submitBehavior: 'submit',

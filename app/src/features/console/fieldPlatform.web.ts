@@ -1,7 +1,9 @@
 import type { KeyboardEvent, MouseEvent } from 'react';
 import type { Key } from './keys';
 
-export const FIELD_LAG_MS = 0;
+/** A browser's field and its script take turns, and each Return is reported once. */
+export const mayPredate = (): boolean => false;
+export const isSameReturn = (): boolean => false;
 
 export const fieldProps = { rows: 1, style: { fieldSizing: 'content' } };
 

@@ -2,8 +2,15 @@ import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import type { TextInputInstance, TextInputProps } from 'react-native';
 import { toastFailure } from '../../services/toast';
 import type { ConsoleController } from './ConsoleController';
-import { interpretEdit, MAX_INPUT_LENGTH, withoutSentText } from './fieldEdit';
-import { FIELD_LAG_MS, placeCaret, readSelection, takeKey, type Selection } from './fieldPlatform';
+import { interpretEdit, MAX_INPUT_LENGTH, rebaseEdit } from './fieldEdit';
+import {
+  isSameReturn,
+  mayPredate,
+  placeCaret,
+  readSelection,
+  takeKey,
+  type Selection,
+} from './fieldPlatform';
 import { encodeKey, encodeText, type Key } from './keys';
 
 export interface InputLine {
@@ -24,7 +31,13 @@ export function useInputLine(controller: ConsoleController): InputLine {
   const [shown, setShown] = useState<{ text: string; caret?: number }>({ text: '' });
   const [pasted, setPasted] = useState<string>();
   // Events can come faster than renders, and each must see what the last one did.
-  const live = useRef({ text: '', editedAt: 0, sent: '', sentAt: 0, pasteWaits: false });
+  const live = useRef({
+    text: '',
+    reported: '',
+    changedAt: -Infinity,
+    returnAt: -Infinity,
+    pasteWaits: false,
+  });
   const selection = useRef<Selection>({ start: 0, end: 0 });
 
   useLayoutEffect(() => {
@@ -32,6 +45,7 @@ export function useInputLine(controller: ConsoleController): InputLine {
   }, [shown]);
 
   function show(text: string, caret?: number): void {
+    if (text !== live.current.text) live.current.changedAt = performance.now();
     live.current.text = text;
     if (caret !== undefined) selection.current = { start: caret, end: caret };
     setShown({ text, caret });
@@ -41,7 +55,6 @@ export function useInputLine(controller: ConsoleController): InputLine {
     const { terminal } = controller;
     const { modes } = terminal.state;
     if (!controller.type(encodeText(text, modes) + encodeKey(key, modes))) return false;
-    Object.assign(live.current, { sent: live.current.text, sentAt: Date.now() });
     show('');
     terminal.post({ type: 'follow' });
     return true;
@@ -63,11 +76,13 @@ export function useInputLine(controller: ConsoleController): InputLine {
     show(before + inserted + text.slice(end), before.length + inserted.length);
   }
 
-  function onChangeText(reported: string): void {
-    const { text, sent, sentAt } = live.current;
-    const next = Date.now() - sentAt < FIELD_LAG_MS ? withoutSentText(reported, sent, text) : reported;
+  /** `eventAt` is when the field changed, which is long ago if a flood of output has kept JavaScript busy. */
+  function takeEdit(reported: string, eventAt: number): void {
+    const { text, reported: held, changedAt } = live.current;
+    const next = mayPredate(eventAt, changedAt) ? rebaseEdit(held, text, reported) : reported;
     const edit = interpretEdit(text, next, controller.terminal.state.modes);
-    live.current.editedAt = Date.now();
+    live.current.reported = reported;
+    live.current.changedAt = performance.now();
     if (edit.kind === 'text') show(edit.text, edit.caret);
     else if (edit.kind === 'key') press(edit.key);
     else if (edit.kind === 'lines') offerPaste(edit.text);
@@ -92,12 +107,16 @@ export function useInputLine(controller: ConsoleController): InputLine {
     fieldRef,
     textProps: {
       value: shown.text,
-      onChangeText,
-      onSubmitEditing: () => press('return'),
+      onChange: ({ nativeEvent, timeStamp }) => takeEdit(nativeEvent.text, timeStamp),
+      onSubmitEditing: ({ timeStamp }) => {
+        if (isSameReturn(timeStamp, live.current.returnAt)) return;
+        live.current.returnAt = timeStamp;
+        press('return');
+      },
       onSelectionChange: ({ nativeEvent }) => (selection.current = nativeEvent.selection),
       onKeyPress: (event) => {
-        // Android may report a Backspace after the change in which it emptied the field.
-        const isEmpty = live.current.text === '' && Date.now() - live.current.editedAt >= FIELD_LAG_MS;
+        // Android may report a Backspace after the field was emptied, whether by that key or by sending its text.
+        const isEmpty = live.current.text === '' && !mayPredate(event.timeStamp, live.current.changedAt);
         const key = takeKey(event, isEmpty);
         if (key) press(key);
       },

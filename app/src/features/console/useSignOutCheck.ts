@@ -3,17 +3,31 @@ import { useConfirm } from '../../components/Confirm';
 import { failureOf } from '../../services/api/ApiError';
 import { usePlatformApi } from '../../services/api/context';
 import type { PlatformApi } from '../../services/api/PlatformApi';
+import { useAppSelector } from '../../store/hooks';
 import { useOfflineLabel } from '../connectivity/useOfflineLabel';
+import type { RecentCommand } from './recentCommandsSlice';
 
-async function warningBeforeSignOut(api: PlatformApi): Promise<string | undefined> {
+/** The most that the backend’s time limit can be. */
+const LONGEST_CONSOLE_MS = 24 * 60 * 60_000;
+
+/** Undefined where the backend does not say. */
+async function findBusyApps(api: PlatformApi): Promise<string[] | undefined> {
   try {
-    const apps = (await api.listConsoles()).filter(({ busy }) => busy).map(({ appName }) => appName);
-    return apps.length > 0 ? `A command is still running on ${apps.join(' and ')}.` : undefined;
+    return (await api.listConsoles()).filter(({ busy }) => busy).map(({ appName }) => appName);
   } catch (error) {
-    // A backend that is out of reach, or has dropped the session, will not hear the sign-out either.
-    if (['unreachable', 'session_expired', 'superseded'].includes(failureOf(error).kind)) return undefined;
-    return 'The backend did not say whether a command is still running.';
+    // A session that has expired ends no console.
+    return ['session_expired', 'superseded'].includes(failureOf(error).kind) ? [] : undefined;
   }
+}
+
+function warningAbout(busyApps: string[] | undefined, recent: RecentCommand[]): string | undefined {
+  if (busyApps)
+    return busyApps.length > 0 ? `A command is still running on ${busyApps.join(' and ')}.` : undefined;
+  // A backend that is out of reach hears of the sign-out later, and ends the consoles then.
+  const mayHaveConsole = recent.some(
+    ({ lastUsedAt }) => Date.now() - Date.parse(lastUsedAt) < LONGEST_CONSOLE_MS,
+  );
+  return mayHaveConsole ? 'The backend did not say whether a command is still running.' : undefined;
 }
 
 /** Signing out ends this session's consoles. The check asks the user first where that would stop a command. */
@@ -21,11 +35,12 @@ export function useSignOutCheck(): [checking: boolean, maySignOut: () => Promise
   const api = usePlatformApi();
   const confirm = useConfirm();
   const online = useOfflineLabel() === undefined;
+  const recent = useAppSelector((state) => state.recentCommands);
   const [checking, setChecking] = useState(false);
 
   async function maySignOut(): Promise<boolean> {
     setChecking(true);
-    const warning = online ? await warningBeforeSignOut(api) : undefined;
+    const warning = warningAbout(online ? await findBusyApps(api) : undefined, recent);
     setChecking(false);
     const message = 'Signing out ends your consoles, and stops what they are running.';
     return (

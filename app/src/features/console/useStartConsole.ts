@@ -3,13 +3,11 @@ import { useConfirm } from '../../components/Confirm';
 import { ApiError } from '../../services/api/ApiError';
 import { toastFailure } from '../../services/toast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { useApp } from '../apps/useApp';
 import { runRequest } from '../requests/runRequest';
 import { useRequestState, type RequestState } from '../requests/useRequestState';
 import type { ConsoleController } from './ConsoleController';
 import { costNoticeAccepted } from './costNoticeSlice';
 import { useObserved } from './Observable';
-import { commandUsed } from './recentCommandsSlice';
 
 export function useStartConsole(
   controller: ConsoleController,
@@ -18,7 +16,6 @@ export function useStartConsole(
   const key = `console:${appName}`;
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const app = useApp(appName);
   const knowsCost = useAppSelector((state) => state.costNotice.accepted);
   const { busy, blockedBy } = useRequestState(key);
   const isMeasured = useObserved(controller.terminal).size !== undefined;
@@ -40,12 +37,10 @@ export function useStartConsole(
     await dispatch(
       runRequest(key, async () => {
         const failure = await controller.start(command, size);
-        const appId = app?.id ?? controller.state.session?.appId;
         if (failure?.kind === 'conflict' && controller.state.session) {
           return toastFailure('A console was open on this app already, so this is that one.');
         }
         if (failure) throw new ApiError(failure);
-        if (appId) dispatch(commandUsed({ appId, command, lastUsedAt: new Date().toISOString() }));
       }),
     );
   }
