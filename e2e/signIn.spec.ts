@@ -81,10 +81,16 @@ test('no part of a recovery code is sent, however it is entered', async ({ page,
 
   for (const character of '1234 5678') {
     await page.keyboard.type(character);
+    await page.clock.runFor(2000);
+  }
+  await field(page, 'Recovery code').clear();
+  for (const character of '12345678') {
+    await page.keyboard.type(character);
     await page.clock.runFor(300);
   }
   await expect(field(page, 'Recovery code')).toBeFocused();
-  for (const _ of '78') await page.keyboard.press('Backspace');
+  await page.keyboard.press('Backspace');
+  await page.keyboard.press('Backspace');
   await page.clock.runFor(2000);
 
   await button(page, 'Use a recovery code').click();

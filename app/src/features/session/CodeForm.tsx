@@ -19,6 +19,9 @@ const CodeFields = z.object({ code: Code });
 const fitsDigits = (code: string): boolean =>
   code.length <= CODE_DIGITS && /^\d*$|^\d{3}-\d{0,2}$/.test(code);
 
+/** Six digits are shown whole or in threes. Any other grouping, as in "1234 56", is part of a recovery code. */
+const isGroupedAsDigits = (text: string): boolean => /^\s*\d{3}[\s-]*\d{3}\s*$/.test(text);
+
 export function CodeForm(): ReactNode {
   const dispatch = useAppDispatch();
   const state = useStepState('code');
@@ -57,6 +60,7 @@ export function CodeForm(): ReactNode {
     if (choseRecovery || typed.length !== CODE_DIGITS || !/^\d+$/.test(typed) || code.startsWith(typed))
       return;
     const isOneMoreDigit = code.replace('-', '') === typed.slice(0, -1);
+    if (isOneMoreDigit && !isGroupedAsDigits(text)) return;
     autoSubmit.current = setTimeout(submit, isOneMoreDigit ? NEXT_CHARACTER_MS : 0);
   }
 
