@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { answerSheet, button, expect, onBothIrbs, test } from './consolePage.ts';
 
 onBothIrbs(
@@ -86,6 +87,31 @@ test('a prompt that reads a line, and one that reads single keys, can be answere
   await terminal.input.fill('q');
   await terminal.tap('Send with no Return', 'Esc');
   await terminal.expectPrompt('=> "q\\e"');
+});
+
+test('a real pager is paged, searched and left from the key row and the input line', async ({ terminal }) => {
+  test.skip(!existsSync('/usr/bin/less'), 'The sandbox’s dynos have no less');
+  const topRow = terminal.screen.locator('> div').first();
+  const expectTop = (row: number) => expect(topRow).toHaveText(new RegExp(`^row\\s${row}\\s*$`));
+  await terminal.start();
+  await terminal.send('system "seq -f \'row %g\' 500 | less"');
+  await expectTop(1);
+
+  await terminal.tap('Down', 'Down', 'Up');
+  await expectTop(2);
+  await terminal.input.fill(' ');
+  await terminal.tap('Send with no Return');
+  await expectTop(1 + Number(terminal.dyno.env.LINES));
+  await terminal.tap('/');
+  await terminal.input.pressSequentially('row 321');
+  await terminal.tap('Send');
+  await expectTop(321);
+  await expect(terminal.screen.getByText(':', { exact: true })).toBeInViewport();
+
+  await terminal.input.fill('q');
+  await terminal.tap('Send with no Return');
+  await terminal.expectPrompt('=> true');
+  await terminal.run('1+1', '=> 2');
 });
 
 onBothIrbs(
