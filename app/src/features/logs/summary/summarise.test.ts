@@ -35,11 +35,21 @@ test('counts codes, says when each began, and measures the requests', () => {
 });
 
 test('relates a code to a recent release whose line is older than the buffer', () => {
-  const { entries } = bufferOf([timedOut(600)]);
+  const { entries } = bufferOf([served(500, 1), timedOut(600)]);
   const describe = (releasedAt) =>
     describeCode(summarise(entries, { at: releasedAt, release: 'v9' }).codes[0]);
   expect(describe(START)).toBe('H12 on web.2, 10 min after v9');
   expect(describe(START - 86_400_000)).toMatch(/^H12 on web.2, from \d\d:\d\d:00$/);
+});
+
+test.each([
+  ['begin with it', bufferOf([timedOut(600), timedOut(601)])],
+  ['begin a moment before it', bufferOf([served(595, 1), timedOut(600)])],
+  ['begin in one of its usual pauses', bufferOf([served(570, 1), timedOut(600), timedOut(660)])],
+  ['have a gap just before it', withLines(withGap(bufferOf([served(5, 1)]), 9), [timedOut(600)], 0)],
+])('does not clear a release of a code when the lines %s', (_, { entries }) => {
+  const [code] = summarise(entries, { at: START, release: 'v9' }).codes;
+  expect(describeCode(code)).toBe('H12 on web.2, 10 min after v9 or earlier');
 });
 
 test('an empty buffer has no figures, and a rare failure is not rounded away', () => {

@@ -12,6 +12,8 @@ export interface CodeSummary {
   /** The most affected first. */
   dynos: string[];
   began: number | undefined;
+  /** The lines do not reach back far enough to show it begin. */
+  mayBeOlder: boolean;
   /** The release, or else the restart, that came shortly before. */
   after: Mark | undefined;
 }
@@ -39,6 +41,7 @@ export interface Summary {
 
 const MOST_BUCKETS = 40;
 const SAME_RESTART_MS = 15_000;
+const SHORTEST_CALM_MS = 10_000;
 const LONGEST_LINK_MS = 60 * 60_000;
 
 /** `knownRelease` is the app's current release, whose line may be older than the buffer. */
@@ -66,7 +69,7 @@ export function summarise(entries: readonly LogEntry[], knownRelease?: Mark): Su
     lines: lines.length,
     span,
     hasGap: entries.some(marksGap),
-    codes: codesOf(lines, isNews ? [...marks, knownRelease].sort(byTime) : marks, span?.from),
+    codes: codesOf(entries, isNews ? [...marks, knownRelease].sort(byTime) : marks, span?.from),
     otherErrors: lines.filter(({ level, code }) => level === 'error' && !code).length,
     requests: requests.length,
     failed: requests.filter(({ status }) => status >= 500).length,
@@ -94,18 +97,35 @@ function marksOf(lines: LogLine[]): Mark[] {
   return marks;
 }
 
-function codesOf(lines: LogLine[], marks: Mark[], from = 0): CodeSummary[] {
+/** The time from which no line is missing, up to this one. */
+function unbrokenSince(entries: readonly LogEntry[], line: LogLine): number {
+  const earlier = entries.slice(0, entries.indexOf(line));
+  const unbroken = [...earlier.slice(earlier.findLastIndex(marksGap) + 1), line];
+  return Math.min(...unbroken.flatMap((entry) => (entry.kind === 'line' && entry.at) || []));
+}
+
+/** A code was seen to begin if a mark came first, or a calm longer than any between its own lines. */
+function wasSeenToBegin(times: number[], since: number, after: Mark | undefined): boolean {
+  const pauses = times.slice(1).map((at, index) => at - times[index]!);
+  return (
+    (after !== undefined && after.at >= since) || times[0]! - since > Math.max(SHORTEST_CALM_MS, ...pauses)
+  );
+}
+
+function codesOf(entries: readonly LogEntry[], marks: Mark[], from = 0): CodeSummary[] {
   const byCode = new Map<string, LogLine[]>();
-  for (const line of lines) {
-    if (line.code) (byCode.get(line.code) ?? byCode.set(line.code, []).get(line.code)!).push(line);
+  for (const line of entries) {
+    if (line.kind === 'line' && line.code)
+      (byCode.get(line.code) ?? byCode.set(line.code, []).get(line.code)!).push(line);
   }
   return [...byCode]
     .map(([code, coded]) => {
-      const times = coded.flatMap(({ at }) => at ?? []);
-      const began = times.length > 0 ? Math.min(...times) : undefined;
+      const times = coded.flatMap(({ at }) => at ?? []).sort((a, b) => a - b);
+      const began = times[0];
       const before = marks.filter(({ at }) => began && at <= began && began - at <= LONGEST_LINK_MS);
       const after = before.findLast(({ release }) => release) ?? before.findLast(({ at }) => at >= from);
-      return { code, count: coded.length, dynos: dynosOf(coded), began, after };
+      const mayBeOlder = !wasSeenToBegin(times, unbrokenSince(entries, coded[0]!), after);
+      return { code, count: coded.length, dynos: dynosOf(coded), began, mayBeOlder, after };
     })
     .sort((a, b) => b.count - a.count);
 }

@@ -11,12 +11,14 @@ export function duration(ms: number): string {
 }
 
 /** Such as "H12 on web.2, 90 s after v214". */
-export function describeCode({ code, dynos, began, after }: CodeSummary): string {
+export function describeCode({ code, dynos, began, mayBeOlder, after }: CodeSummary): string {
   const named = dynos.length > 2 ? `${dynos[0]} and ${dynos.length - 1} more` : dynos.join(' and ');
   const where = named ? `${code} on ${named}` : code;
   if (began === undefined) return where;
-  if (!after) return `${where}, from ${clockTime(began)}`;
-  return `${where}, ${duration(began - after.at)} after ${after.release ?? 'a restart'}`;
+  const when = after
+    ? `${duration(began - after.at)} after ${after.release ?? 'a restart'}`
+    : `from ${clockTime(began)}`;
+  return `${where}, ${when}${mayBeOlder ? ' or earlier' : ''}`;
 }
 
 export function describeSpan({ lines, span }: Summary): string {
