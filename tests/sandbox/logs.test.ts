@@ -49,7 +49,7 @@ test('traffic ties router lines to Rails lines by request id', ({ sandbox }) => 
   const history = sandbox.logs.history('storefront');
   const [, id] = /request_id=(\S+)/.exec(history.find((line) => line.includes('status=200')));
   expect(history.filter((line) => line.includes(`app[web.1]: [${id}]`)).length).toBeGreaterThanOrEqual(3);
-  expect(sandbox.logs.history('payment-webhooks').join()).toContain('code=H10');
+  expect(sandbox.logs.history('payment-webhooks').join()).toMatch(/KeyError.*to crashed.*code=H10/);
   expect(sandbox.logs.history('legacy-admin').join()).toContain('code=H80');
 });
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { App, Dyno } from '../platform/model.ts';
+import { BOOT_FAILURE, type App, type Dyno } from '../platform/model.ts';
 
 let stampedAt = 0;
 let stampStart = '';
@@ -131,6 +131,18 @@ function job({ name }: Dyno, at: number): string[] {
   ];
 }
 
+/** Heroku tries a crashed dyno again now and then. */
+function failedRestart({ name, command }: Dyno, at: number): string[] {
+  const manager = (text: string): string => logLine(`heroku[${name}]`, text, at);
+  return [
+    manager('State changed from crashed to starting'),
+    manager(`Starting process with command \`${command}\``),
+    ...BOOT_FAILURE.map((text) => logLine(`app[${name}]`, text, at)),
+    manager('Process exited with status 1'),
+    manager('State changed from starting to crashed'),
+  ];
+}
+
 function databaseSample(at: number): string[] {
   const samples = `sample#db_size=912340123bytes sample#tables=48 sample#active-connections=${between(12, 30)}`;
   return [logLine('app[heroku-postgres]', `source=DATABASE addon=postgresql-curved-48213 ${samples}`, at)];
@@ -139,6 +151,8 @@ function databaseSample(at: number): string[] {
 /** The lines of one thing that a Rails app in this state might do next. There is always at least one. */
 export function nextActivity(app: App, at = Date.now()): string[] {
   const roll = Math.random();
+  const crashed = roll < 0.08 && app.dynos.find(({ state }) => state === 'crashed');
+  if (crashed) return failedRestart(crashed, at);
   const worker = roll < 0.12 && app.dynos.find(({ type, state }) => type === 'worker' && state === 'up');
   if (worker) return job(worker, at);
   const lines = roll < 0.99 ? request(app, at) : [];

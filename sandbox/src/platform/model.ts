@@ -133,3 +133,9 @@ export function addRelease(app: App, fields: Partial<Release> = {}): Release {
   app.releases.push(release);
   return release;
 }
+
+/** What a web dyno prints when its release crashes at boot. */
+export const BOOT_FAILURE = [
+  '! Unable to load application: KeyError: key not found: "WEBHOOK_SIGNING_SECRET"',
+  "/app/config/initializers/webhooks.rb:3:in 'fetch'",
+];

@@ -3,6 +3,7 @@ import type { Cancel, Schedule, Timings } from '../timings.ts';
 import {
   addDyno,
   addRelease,
+  BOOT_FAILURE,
   currentRelease,
   dynoName,
   isOneOff,
@@ -154,8 +155,7 @@ export class Runtime {
 
     const finish = (): void => {
       if (dyno.type === 'web' && currentRelease(app)?.crashes) {
-        print('! Unable to load application: KeyError: key not found: "WEBHOOK_SIGNING_SECRET"');
-        print("/app/config/initializers/webhooks.rb:3:in 'fetch'");
+        BOOT_FAILURE.forEach(print);
         this.#log(app, `heroku[${dyno.name}]`, 'Process exited with status 1');
         return this.setState(app, dyno, 'crashed');
       }
