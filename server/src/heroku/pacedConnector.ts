@@ -1,8 +1,11 @@
 import { buildConnector } from 'undici';
 import { Turns } from './turns.ts';
 
-/** A hundred streams can each be read 50 times a second before any has to wait. */
-const READS_PER_MILLISECOND = 5;
+/**
+ * A read and its frame cost far more than their lines do, so this sets the most CPU that streams can take. It still
+ * lets 150 streams each send a frame every 50 ms.
+ */
+const READS_PER_MILLISECOND = 3;
 
 /**
  * Opens connections that take turns at being read. Until a connection's turn its bytes stay in the kernel,
