@@ -91,14 +91,16 @@ test('an update waits for a form, a question and a console, whose old chunk stil
   await expect(button(page, 'Restart')).toBeVisible();
 });
 
-// Fails in some runs at its last step: the other tab does not take the update once the typing tab has left.
-test.fixme('a half-typed sign-in in one tab holds the update back for every tab', async ({
+test('a half-typed sign-in in one tab holds the update back for every tab', async ({
   page,
   context,
   deploy,
 }) => {
   await page.goto('/');
   await waitUntilInstalled(page);
+  // A tab that is not the app has no say. It is opened early: Chromium puts a takeover off when a request, such as
+  // this tab's for its icon, wakes the old worker just as it stops.
+  await (await context.newPage()).goto('/health');
   await field(page, 'Email').fill('oncall@exa');
   deploy();
   await findUpdate(page);
@@ -114,7 +116,7 @@ test.fixme('a half-typed sign-in in one tab holds the update back for every tab'
   expect(await hasUpdateWaiting(otherTab)).toBe(true);
   await expect(field(page, 'Email')).toHaveValue('oncall@exa');
 
-  await page.goto('/health');
+  await page.close();
   await setInForeground(otherTab, false);
   await expect(nextBuild(otherTab)).toBeAttached();
 });
