@@ -35,7 +35,7 @@ export interface LogView {
   query: string | undefined;
   terms: string[];
   filtered: Selection;
-  focused: (Selection & { focus: Focus }) | undefined;
+  focused: (Required<Selection> & { focus: Focus }) | undefined;
   sheet: OpenSheet | undefined;
   actions: LogActions;
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { IconButton } from '../../../components/IconButton';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useAppSelector } from '../../../store/hooks';
@@ -7,6 +7,7 @@ import { selectLogs } from '../stream/followLogs';
 import type { LogActions } from '../useLogView';
 import { ErrorCount } from './ErrorCount';
 import { StreamStatus } from './StreamStatus';
+import { useReadable } from './useReadable';
 
 interface LogBarProps {
   appName: string;
@@ -42,6 +43,9 @@ function ShownErrors({
   held,
   actions,
 }: Pick<LogBarProps, 'appName' | 'held' | 'actions'>): ReactNode {
-  const { entries } = useAppSelector((state) => held ?? selectLogs(state, appName).buffer);
-  return <ErrorCount count={countErrors(entries)} onPress={actions.openSummary} />;
+  const shown = useAppSelector((state) => held ?? selectLogs(state, appName).buffer);
+  const recent = useReadable(shown);
+  const { entries } = held ?? recent;
+  const count = useMemo(() => countErrors(entries), [entries]);
+  return <ErrorCount count={count} onPress={actions.openSummary} />;
 }

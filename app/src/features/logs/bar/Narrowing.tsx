@@ -14,7 +14,7 @@ const LONGEST_QUERY = 500;
 
 interface SearchRowProps {
   query: string;
-  matches: number;
+  matches: number | undefined;
   onChange: (query: string) => void;
 }
 
@@ -30,7 +30,8 @@ export const SearchRow = memo(function SearchRow({ query, matches, onChange }: S
         value={query}
         onChangeText={onChange}
         trailing={
-          query.trim() !== '' && (
+          query.trim() !== '' &&
+          matches !== undefined && (
             <Text testID="search-count" variant="caption" style={{ color }}>
               {counted(matches, 'line')}
             </Text>

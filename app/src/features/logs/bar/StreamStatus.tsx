@@ -5,6 +5,7 @@ import { Text } from '../../../components/Text';
 import { useAppSelector } from '../../../store/hooks';
 import type { Tone } from '../../../theme';
 import { selectLogs } from '../stream/followLogs';
+import { useReadable } from './useReadable';
 
 interface StreamStatusProps {
   appName: string;
@@ -16,9 +17,10 @@ const shortCount = (count: number): string => (count < 10_000 ? `${count}` : `${
 
 export const StreamStatus = memo(function StreamStatus({ appName, pausedAt }: StreamStatusProps): ReactNode {
   const status = useAppSelector((state) => selectLogs(state, appName).status);
-  const unseen = useAppSelector((state) =>
-    pausedAt === undefined ? undefined : shortCount(selectLogs(state, appName).buffer.received - pausedAt),
+  const received = useReadable(
+    useAppSelector((state) => (pausedAt === undefined ? 0 : selectLogs(state, appName).buffer.received)),
   );
+  const unseen = pausedAt === undefined ? undefined : shortCount(Math.max(0, received - pausedAt));
 
   let [tone, words]: [Tone | undefined, string] = ['healthy', 'Live'];
   if (status === 'connecting') [tone, words] = [undefined, 'Connecting'];

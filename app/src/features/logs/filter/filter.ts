@@ -14,8 +14,8 @@ export type Focus = { requestId: string } | { code: string };
 
 export interface Selection {
   entries: readonly LogEntry[];
-  /** How many of them match. The rest are gaps. */
-  matches: number;
+  /** How many of them match, the rest being gaps. Absent where nothing was asked of them. */
+  matches?: number;
 }
 
 export function isFiltering({ source, errorsOnly, process }: LogFilter): boolean {
@@ -25,7 +25,7 @@ export function isFiltering({ source, errorsOnly, process }: LogFilter): boolean
 export function applyFilter(all: readonly LogEntry[], filter: LogFilter, search: Search): Selection {
   const searching = !isEmptySearch(search);
   const { source, errorsOnly, process } = filter;
-  if (!searching && !isFiltering(filter)) return { entries: all, matches: countLines(all) };
+  if (!searching && !isFiltering(filter)) return { entries: all };
   return select(
     all,
     (line) =>
@@ -36,7 +36,7 @@ export function applyFilter(all: readonly LogEntry[], filter: LogFilter, search:
   );
 }
 
-export function applyFocus(all: readonly LogEntry[], focus: Focus): Selection {
+export function applyFocus(all: readonly LogEntry[], focus: Focus): Required<Selection> {
   return select(all, (line) =>
     'code' in focus ? line.code === focus.code : line.text.includes(focus.requestId),
   );
@@ -47,7 +47,7 @@ export function countLines(entries: readonly LogEntry[]): number {
 }
 
 /** No filter hides a gap, since the missing lines might have matched. Gaps with no match between show as one. */
-function select(all: readonly LogEntry[], wanted: (line: LogLine) => boolean): Selection {
+function select(all: readonly LogEntry[], wanted: (line: LogLine) => boolean): Required<Selection> {
   const entries: LogEntry[] = [];
   let matches = 0;
   let afterGap = false;

@@ -1,4 +1,4 @@
-import type { CSSProperties, ReactNode } from 'react';
+import { useMemo, type CSSProperties, type ReactNode } from 'react';
 import { MONO_FONT, usePalette } from '../../../theme';
 import { ROW } from './metrics';
 import { inkColours, levelColours, type LineRowProps } from './rowLook';
@@ -6,14 +6,9 @@ import { inkColours, levelColours, type LineRowProps } from './rowLook';
 /** Plain elements: in a flood, react-native-web's Pressable and Text take most of each frame. */
 export function LineRow({ pieces, level, label, onPress }: LineRowProps): ReactNode {
   const palette = usePalette();
+  const style = useMemo(() => ({ ...row, ...levelColours(palette, level) }), [palette, level]);
   return (
-    <button
-      type="button"
-      data-testid="log-line"
-      aria-label={label}
-      onClick={onPress}
-      style={{ ...row, ...levelColours(palette, level) }}
-    >
+    <button type="button" data-testid="log-line" aria-label={label} onClick={onPress} style={style}>
       {pieces.map(({ text, ink }, index) => (
         <span
           key={index}

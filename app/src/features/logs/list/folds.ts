@@ -9,7 +9,7 @@ const CLAMPED_ROW = 360;
 const AROUND_HIT = 100;
 
 const ROUTER_ROUTINE =
-  /^at=info |"(?:[^"\\]|\\.)*"| (?:host|request_id|fwd|connect|bytes|protocol|tls\w*)=(?:"[^"]*"|\S*)/g;
+  /^at=info |"(?:[^"\\]|\\.)*"| (?:host|request_id|fwd|connect|bytes|protocol|tls\w*)=(?:"[^"]*"|\S*)| \w+=(?= |$)/g;
 const RUBY_LOGGER_STAMP = /^[A-Z], \[[\dT:.-]+ #\d+\] +/;
 const REQUEST_TAG = /\[[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}\]/;
 
@@ -24,7 +24,7 @@ export function foldsOf(line: LogLine, hits: Range[], narrow: boolean): Fold[] {
     ([start, end]) => end <= shownEnd && !hits.some((hit) => hit[0] < end && hit[1] > start),
   );
   const untold = routine.length > 0 && clamps.length === 0 && line.source === 'router';
-  return [...routine, ...clamps, ...(untold ? [[shownEnd, shownEnd, ' …'] satisfies Fold] : [])];
+  return [...routine, ...clamps, ...(untold ? [[shownEnd, shownEnd, '\u00a0…'] satisfies Fold] : [])];
 }
 
 function routineOf({ source, text }: LogLine): Fold[] {

@@ -37,7 +37,7 @@ test('a narrow row folds the router’s routine fields, but for one with a hit',
     'heroku[router]',
     'at=info method=GET path="/" host=a.example.com fwd="203.0.113.7" status=200',
   );
-  expect(textOf(format(line))).toMatch(/ router method=GET path="\/" status=200 …$/);
+  expect(textOf(format(line))).toMatch(/ router method=GET path="\/" status=200\u00a0…$/);
   expect(textOf(format(line, '113.7'))).toContain('path="/" fwd="203.0.113.7" status');
   expect(textOf(format(line, '', false))).toBe(displayedText(line));
 });

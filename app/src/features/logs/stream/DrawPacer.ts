@@ -1,31 +1,46 @@
+/** The rest after a draw is this many times what the draw took. Less shows newer lines, and answers a touch later. */
+const REST_FACTOR = 2.5;
 const LONGEST_REST_MS = 250;
 
 /**
- * Draws at most once a frame, and then rests for as long as that took. So however slow the device, a flood
- * leaves half of its time for touches and for reading the socket.
+ * Draws at once, and not again until that has been painted and a rest has followed. So however slow the device, a
+ * flood leaves it time for touches and for reading the socket.
  */
 export class DrawPacer {
-  private frame: number | undefined;
-  private restUntil = 0;
+  private wanted = false;
+  private resting = false;
 
   constructor(private readonly draw: () => void) {}
 
   request(): void {
-    this.frame ??= requestAnimationFrame(() => {
-      this.frame = undefined;
-      const started = performance.now();
-      if (started < this.restUntil) return this.request();
-      this.draw();
-      // The timer runs once the frame has been laid out and painted.
+    this.wanted = true;
+    if (!this.resting) this.drawAndRest();
+  }
+
+  cancel(): void {
+    this.wanted = false;
+  }
+
+  private drawAndRest(): void {
+    this.resting = true;
+    this.wanted = false;
+    const started = performance.now();
+    this.draw();
+    let renderMs = 0;
+    // React renders in a microtask that the draw has just queued.
+    queueMicrotask(() => (renderMs = performance.now() - started));
+    requestAnimationFrame(() => {
+      const frameStarted = performance.now();
+      // This timer runs once the frame has been laid out and painted.
       setTimeout(() => {
-        const now = performance.now();
-        this.restUntil = now + Math.min(now - started, LONGEST_REST_MS);
+        const took = renderMs + performance.now() - frameStarted;
+        setTimeout(() => this.wake(), Math.min(took * REST_FACTOR, LONGEST_REST_MS));
       });
     });
   }
 
-  cancel(): void {
-    if (this.frame !== undefined) cancelAnimationFrame(this.frame);
-    this.frame = undefined;
+  private wake(): void {
+    this.resting = false;
+    if (this.wanted) this.drawAndRest();
   }
 }
