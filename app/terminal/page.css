@@ -2,7 +2,7 @@
 
 @font-face {
   font-family: 'Terminal Mono';
-  src: url('@expo-google-fonts/jetbrains-mono/400Regular/JetBrainsMono_400Regular.ttf');
+  src: url('../assets/JetBrainsMono-NoLigatures.ttf');
 }
 
 html,
@@ -11,8 +11,6 @@ body {
   margin: 0;
   overflow: hidden;
   font-family: 'Terminal Mono', monospace;
-  /* Ruby's => and != must look like the characters that they are. */
-  font-variant-ligatures: none;
   -webkit-text-size-adjust: none;
   text-size-adjust: none;
 }

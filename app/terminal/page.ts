@@ -85,12 +85,13 @@ function applyLook({ fontSize, colors }: TerminalLook): void {
 }
 
 function write(data: string, replay: boolean, written?: () => void): void {
+  const parsed = countOutput(data.length);
   // Writes are parsed later and in order, so the switch has to wait in the same queue.
-  terminal.write('', () => {
-    answersQueries = !replay;
-    countOutput(data.length);
+  terminal.write('', () => (answersQueries = !replay));
+  terminal.write(data, () => {
+    parsed();
+    written?.();
   });
-  terminal.write(data, written);
 }
 
 function open({ cols, rows }: TerminalSize): void {

@@ -99,7 +99,7 @@ test('nothing typed without a link is sent later', async () => {
 });
 
 test('a replay is drawn in silence, and only the query that is still owed is answered, once', async () => {
-  const { toPage, start, push } = await setUp();
+  const { toPage, fromPage, start, push } = await setUp();
   await start();
   toPage.length = 0;
   await push(
@@ -109,6 +109,7 @@ test('a replay is drawn in silence, and only the query that is still owed is ans
     { type: 'output', data: '\x1b[6n', offset: 20 },
     { type: 'output', data: 'new', offset: 23 },
   );
+  fromPage({ type: 'drawn', offset: 20 });
   expect(toPage.map(({ data, replay }) => [data, replay])).toEqual([
     [expect.stringContaining('output is missing'), true],
     ['old\x1b[6n', true],

@@ -33,11 +33,5 @@ const styles = StyleSheet.create({
     paddingRight: ROW.inset,
     borderLeftWidth: ROW.stripe,
   },
-  // The font would join characters such as => and != into one sign.
-  text: {
-    fontFamily: MONO_FONT,
-    fontSize: ROW.fontSize,
-    lineHeight: ROW.lineHeight,
-    fontVariant: ['no-contextual'],
-  },
+  text: { fontFamily: MONO_FONT, fontSize: ROW.fontSize, lineHeight: ROW.lineHeight },
 });

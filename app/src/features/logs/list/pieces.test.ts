@@ -42,6 +42,14 @@ test('a narrow row folds the router’s routine fields, but for one with a hit',
   expect(textOf(format(line, '', false))).toBe(displayedText(line));
 });
 
+test('a narrow row folds the fields that a failed request leaves empty', () => {
+  const line = from(
+    'heroku[router]',
+    'at=error code=H10 desc="App crashed" path="/a b=" dyno= service= status=503',
+  );
+  expect(textOf(format(line))).toMatch(/ path="\/a b=" status=503\u00a0…$/);
+});
+
 test('a long line is clamped around its hit', () => {
   const line = from('app[web.1]', `${'🚚'.repeat(2000)}needle${'x'.repeat(2000)}`);
   const pieces = format(line, 'needle');
