@@ -1,4 +1,5 @@
 import { CommonActions, createNavigationContainerRef } from '@react-navigation/native';
+import { nanoid } from '@reduxjs/toolkit';
 import { stackFor, type Place, type ShellRoutes } from './routes';
 
 export const shellNavigation = createNavigationContainerRef<ShellRoutes>();
@@ -13,8 +14,9 @@ export function goTo(place: Place): void {
       const shown = state.routes[depth];
       const isSame =
         shown?.name === wanted.name && (shown.params as Place['params'])?.appName === wanted.params?.appName;
-      return isSame ? { ...wanted, key: shown.key } : wanted;
+      return isSame ? shown : { ...wanted, key: `${wanted.name}-${nanoid()}` };
     });
-    return CommonActions.reset({ index: routes.length - 1, routes });
+    // The stack keeps its own key, or a browser would get no history entry and its Back would leave the app.
+    return CommonActions.reset({ ...state, index: routes.length - 1, routes });
   });
 }
