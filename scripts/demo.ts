@@ -12,4 +12,5 @@ It uses a local stand-in for Heroku, with new passwords each run. Its consoles r
 
 ${describeAccounts(sandbox)}
 
+For an incident to work through, open ${sandbox.apps.crashing}: its last release crashes.
 Press Ctrl-C to stop.`);

@@ -31,6 +31,7 @@ export async function exportApp(platform: 'web' | 'ios' | 'android', output: str
   await runTool('expo', ['export', '--platform', platform, '--output-dir', output], {
     folder: 'app',
     env: { CI: '1' },
+    quiet: true,
   });
 }
 
@@ -39,6 +40,7 @@ export async function ensureWebBuild(): Promise<void> {
   const sourceHash = hashInputs();
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === sourceHash) return;
   rmSync(stamp, { force: true });
+  console.error('Building the web app, which takes up to a minute');
   await exportApp('web', webRoot);
   rmSync(path.join(webRoot, 'metadata.json'));
   writeServiceWorker(webRoot);
