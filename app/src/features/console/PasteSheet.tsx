@@ -43,5 +43,5 @@ export function PasteSheet({ appName, text, send, discard }: PasteSheetProps): R
 
 const useStyles = makeStyles((palette) => ({
   preview: { borderRadius: radius.control, backgroundColor: palette.field },
-  code: { padding: space.md, fontVariant: ['no-contextual'] },
+  code: { padding: space.md },
 }));

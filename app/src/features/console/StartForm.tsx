@@ -89,7 +89,7 @@ export function StartForm({
 }
 
 const styles = StyleSheet.create({
-  command: { fontFamily: MONO_FONT, fontVariant: ['no-contextual'] },
+  command: { fontFamily: MONO_FONT },
   list: { gap: space.xs, paddingBottom: space.sm },
   recent: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.md },
   recentCommand: { flex: 1 },
