@@ -16,7 +16,8 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   blockedBy?: string | undefined;
 }
 
-function colorsFor(look: ButtonLook, palette: Palette): { text: string; fill: string } {
+function colorsFor(look: ButtonLook | 'blocked', palette: Palette): { text: string; fill: string } {
+  if (look === 'blocked') return { text: palette.muted, fill: 'transparent' };
   if (look === 'primary') return { text: palette.onAccent, fill: palette.accent };
   if (look === 'plain') return { text: palette.text, fill: palette.field };
   if (look === 'link') return { text: palette.accentText, fill: 'transparent' };
@@ -33,25 +34,30 @@ export function Button({
   style,
   ...props
 }: ButtonProps): ReactNode {
-  const { text, fill } = colorsFor(look, usePalette());
+  const palette = usePalette();
+  const blocked = blockedBy !== undefined;
+  const { text, fill } = colorsFor(blocked ? 'blocked' : look, palette);
+  const borderColor = blocked || look === 'plain' ? palette.divider : fill;
   return (
     <Touchable
       aria-label={blockedBy ? `${label}, ${blockedBy}` : label}
       aria-busy={busy}
       {...props}
-      disabled={disabled || busy || blockedBy !== undefined}
-      style={[styles.button, { backgroundColor: fill }, style]}
+      disabled={disabled || busy || blocked}
+      // Fading would make the reason unreadable.
+      fadesWhenDisabled={!blocked}
+      style={[styles.button, { backgroundColor: fill, borderColor }, style]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden size={18} color={text} />
       ) : (
-        icon && <Icon name={icon} color={text} />
+        icon && !blocked && <Icon name={icon} color={text} />
       )}
       <View style={styles.words}>
         <Text variant="label" style={[styles.centred, { color: text }]}>
           {label}
         </Text>
-        {blockedBy !== undefined && (
+        {blocked && (
           <Text variant="caption" style={[styles.centred, { color: text }]}>
             {blockedBy}
           </Text>
@@ -63,14 +69,16 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    minWidth: TOUCH_TARGET * 2.5,
     minHeight: TOUCH_TARGET + space.xs,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
     paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
+    paddingVertical: space.xs - 1,
     borderRadius: radius.control,
+    borderWidth: 1,
   },
   words: { flexShrink: 1 },
   centred: { textAlign: 'center' },

@@ -7,7 +7,7 @@ import { Text } from './Text';
 interface CardProps extends ViewProps {
   title?: string;
   icon?: IconName;
-  /** Drawn at the end of the title's row. */
+  /** Drawn at the end of the title's row, or under a long title. */
   accessory?: ReactNode;
 }
 
@@ -18,10 +18,12 @@ export function Card({ title, icon, accessory, style, children, ...props }: Card
     <View {...props} style={[styles.card, style]}>
       {title !== undefined && (
         <View style={styles.titleRow}>
-          {icon && <Icon name={icon} color={palette.accentText} />}
-          <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
-            {title}
-          </Text>
+          <View style={styles.name}>
+            {icon && <Icon name={icon} color={palette.accentText} />}
+            <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+              {title}
+            </Text>
+          </View>
           {accessory}
         </View>
       )}
@@ -39,6 +41,7 @@ const useStyles = makeStyles((palette) => ({
     borderColor: palette.cardBorder,
     backgroundColor: palette.card,
   },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  title: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  name: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  title: { flexShrink: 1, minWidth: 0 },
 }));

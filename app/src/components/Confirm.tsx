@@ -1,4 +1,5 @@
-import { createContext, use, useCallback, useRef, useState, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { createContext, use, useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { warnByTouch } from '../services/haptics';
 import { ArmedButton } from './ArmedButton';
 import { Banner } from './Banner';
@@ -19,30 +20,65 @@ export interface Question {
 
 type Ask = (question: Question) => Promise<boolean>;
 
-const ConfirmContext = createContext<Ask>(() => Promise.resolve(false));
+interface Questions {
+  ask: Ask;
+  /** Answers no, if this question is the one that is open. */
+  withdraw(question: Question): void;
+}
 
-/** `if (await confirm({…}))`. A question asked while another is open, as by a double tap, is answered no. */
-export const useConfirm = (): Ask => use(ConfirmContext);
+const ConfirmContext = createContext<Questions>({ ask: () => Promise.resolve(false), withdraw() {} });
+
+/**
+ * `if (await confirm({…}))`. A question is answered no when another is open, as after a double tap,
+ * and when its screen is left, so that it never stands over another app.
+ */
+export function useConfirm(): Ask {
+  const { ask, withdraw } = use(ConfirmContext);
+  const askedInView = useRef<Question[]>(undefined);
+  useFocusEffect(
+    useCallback(() => {
+      askedInView.current = [];
+      return () => {
+        askedInView.current?.forEach(withdraw);
+        askedInView.current = undefined;
+      };
+    }, [withdraw]),
+  );
+
+  return async (question) => {
+    if (!askedInView.current) return false;
+    askedInView.current.push(question);
+    return ask(question);
+  };
+}
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
   const [question, setQuestion] = useState<Question>();
-  const settle = useRef<(confirmed: boolean) => void>(undefined);
+  const open = useRef<{ asked: Question; settle: (confirmed: boolean) => void }>(undefined);
 
-  const ask = useCallback<Ask>((asked) => {
-    if (settle.current) return Promise.resolve(false);
-    warnByTouch();
-    setQuestion(asked);
-    return new Promise((resolve) => (settle.current = resolve));
+  const answer = useCallback((confirmed: boolean) => {
+    open.current?.settle(confirmed);
+    open.current = undefined;
+    setQuestion(undefined);
   }, []);
 
-  function answer(confirmed: boolean): void {
-    settle.current?.(confirmed);
-    settle.current = undefined;
-    setQuestion(undefined);
-  }
+  const questions = useMemo(
+    (): Questions => ({
+      ask(asked) {
+        if (open.current) return Promise.resolve(false);
+        warnByTouch();
+        setQuestion(asked);
+        return new Promise((settle) => (open.current = { asked, settle }));
+      },
+      withdraw(asked) {
+        if (open.current?.asked === asked) answer(false);
+      },
+    }),
+    [answer],
+  );
 
   return (
-    <ConfirmContext value={ask}>
+    <ConfirmContext value={questions}>
       {children}
       {question && <QuestionSheet key={question.title} question={question} onAnswer={answer} />}
     </ConfirmContext>
@@ -65,7 +101,6 @@ function QuestionSheet({
         <ArmedButton
           label={question.confirmLabel}
           look={question.look ?? 'danger'}
-
           onPress={() => onAnswer(true)}
         />
       </EvenRow>

@@ -5,12 +5,11 @@ import { Text, type TextColor } from './Text';
 interface FigureProps {
   label: string;
   value: string | number;
-  note?: string | undefined;
   color?: TextColor;
 }
 
 /** A big number under its name. */
-export function Figure({ label, value, note, color }: FigureProps): ReactNode {
+export function Figure({ label, value, color }: FigureProps): ReactNode {
   return (
     <View accessible style={styles.figure}>
       <Text variant="caption" color="muted">
@@ -19,11 +18,6 @@ export function Figure({ label, value, note, color }: FigureProps): ReactNode {
       <Text variant="figure" color={color}>
         {value}
       </Text>
-      {note !== undefined && (
-        <Text variant="caption" color="muted">
-          {note}
-        </Text>
-      )}
     </View>
   );
 }

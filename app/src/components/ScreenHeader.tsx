@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles, space, TOUCH_TARGET } from '../theme';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { OneLine } from './OneLine';
 
 interface ScreenHeaderProps {
   title: string;
@@ -21,19 +21,13 @@ export function ScreenHeader({ title, subtitle, hideBack, children }: ScreenHead
     <View style={[styles.bar, hideBack && styles.withoutBack]}>
       {!hideBack && <IconButton icon="chevron-left" label="Back" onPress={() => navigation.goBack()} />}
       <View style={styles.titles}>
-        <Text
-          role="heading"
-          aria-level={1}
-          variant={subtitle ? 'heading' : 'title'}
-          numberOfLines={1}
-          ellipsizeMode="middle"
-        >
+        <OneLine role="heading" aria-level={1} variant={subtitle ? 'heading' : 'title'}>
           {title}
-        </Text>
+        </OneLine>
         {typeof subtitle === 'string' ? (
-          <Text variant="caption" color="muted" numberOfLines={1} ellipsizeMode="middle">
+          <OneLine variant="caption" color="muted">
             {subtitle}
-          </Text>
+          </OneLine>
         ) : (
           subtitle
         )}

@@ -30,7 +30,7 @@ export function Segmented<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, selected && styles.selected]}
           >
-            <Text variant={selected ? 'label' : 'body'} style={!selected && styles.restingLabel}>
+            <Text variant="label" style={!selected && styles.restingLabel}>
               {option.label}
             </Text>
           </Touchable>
@@ -53,7 +53,7 @@ const useStyles = makeStyles((palette) => ({
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: 'transparent',

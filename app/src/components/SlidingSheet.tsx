@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radius, space, usePalette } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useToastsOutOfTheWay } from './Toasts';
 import { useDismissKey } from './useDismissKey';
 
 const MAX_SHEET_WIDTH = 560;
@@ -38,6 +39,7 @@ export function SlidingSheet({ title, onClose, dragByHandleOnly, children }: She
   const topInset = insets.top + space.lg;
 
   useDismissKey(onClose);
+  useToastsOutOfTheWay();
   useEffect(() => {
     mounted.current = true;
     Keyboard.dismiss();

@@ -4,7 +4,7 @@ import { makeStyles, typography, type Tone } from '../theme';
 
 export type TextColor = 'text' | 'muted' | 'accent' | Tone;
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   color?: TextColor;
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles, radius, TOUCH_TARGET, usePalette } from '../theme';
-import { Icon, type IconName } from './Icon';
+import { makeStyles, radius, TOUCH_TARGET } from '../theme';
 import { Touchable } from './Touchable';
 
 interface ToggleProps {
@@ -9,17 +8,14 @@ interface ToggleProps {
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
-  /** Drawn on the thumb. */
-  icon?: IconName;
 }
 
 /**
  * A switch that moves only when its value does. The platform's own flips under the finger,
  * which would show a change to production that has not been confirmed yet.
  */
-export function Toggle({ label, value, onChange, disabled, icon }: ToggleProps): ReactNode {
+export function Toggle({ label, value, onChange, disabled }: ToggleProps): ReactNode {
   const styles = useStyles();
-  const palette = usePalette();
   return (
     <Touchable
       role="switch"
@@ -30,9 +26,7 @@ export function Toggle({ label, value, onChange, disabled, icon }: ToggleProps):
       style={styles.target}
     >
       <View style={[styles.track, value && styles.trackOn]}>
-        <View style={[styles.thumb, value && styles.thumbOn]}>
-          {icon && <Icon name={icon} size={14} color={value ? palette.accent : palette.card} />}
-        </View>
+        <View style={[styles.thumb, value && styles.thumbOn]} />
       </View>
     </Touchable>
   );
@@ -52,8 +46,6 @@ const useStyles = makeStyles((palette) => ({
   thumb: {
     width: 22,
     height: 22,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radius.pill,
     backgroundColor: palette.muted,
   },

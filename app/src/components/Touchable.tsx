@@ -4,15 +4,20 @@ import { disabledStyle, pressedStyle } from '../theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  fadesWhenDisabled?: boolean;
 }
 
 /** A button with no look of its own, which shows that it is pressed or disabled. */
-export function Touchable({ style, ...props }: TouchableProps): ReactNode {
+export function Touchable({ style, fadesWhenDisabled = true, ...props }: TouchableProps): ReactNode {
   return (
     <Pressable
       role="button"
       {...props}
-      style={({ pressed }) => [style, pressed && pressedStyle, props.disabled ? disabledStyle : null]}
+      style={({ pressed }) => [
+        style,
+        pressed && pressedStyle,
+        props.disabled && fadesWhenDisabled ? disabledStyle : null,
+      ]}
     />
   );
 }

@@ -23,7 +23,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: space.lg,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
   },
   name: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { Columns } from '../components/Columns';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { useColumnStyle } from '../components/useColumnStyle';
 import { AppActions } from '../features/apps/AppActions';
@@ -11,9 +12,10 @@ import { MaintenanceCard } from '../features/apps/MaintenanceCard';
 import { ReleaseFigures } from '../features/apps/ReleaseFigures';
 import { TitleCard } from '../features/apps/TitleCard';
 import { useApp, useCachedDetail } from '../features/apps/useApp';
+import { useOfflineLabel } from '../features/connectivity/useOfflineLabel';
 import { OpenConsoleNotice } from '../features/console/OpenConsoleNotice';
 import { usePendingRelease } from '../features/releases/usePendingRelease';
-import { NothingLoaded, RefreshButton, StaleBanner } from '../features/requests/ReadStatus';
+import { NothingLoaded, RefreshButton, StaleBanner, updatingNote } from '../features/requests/ReadStatus';
 import { usePolling } from '../features/requests/usePolling';
 import { usePullToRefresh } from '../features/requests/usePullToRefresh';
 import { useRead } from '../features/requests/useRead';
@@ -32,30 +34,48 @@ export function AppDetailScreen({ route, navigation }: ScreenProps<'AppDetail'>)
   usePolling(`dynos:${appName}`, loadDynos(appName), awaitsChange || Boolean(detail?.dynos.some(isStarting)));
   usePendingRelease(appName);
 
+  const updating = updatingNote(read, detail?.cachedAt);
+  const unchecked = useOfflineLabel() !== undefined || read.failure ? 'Dynos unknown' : 'Checking dynos';
+  const health = detail && !updating ? healthOf(detail) : { label: unchecked };
+  const nothingLoaded = <NothingLoaded read={read} subject="this app" />;
+
   return (
     <>
-      <ScreenHeader title={app?.name ?? appName} hideBack={useLayout().regular}>
+      <ScreenHeader
+        title={app?.name ?? appName}
+        subtitle={updating ?? (app && `${app.region} · ${app.stack}`)}
+        hideBack={useLayout().regular}
+      >
         <RefreshButton read={read} label="Refresh app" />
       </ScreenHeader>
       <ScrollView refreshControl={usePullToRefresh(read)} contentContainerStyle={useColumnStyle()}>
         {detail && <StaleBanner read={read} cachedAt={detail.cachedAt} />}
-        {app && <TitleCard app={app} health={detail && healthOf(detail)} />}
-        {app && (
-          <AppActions
-            appName={appName}
-            app={app}
-            onOpen={(screen) => navigation.navigate(screen, { appName })}
-          />
-        )}
-        <OpenConsoleNotice appName={appName} onOpen={() => navigation.navigate('Console', { appName })} />
-        {detail ? (
-          <>
-            <ReleaseFigures detail={detail} />
-            <DynosCard detail={detail} />
-            <MaintenanceCard appName={appName} app={detail} />
-          </>
+        {app ? (
+          <Columns>
+            <>
+              <TitleCard app={app} health={health} />
+              <AppActions
+                appName={appName}
+                app={app}
+                onOpen={(screen) => navigation.navigate(screen, { appName })}
+              />
+              <OpenConsoleNotice
+                appName={appName}
+                onOpen={() => navigation.navigate('Console', { appName })}
+              />
+              <MaintenanceCard appName={appName} app={app} />
+            </>
+            {detail ? (
+              <>
+                <ReleaseFigures detail={detail} />
+                <DynosCard detail={detail} />
+              </>
+            ) : (
+              nothingLoaded
+            )}
+          </Columns>
         ) : (
-          <NothingLoaded read={read} subject="this app" />
+          nothingLoaded
         )}
       </ScrollView>
     </>

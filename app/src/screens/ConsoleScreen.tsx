@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '../components/useKeyboardHeight';
 import { BootProgress } from '../features/console/BootProgress';
 import { ClosedBanner } from '../features/console/ClosedBanner';
 import { ConsoleHeader } from '../features/console/ConsoleHeader';
@@ -14,7 +15,6 @@ import { bootStage } from '../features/console/statusWords';
 import { TerminalPane } from '../features/console/TerminalPane';
 import { TimeLimitWarning } from '../features/console/TimeLimitWarning';
 import { useConsole } from '../features/console/useConsole';
-import { useKeyboardHeight } from '../features/console/useKeyboardHeight';
 import type { ScreenProps } from '../navigation/routes';
 import { useLayout } from '../theme';
 

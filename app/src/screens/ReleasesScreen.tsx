@@ -10,7 +10,7 @@ import { loadNewestReleases } from '../features/releases/releaseThunks';
 import { useOlderReleases } from '../features/releases/useOlderReleases';
 import { usePendingRelease } from '../features/releases/usePendingRelease';
 import { useRollback } from '../features/releases/useRollback';
-import { NothingLoaded, RefreshButton, StaleBanner } from '../features/requests/ReadStatus';
+import { NothingLoaded, RefreshButton, StaleBanner, updatingNote } from '../features/requests/ReadStatus';
 import { usePullToRefresh } from '../features/requests/usePullToRefresh';
 import { useRead } from '../features/requests/useRead';
 import type { ScreenProps } from '../navigation/routes';
@@ -55,7 +55,7 @@ export function ReleasesScreen({ route }: ScreenProps<'Releases'>): ReactNode {
                 <Text variant="caption" color="muted">
                   {blockedBy
                     ? `Rollback is unavailable: ${blockedBy}`
-                    : 'Tap an earlier release to roll back to it.'}
+                    : (updatingNote(read, history.cachedAt) ?? 'Tap an earlier release to roll back to it.')}
                 </Text>
               )}
             </>

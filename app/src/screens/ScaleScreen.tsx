@@ -1,26 +1,28 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { Banner } from '../components/Banner';
-import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { KeyboardAwareScrollView } from '../components/keyboard';
 import { ScreenHeader } from '../components/ScreenHeader';
-import { Text } from '../components/Text';
 import { useColumnStyle } from '../components/useColumnStyle';
 import { NothingLoaded, RefreshButton, StaleBanner } from '../features/requests/ReadStatus';
+import { APPLY_BAR_CLEARANCE, ApplyBar } from '../features/scale/ApplyBar';
 import { ProcessCard } from '../features/scale/ProcessCard';
-import { describeChanges } from '../features/scale/scalePlan';
 import { SizeSheet, useSizes } from '../features/scale/SizeSheet';
 import { useScaleForm } from '../features/scale/useScaleForm';
 import type { ScreenProps } from '../navigation/routes';
-import { space } from '../theme';
 
 export function ScaleScreen({ route }: ScreenProps<'Scale'>): ReactNode {
   const { appName } = route.params;
   const form = useScaleForm(appName);
   const sizes = useSizes(appName);
   const [sizingType, setSizingType] = useState<string>();
-  const { fresh, changes } = form;
+  const { fresh, problem } = form;
   const sizing = fresh?.processes.find(({ type }) => type === sizingType);
+
+  const page = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  useEffect(() => {
+    if (problem) page.current?.scrollTo({ y: 0, animated: false });
+  }, [problem]);
 
   return (
     <>
@@ -28,7 +30,8 @@ export function ScaleScreen({ route }: ScreenProps<'Scale'>): ReactNode {
         <RefreshButton read={form.read} label="Refresh formation" />
       </ScreenHeader>
       <KeyboardAwareScrollView
-        bottomOffset={space.xl}
+        ref={page}
+        bottomOffset={APPLY_BAR_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={useColumnStyle()}
       >
@@ -37,6 +40,7 @@ export function ScaleScreen({ route }: ScreenProps<'Scale'>): ReactNode {
         ) : (
           <NothingLoaded read={form.read} subject="the formation" />
         )}
+        {problem && <Banner tone="danger" message={problem} />}
         {fresh?.processes.map((entry) => (
           <ProcessCard
             key={entry.type}
@@ -54,21 +58,8 @@ export function ScaleScreen({ route }: ScreenProps<'Scale'>): ReactNode {
             message="Process types appear once the app has been deployed."
           />
         )}
-        {form.problem && <Banner tone="danger" message={form.problem} />}
-        {Boolean(fresh?.processes.length) && (
-          <Button
-            label="Apply"
-            {...form.applyState}
-            disabled={changes.length === 0 || !form.isValid}
-            onPress={form.apply}
-          />
-        )}
-        {changes.length > 0 && form.isValid && (
-          <Text variant="caption" color="muted" style={{ textAlign: 'center' }}>
-            {`Scales ${describeChanges(changes)}`}
-          </Text>
-        )}
       </KeyboardAwareScrollView>
+      {Boolean(fresh?.processes.length) && <ApplyBar form={form} />}
       {sizing && (
         <SizeSheet
           {...sizes}

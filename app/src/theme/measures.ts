@@ -6,8 +6,8 @@ export const radius = { control: 8, card: 12, sheet: 20, pill: 999 } as const;
 
 export const TOUCH_TARGET = 44;
 
-/** Keeps cards and sheets readable on a large tablet. */
-export const MAX_CONTENT_WIDTH = 720;
+/** Cards fill their pane on the largest tablet, and stop growing in a desktop's window. */
+export const MAX_CONTENT_WIDTH = 1040;
 
 export const MONO_FONT = 'JetBrainsMono';
 

@@ -16,6 +16,7 @@ export interface Palette {
   divider: string;
   field: string;
   scrim: string;
+  shadow: string;
   text: string;
   muted: string;
   mutedOnField: string;
@@ -38,6 +39,7 @@ export const palettes: Record<ColorScheme, Palette> = {
     divider: '#E5E7EB',
     field: '#F3F4F6',
     scrim: 'rgba(17, 24, 39, 0.45)',
+    shadow: 'rgba(17, 24, 39, 0.2)',
     text: '#111827',
     muted: '#6B7280',
     mutedOnField: '#4B5563',
@@ -85,6 +87,7 @@ export const palettes: Record<ColorScheme, Palette> = {
     divider: '#2A2A2E',
     field: '#2A2A2E',
     scrim: 'rgba(0, 0, 0, 0.65)',
+    shadow: 'rgba(0, 0, 0, 0.6)',
     text: '#FFFFFF',
     muted: '#A1A1AA',
     mutedOnField: '#A1A1AA',

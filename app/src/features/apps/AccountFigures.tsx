@@ -7,17 +7,17 @@ import { useNow } from '../../services/useNow';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
+export const releasedInLastDay = (app: App, now: number): app is App & { releasedAt: string } =>
+  app.releasedAt !== null && now - Date.parse(app.releasedAt) < DAY_MS;
+
 export const AccountFigures = memo(function AccountFigures({ apps }: { apps: App[] }): ReactNode {
-  const dayAgo = useNow() - DAY_MS;
+  const now = useNow();
   const inMaintenance = apps.filter((app) => app.maintenance).length;
   return (
     <Card>
       <Row>
         <Figure label="Apps" value={apps.length} />
-        <Figure
-          label="Released, 24 h"
-          value={apps.filter(({ releasedAt }) => releasedAt && Date.parse(releasedAt) > dayAgo).length}
-        />
+        <Figure label="Released, 24 h" value={apps.filter((app) => releasedInLastDay(app, now)).length} />
         <Figure label="In maintenance" value={inMaintenance} color={inMaintenance > 0 ? 'caution' : 'text'} />
       </Row>
     </Card>

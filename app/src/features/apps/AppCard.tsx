@@ -7,8 +7,11 @@ import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { formatAge } from '../../services/time';
+import { useNow } from '../../services/useNow';
 import { counted } from '../../services/words';
 import { makeStyles, space, usePalette } from '../../theme';
+import { releasedInLastDay } from './AccountFigures';
 import { totalDynos } from './dynoHealth';
 import { MaintenanceBadge } from './MaintenanceBadge';
 import { useCachedDetail, useInMaintenance } from './useApp';
@@ -25,14 +28,11 @@ export const AppCard = memo(function AppCard({ app, chosen, onOpen }: AppCardPro
   const inMaintenance = useInMaintenance(app);
   const detail = useCachedDetail(app.name);
   const dynoCount = detail && counted(totalDynos(detail.formation), 'dyno');
-  const label = [
-    app.name,
-    app.region,
-    app.stack,
-    dynoCount,
-    inMaintenance && 'Maintenance',
-    chosen && 'shown',
-  ]
+  const facts = [app.region, app.stack, dynoCount].filter(Boolean);
+  const now = useNow();
+  // The list knows no app's health, and a fresh release is the best hint of where trouble began.
+  const released = releasedInLastDay(app, now) && `Released ${formatAge(app.releasedAt, now)}`;
+  const label = [app.name, ...facts, inMaintenance && 'Maintenance', released, chosen && 'shown']
     .filter(Boolean)
     .join(', ');
 
@@ -42,10 +42,11 @@ export const AppCard = memo(function AppCard({ app, chosen, onOpen }: AppCardPro
         <View style={styles.words}>
           <Text variant="heading">{app.name}</Text>
           <Row>
-            <Pill label={app.region} />
-            <Pill label={app.stack} />
-            {dynoCount && <Pill label={dynoCount} tone="neutral" />}
+            <Text variant="caption" color="muted" style={styles.facts}>
+              {facts.join(' · ')}
+            </Text>
             {inMaintenance && <MaintenanceBadge />}
+            {released && <Pill label={released} tone="neutral" />}
           </Row>
         </View>
         <Icon name="chevron-right" color={chosen ? palette.accentText : palette.muted} />
@@ -57,5 +58,7 @@ export const AppCard = memo(function AppCard({ app, chosen, onOpen }: AppCardPro
 const useStyles = makeStyles((palette) => ({
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
   chosen: { borderColor: palette.accentText, boxShadow: `0 0 0 1px ${palette.accentText}` },
-  words: { flex: 1, gap: space.sm },
+  words: { flex: 1, gap: 2 },
+  // As tall as a badge, so that cards with and without one match.
+  facts: { paddingVertical: 3 },
 }));

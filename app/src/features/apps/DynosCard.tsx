@@ -16,16 +16,16 @@ export function DynosCard({ detail }: { detail: AppDetail }): ReactNode {
   const processes = scalableProcesses(detail.formation);
   return (
     <Card title="Dynos" icon="cpu">
+      {processes.map(({ type, quantity, size }) => (
+        <Row key={type} spread accessible testID={`formation-${type}`}>
+          <Text>{type}</Text>
+          <Text variant="label">{`${quantity} × ${size}`}</Text>
+        </Row>
+      ))}
+      {processes.length > 0 && <View style={styles.rule} />}
       {detail.dynos.length === 0 && <Text color="muted">No dynos are running.</Text>}
       {inReadingOrder(detail.dynos).map((dyno) => (
         <DynoRow key={dyno.id} dyno={dyno} now={now} />
-      ))}
-      {processes.length > 0 && <View style={styles.rule} />}
-      {processes.map(({ type, quantity, size }) => (
-        <Row key={type} spread accessible testID={`formation-${type}`}>
-          <Text color="muted">{type}</Text>
-          <Text variant="label">{`${quantity} × ${size}`}</Text>
-        </Row>
       ))}
     </Card>
   );
@@ -52,5 +52,5 @@ function DynoRow({ dyno, now }: { dyno: Dyno; now: number }): ReactNode {
 
 const useStyles = makeStyles((palette) => ({
   rule: { height: 1, backgroundColor: palette.divider },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flex: 1, minWidth: 0 },
 }));

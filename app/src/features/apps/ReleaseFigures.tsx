@@ -1,32 +1,30 @@
 import type { AppDetail } from '@heroku-management/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { EvenRow } from '../../components/EvenRow';
 import { Card } from '../../components/Card';
 import { Figure } from '../../components/Figure';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
 import { formatAge, formatMoment } from '../../services/time';
 import { useNow } from '../../services/useNow';
+import { space } from '../../theme';
 
 export function ReleaseFigures({ detail: { currentRelease, releasedAt } }: { detail: AppDetail }): ReactNode {
   const now = useNow();
+  const note = [currentRelease?.description, releasedAt && formatMoment(releasedAt, now)].filter(Boolean);
   return (
-    <EvenRow>
-      <Card style={styles.card}>
-        <Figure
-          label="Current release"
-          value={currentRelease ? `v${currentRelease.version}` : 'None'}
-          note={currentRelease?.description}
-        />
-      </Card>
-      <Card style={styles.card}>
-        <Figure
-          label="Last deploy"
-          value={releasedAt ? formatAge(releasedAt, now) : 'Never'}
-          note={releasedAt ? formatMoment(releasedAt, now) : undefined}
-        />
-      </Card>
-    </EvenRow>
+    <Card style={styles.card}>
+      <Row>
+        <Figure label="Current release" value={currentRelease ? `v${currentRelease.version}` : 'None'} />
+        <Figure label="Last deploy" value={releasedAt ? formatAge(releasedAt, now) : 'Never'} />
+      </Row>
+      {note.length > 0 && (
+        <Text variant="caption" color="muted">
+          {note.join(' · ')}
+        </Text>
+      )}
+    </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1 } });
+const styles = StyleSheet.create({ card: { gap: space.xs } });

@@ -12,16 +12,15 @@ import type { Health } from './dynoHealth';
 import { MaintenanceBadge } from './MaintenanceBadge';
 import { useInMaintenance } from './useApp';
 
-export function TitleCard({ app, health }: { app: App; health: Health | undefined }): ReactNode {
+/** Always the same height, so that the buttons beneath do not move when the answer comes. */
+export function TitleCard({ app, health }: { app: App; health: Health }): ReactNode {
   const palette = usePalette();
   const site = /^https?:\/\/(.+?)\/?$/.exec(app.webUrl ?? '');
   return (
     <Card testID="app-summary">
       <Row>
-        {health && <Pill label={health.label} tone={health.tone} icon="activity" />}
+        <Pill label={health.label} tone={health.tone} icon="activity" />
         {useInMaintenance(app) && <MaintenanceBadge />}
-        <Pill label={app.region} />
-        <Pill label={app.stack} />
       </Row>
       {site ? (
         <Touchable
@@ -30,7 +29,7 @@ export function TitleCard({ app, health }: { app: App; health: Health | undefine
           onPress={() => Linking.openURL(site[0])}
           style={styles.link}
         >
-          <Text color="accent" style={styles.address}>
+          <Text color="accent" numberOfLines={1} style={styles.address}>
             {site[1]}
           </Text>
           <Icon name="external-link" size={14} color={palette.accentText} />
@@ -50,5 +49,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
   },
-  address: { flexShrink: 1, paddingVertical: space.md },
+  address: { flexShrink: 1 },
 });

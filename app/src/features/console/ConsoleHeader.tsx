@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
+import { OneLine } from '../../components/OneLine';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { StatusDot } from '../../components/StatusDot';
 import { Text } from '../../components/Text';
@@ -23,9 +24,9 @@ export function ConsoleHeader({ appName, state, slim, onOptions, onEnd }: Consol
   if (slim) {
     return (
       <View style={[styles.row, styles.slim]}>
-        <Text role="heading" aria-level={1} variant="label" numberOfLines={1} style={styles.shrinks}>
+        <OneLine role="heading" aria-level={1} variant="label" style={styles.shrinks}>
           {appName}
-        </Text>
+        </OneLine>
         {status}
       </View>
     );

@@ -21,14 +21,14 @@ interface InputBarProps {
 /** Only styles and key rows change with the layout: the field stays mounted, and so keeps its keyboard. */
 export function InputBar({ controller, appName, connected }: InputBarProps): ReactNode {
   const styles = useStyles();
-  const { short, regular } = useLayout();
+  const { short } = useLayout();
   const { fieldRef, textProps, press, insert, paste } = useInputLine(controller);
   const keys = { onKey: press, onSymbol: insert };
   return (
     <View style={[styles.bar, short && styles.sideBySide]}>
       <View {...keepFocusProps} style={short && styles.half}>
-        <KeyRow label="Keys" caps={short || regular ? ALL_KEYS : CONTROL_KEYS} {...keys} />
-        {!short && !regular && <KeyRow label="Symbols" caps={SYMBOL_KEYS} {...keys} />}
+        <KeyRow label="Keys" caps={short ? ALL_KEYS : CONTROL_KEYS} {...keys} />
+        {!short && <KeyRow label="Symbols" caps={SYMBOL_KEYS} {...keys} />}
       </View>
       <View style={[styles.line, short && styles.half]}>
         <TextBox
@@ -76,7 +76,6 @@ const useStyles = makeStyles((palette) => ({
     paddingBottom: (TOUCH_TARGET - LINE_HEIGHT) / 2,
     lineHeight: LINE_HEIGHT,
     fontFamily: MONO_FONT,
-    fontVariant: ['no-contextual'],
   },
   shortField: { maxHeight: TOUCH_TARGET },
 }));

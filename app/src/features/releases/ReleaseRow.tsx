@@ -29,7 +29,7 @@ export function ReleaseRow({ release, onRollBack }: ReleaseRowProps): ReactNode 
   const { version, description, userEmail, status, current } = release;
   const tone = statusTones.get(status);
   const offered = onRollBack !== undefined && canRollBackTo(release);
-  const byline = `${userEmail} · ${formatMoment(release.createdAt)}`;
+  const byline = `${formatMoment(release.createdAt)} · ${userEmail}`;
 
   const card = (
     <Card accessible={!offered} testID={`release-v${version}`} style={styles.card}>

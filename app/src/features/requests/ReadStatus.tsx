@@ -14,6 +14,12 @@ const NOTICEABLY_OLD_MS = 60_000;
 export const isOld = (cachedAt: number | undefined): boolean =>
   cachedAt === undefined || Math.abs(Date.now() - cachedAt) > NOTICEABLY_OLD_MS;
 
+/** Says how old the data on screen is while it is fetched again, in words for a place where they move no button. */
+export const updatingNote = (read: Read, cachedAt: number | undefined): string | undefined =>
+  read.loading && cachedAt !== undefined && isOld(cachedAt)
+    ? `Last updated ${formatMoment(cachedAt)}`
+    : undefined;
+
 /** Stands above cached data whenever it may be out of date. */
 export function StaleBanner({ read, cachedAt }: { read: Read; cachedAt: number }): ReactNode {
   const offlineLabel = useOfflineLabel();

@@ -1,14 +1,15 @@
 import { MAX_QUANTITY, type FormationEntry } from '@heroku-management/contract';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { TextBox } from '../../components/TextBox';
-import { makeStyles, space, typography } from '../../theme';
+import { Touchable } from '../../components/Touchable';
+import { makeStyles, radius, space, TOUCH_TARGET, typography } from '../../theme';
 import { parseQuantity, quantityProblem, type Edit } from './scalePlan';
 
 const QUANTITY_WIDTH = 64;
@@ -33,7 +34,7 @@ export function ProcessCard({ entry, edit, disabled, onEdit, onChooseSize }: Pro
 
   return (
     <Card title={type} icon="cpu" accessory={<Pill label={`Now ${entry.quantity} × ${entry.size}`} />}>
-      <Text variant="mono" color="muted" numberOfLines={2}>
+      <Text variant="mono" color="muted" numberOfLines={1}>
         {entry.command}
       </Text>
       <Row spread>
@@ -64,14 +65,15 @@ export function ProcessCard({ entry, edit, disabled, onEdit, onChooseSize }: Pro
             style={styles.step}
           />
         </View>
-        <Button
-          label={size}
+        <Touchable
           aria-label={`Size of ${type} dynos: ${size}`}
-          icon="chevron-down"
-          look="plain"
           disabled={disabled}
           onPress={onChooseSize}
-        />
+          style={styles.size}
+        >
+          <Text variant="label">{size}</Text>
+          <Icon name="chevron-down" size={16} />
+        </Touchable>
       </Row>
       {problem && (
         <Text role="alert" variant="caption" color="danger">
@@ -85,6 +87,21 @@ export function ProcessCard({ entry, edit, disabled, onEdit, onChooseSize }: Pro
 const useStyles = makeStyles((palette) => ({
   stepper: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   step: { backgroundColor: palette.tones.neutral.fill },
+  size: {
+    flexGrow: 1,
+    maxWidth: 260,
+    minHeight: TOUCH_TARGET + 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: palette.divider,
+    backgroundColor: palette.field,
+  },
   quantity: {
     textAlign: 'center',
     fontSize: typography.title.fontSize,

@@ -15,6 +15,8 @@ import { inContext } from './notices';
 const KEYBOARD_CLEARANCE = 96;
 const TWO_COLUMN_WIDTH = 560;
 const ROOMY_HEIGHT = 720;
+/** The card hangs from a fixed top, so that its tabs stay under the finger when the form changes height. */
+const USUAL_CARD_HEIGHT = 680;
 
 interface SignInCardProps {
   title: string;
@@ -50,7 +52,14 @@ export function SignInCard({ title, subtitle, lead, footer, children }: SignInCa
       role="main"
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[useColumnStyle(), styles.page, !twoColumns && styles.narrow]}
+      contentContainerStyle={[
+        useColumnStyle(),
+        {
+          gap: space.xs,
+          maxWidth: twoColumns ? 720 : 440,
+          paddingTop: Math.max(space.lg, (height - USUAL_CARD_HEIGHT) / 2),
+        },
+      ]}
     >
       <Card style={[!tight && styles.roomyCard, twoColumns && styles.columns]}>
         <View style={column}>
@@ -81,8 +90,6 @@ export function SignInCard({ title, subtitle, lead, footer, children }: SignInCa
 }
 
 const styles = StyleSheet.create({
-  page: { justifyContent: 'center', gap: space.xs, paddingTop: space.lg },
-  narrow: { maxWidth: 440 },
   roomyCard: { gap: space.lg, padding: space.xl },
   columns: { flexDirection: 'row', alignItems: 'center', gap: space.xl },
   half: { flex: 1 },

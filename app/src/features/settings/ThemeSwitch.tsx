@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { Toggle } from '../../components/Toggle';
+import { IconButton } from '../../components/IconButton';
 import { useAppDispatch } from '../../store/hooks';
 import { useScheme } from '../../theme';
 import { preferencesChanged } from './preferencesSlice';
@@ -16,5 +16,13 @@ export function ThemeSwitch(): ReactNode {
     dispatch(preferencesChanged({ colorScheme: dark === systemIsDark ? null : chosen }));
   }
 
-  return <Toggle label="Dark theme" icon={isDark ? 'moon' : 'sun'} value={isDark} onChange={choose} />;
+  return (
+    <IconButton
+      role="switch"
+      aria-checked={isDark}
+      label="Dark theme"
+      icon={isDark ? 'moon' : 'sun'}
+      onPress={() => choose(!isDark)}
+    />
+  );
 }

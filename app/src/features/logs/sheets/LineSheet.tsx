@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { EvenRow } from '../../../components/EvenRow';
+import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { copyText } from '../../../services/clipboard';
@@ -32,12 +32,22 @@ export function LineSheet({ line, actions }: { line: LogLine; actions: LogAction
           message={`${help.meaning} ${help.advice}`}
         />
       )}
-      <EvenRow>
+      <Row>
         {requestId !== undefined && (
-          <Button label="Show this request" onPress={() => actions.setFocus({ requestId })} />
+          <Button
+            label="Show this request"
+            onPress={() => actions.setFocus({ requestId })}
+            style={styles.action}
+          />
         )}
-        <Button look="plain" icon="copy" label="Copy" onPress={() => copyText(plainText(line))} />
-      </EvenRow>
+        <Button
+          look="plain"
+          icon="copy"
+          label="Copy"
+          onPress={() => copyText(plainText(line))}
+          style={styles.action}
+        />
+      </Row>
       {fields.length > 0 && <Fields fields={fields} />}
       {json !== undefined && (
         <Text selectable variant="mono" testID="line-json">
@@ -72,6 +82,7 @@ function Fields({ fields }: { fields: Field[] }): ReactNode {
 }
 
 const useStyles = makeStyles((palette) => ({
+  action: { flexGrow: 1 },
   whole: { padding: space.md, borderRadius: radius.control, backgroundColor: palette.field },
   fields: { gap: space.xs },
   field: { flexDirection: 'row', gap: space.md },

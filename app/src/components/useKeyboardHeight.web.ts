@@ -16,3 +16,16 @@ function coveredHeight(): number {
 }
 
 export const useKeyboardHeight = (): number => useSyncExternalStore(subscribe, coveredHeight);
+
+function subscribeToView(listener: () => void): () => void {
+  const listening = new AbortController();
+  for (const event of ['resize', 'scroll'])
+    window.visualViewport?.addEventListener(event, listener, { signal: listening.signal });
+  return () => listening.abort();
+}
+
+/** The page stays where Safari scrolled it to show the field, which lifts the foot by that much already. */
+const remainingLift = (): number =>
+  Math.max(0, coveredHeight() - Math.floor(window.visualViewport?.pageTop ?? 0));
+
+export const useKeyboardLift = (): number => useSyncExternalStore(subscribeToView, remainingLift);
