@@ -9,7 +9,7 @@ const CLAMPED_ROW = 360;
 const AROUND_HIT = 100;
 
 const ROUTER_ROUTINE =
-  /^at=info |"(?:[^"\\]|\\.)*"| (?:host|request_id|fwd|connect|bytes|protocol|tls\w*)=(?:"[^"]*"|\S*)| \w+=(?= |$)/g;
+  /^at=info |"(?:[^"\\]|\\.)*"?| (?:host|request_id|fwd|connect|bytes|protocol|tls\w*)=(?:"[^"]*"|\S*)| \w+=(?= |$)/g;
 const RUBY_LOGGER_STAMP = /^[A-Z], \[[\dT:.-]+ #\d+\] +/;
 const REQUEST_TAG = /\[[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}\]/;
 

@@ -60,13 +60,10 @@ export class LogStream {
         return this.change({ status: frame.up ? 'live' : 'connecting' });
       case 'gap':
         return this.change({ buffer: withGap(buffer, frame.dropped) });
-      case 'lines': {
+      case 'lines':
         this.cursor = frame.cursor;
-        const change = { buffer: withLines(buffer, frame.lines, Date.now()) };
-        if (buffer.received === 0) return this.change(change);
-        this.state = { ...this.state, ...change };
-        this.pacer.request();
-      }
+        this.state = { ...this.state, buffer: withLines(buffer, frame.lines, Date.now()) };
+        return this.pacer.request();
     }
   }
 
