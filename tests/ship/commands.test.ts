@@ -34,7 +34,8 @@ test.for(['start', 'server', 'sandbox', 'demo'])(
 
 test('npm run dev stays on loopback unless it is told --lan', () => {
   const ports = { backend: '8787', expo: '8081' };
-  const configFor = (words) => readConfig({ ...planDev(words, ports).backendEnv, ALLOWED_ACCOUNTS: '*' });
+  const onSandbox = { ALLOWED_ACCOUNTS: '*', HEROKU_API_URL: 'http://127.0.0.1:5000' };
+  const configFor = (words) => readConfig({ ...planDev(words, ports).backendEnv, ...onSandbox });
   expect(configFor([])).toMatchObject({ host: '127.0.0.1', publicUrl: undefined });
   expect(planDev([], ports).expoArguments).toContain('--localhost');
 
