@@ -83,7 +83,7 @@ describe('installed from the packed file', () => {
 
   test('it holds no sources, sandbox or build tools', () => {
     const expected =
-      /^(dist\/package\/|docs\/|scripts\/(cli|lib\/bootstrap)\.js$|package\.json$|[A-Z]+(\.md)?$)/;
+      /^(dist\/package\/|docs\/|scripts\/(cli|lib\/(bootstrap|usage))\.js$|package\.json$|[A-Z]+(\.md)?$)/;
     expect(packed.files.map((file) => file.path).filter((file) => !expected.test(file))).toEqual([]);
   });
 
