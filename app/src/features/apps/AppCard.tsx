@@ -41,7 +41,7 @@ export const AppCard = memo(function AppCard({ app, chosen, onOpen }: AppCardPro
       <Card style={[styles.card, chosen && styles.chosen]}>
         <View style={styles.words}>
           <Text variant="heading">{app.name}</Text>
-          <Row>
+          <Row style={styles.badges}>
             <Text variant="caption" color="muted" style={styles.facts}>
               {facts.join(' · ')}
             </Text>
@@ -59,6 +59,7 @@ const useStyles = makeStyles((palette) => ({
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
   chosen: { borderColor: palette.accentText, boxShadow: `0 0 0 1px ${palette.accentText}` },
   words: { flex: 1, gap: 2 },
+  badges: { rowGap: space.xs },
   // As tall as a badge, so that cards with and without one match.
   facts: { paddingVertical: 3 },
 }));

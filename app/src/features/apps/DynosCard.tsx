@@ -2,6 +2,7 @@ import type { AppDetail, Dyno } from '@heroku-management/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
+import { OneLine } from '../../components/OneLine';
 import { Row } from '../../components/Row';
 import { StatusDot } from '../../components/StatusDot';
 import { Text } from '../../components/Text';
@@ -17,8 +18,8 @@ export function DynosCard({ detail }: { detail: AppDetail }): ReactNode {
   return (
     <Card title="Dynos" icon="cpu">
       {processes.map(({ type, quantity, size }) => (
-        <Row key={type} spread accessible testID={`formation-${type}`}>
-          <Text>{type}</Text>
+        <Row key={type} accessible testID={`formation-${type}`}>
+          <OneLine style={styles.name}>{type}</OneLine>
           <Text variant="label">{`${quantity} × ${size}`}</Text>
         </Row>
       ))}
@@ -37,9 +38,9 @@ function DynoRow({ dyno, now }: { dyno: Dyno; now: number }): ReactNode {
   return (
     <Row accessible testID={`dyno-${dyno.name}`}>
       <StatusDot tone={tone} />
-      <Text variant="label" style={styles.name}>
+      <OneLine variant="label" style={styles.name}>
         {dyno.name}
-      </Text>
+      </OneLine>
       <Text variant="caption" color="muted">
         {formatAge(dyno.updatedAt, now)}
       </Text>
@@ -52,5 +53,5 @@ function DynoRow({ dyno, now }: { dyno: Dyno; now: number }): ReactNode {
 
 const useStyles = makeStyles((palette) => ({
   rule: { height: 1, backgroundColor: palette.divider },
-  name: { flex: 1, minWidth: 0 },
+  name: { flex: 1, minWidth: 96 },
 }));

@@ -89,7 +89,7 @@ const useStyles = makeStyles((palette) => ({
   step: { backgroundColor: palette.tones.neutral.fill },
   size: {
     flexGrow: 1,
-    maxWidth: 260,
+    maxWidth: 320,
     minHeight: TOUCH_TARGET + 2,
     flexDirection: 'row',
     alignItems: 'center',
