@@ -3,10 +3,14 @@ import { chromium } from '@playwright/test';
 import { webRoot } from '../scripts/lib/webBuild.ts';
 import { startStack } from '../tests/support/stack.ts';
 import { ConsolePage } from './console/consolePage.ts';
-import { button, enterApiKey, sizes } from './support/actions.ts';
+import { appCard, button, enterApiKey, sizes } from './support/actions.ts';
 
 const { url, sandbox, close } = await startStack({ webRoot, sandbox: { liveTraffic: true } });
-const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+const browser = await chromium.launch({
+  executablePath: process.env.CHROMIUM_PATH,
+  // The page's own scale does not reach the terminal's frame, which would come out blurred.
+  args: ['--force-device-scale-factor=2'],
+});
 const page = await browser.newPage({ viewport: sizes.phone, deviceScaleFactor: 2, locale: 'en-GB' });
 
 async function capture(name: string, colorScheme: 'light' | 'dark'): Promise<void> {
@@ -22,9 +26,11 @@ await capture('detail', 'light');
 await button(page, 'Logs').click();
 await capture('logs', 'dark');
 await page.setViewportSize(sizes.tablet);
+await appCard(page, sandbox.apps.releasePhase).click();
+await button(page, 'Logs').click();
 await capture('tablet', 'light');
+await appCard(page, sandbox.apps.main).click();
 await page.setViewportSize(sizes.phone);
-await button(page, 'Back').click();
 
 await button(page, 'Console').click();
 const terminal = new ConsolePage(page, sandbox);
