@@ -249,6 +249,12 @@ test.describe('with a log of known lines', () => {
     await answerSheet(page, 'Close');
     await button(page, /^Remove filter: H12/).click();
 
+    await button(page, /^Summary, \d+ errors/).click();
+    await button(page, /^Other errors/).click();
+    await expect(logRows(page).filter({ hasText: 'NoMethodError' })).toHaveCount(1);
+    await expect(logRows(page).filter({ hasText: /code=H|Error R/ })).toHaveCount(0);
+    await button(page, 'Remove filter: Errors with no code').click();
+
     await button(page, 'Pause').click();
     const failed = logRows(page).filter({ hasText: 'NoMethodError' });
     await failed.scrollIntoViewIfNeeded();

@@ -17,7 +17,6 @@ export interface LogActions {
   setQuery(query: string): void;
   changeFilter(change: Partial<LogFilter>): void;
   showEverything(): void;
-  showErrors(): void;
   setFocus(focus: Focus | undefined): void;
   openFilter(): void;
   openSummary(): void;
@@ -81,11 +80,6 @@ export function useLogView(appName: string): LogView {
       showEverything() {
         changeFilter(NO_FILTER);
         setQuery(undefined);
-      },
-      showErrors() {
-        changeFilter({ ...NO_FILTER, errorsOnly: true });
-        setQuery(undefined);
-        showSheet(undefined);
       },
       setFocus(next) {
         showFocus(next);

@@ -61,6 +61,11 @@ export const FilterChips = memo(function FilterChips(props: {
   );
 });
 
+function nameOf(focus: Focus): string {
+  if ('requestId' in focus) return `Request ${focus.requestId.slice(0, 8)}`;
+  return focus.code ? `${focus.code} ${explainCode(focus.code).title}` : 'Errors with no code';
+}
+
 export function FocusChip({
   focus,
   matches,
@@ -70,13 +75,9 @@ export function FocusChip({
   matches: number;
   onClose: () => void;
 }): ReactNode {
-  const label =
-    'code' in focus
-      ? `${focus.code} ${explainCode(focus.code).title}`
-      : `Request ${focus.requestId.slice(0, 8)}`;
   return (
     <Row spread style={styles.chips}>
-      <Removable label={label} onPress={onClose} />
+      <Removable label={nameOf(focus)} onPress={onClose} />
       <Text variant="caption" color="muted">
         {counted(matches, 'line')}
       </Text>

@@ -1,4 +1,4 @@
-import { marksGap, type LogEntry, type LogLine, type LogSource } from '../lines/entry';
+import { isFailure, marksGap, type LogEntry, type LogLine, type LogSource } from '../lines/entry';
 import { isEmptySearch, matchesSearch, type Search } from './search';
 
 export interface LogFilter {
@@ -9,8 +9,8 @@ export interface LogFilter {
 
 export const sourceNames = { all: 'All', app: 'App', router: 'Router', platform: 'Platform' } as const;
 
-/** A look at one request or one error code, over the filtered list and regardless of it. */
-export type Focus = { requestId: string } | { code: string };
+/** A look at one request, one error code or the errors with none, over the filtered list and regardless of it. */
+export type Focus = { requestId: string } | { code: string | undefined };
 
 export interface Selection {
   entries: readonly LogEntry[];
@@ -30,16 +30,15 @@ export function applyFilter(all: readonly LogEntry[], filter: LogFilter, search:
     all,
     (line) =>
       (source === 'all' || line.source === source) &&
-      (!errorsOnly || line.level === 'error' || line.level === 'trace') &&
+      (!errorsOnly || isFailure(line.level)) &&
       (process === undefined || line.process === process) &&
       (!searching || matchesSearch(line, search)),
   );
 }
 
 export function applyFocus(all: readonly LogEntry[], focus: Focus): Required<Selection> {
-  return select(all, (line) =>
-    'code' in focus ? line.code === focus.code : line.text.includes(focus.requestId),
-  );
+  if ('requestId' in focus) return select(all, ({ text }) => text.includes(focus.requestId));
+  return select(all, ({ code, level }) => code === focus.code && (code !== undefined || isFailure(level)));
 }
 
 export function countLines(entries: readonly LogEntry[]): number {

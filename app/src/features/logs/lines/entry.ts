@@ -5,6 +5,8 @@ export type LogSource = 'app' | 'router' | 'platform';
 /** `trace` is a frame of a backtrace: it belongs with the errors, but is not counted as one. */
 export type LogLevel = 'info' | 'warning' | 'error' | 'trace';
 
+export const isFailure = (level: LogLevel): boolean => level === 'error' || level === 'trace';
+
 export interface LogLine {
   kind: 'line';
   /** Rises with each entry of a buffer. */

@@ -1,7 +1,7 @@
 import type { LogInk } from '../../../theme';
 import { displayedText, hitRanges, type Range } from '../filter/search';
 import { ansiRuns } from '../lines/ansi';
-import type { LogLine } from '../lines/entry';
+import { isFailure, type LogLine } from '../lines/entry';
 import { foldsOf, type Fold } from './folds';
 
 /** A stretch of a row in one style. */
@@ -46,7 +46,7 @@ function runsOf(line: LogLine, offset: number): Run[] {
           [offset, source],
         ]
       : [];
-  const plain = level === 'error' || level === 'trace' ? 'error' : source === 'app' ? 'plain' : source;
+  const plain = isFailure(level) ? 'error' : source === 'app' ? 'plain' : source;
   if (coloured === undefined) return [...runs, [offset + text.length, plain]];
 
   let end = offset;

@@ -1,5 +1,5 @@
 import type { Palette } from '../../../theme';
-import type { LogLevel } from '../lines/entry';
+import { isFailure, type LogLevel } from '../lines/entry';
 import type { Piece } from './pieces';
 
 export interface LineRowProps {
@@ -21,8 +21,10 @@ export function levelColours(
     info: 'transparent',
     trace: 'transparent',
   };
-  const failed = level === 'error' || level === 'trace';
-  return { borderLeftColor: stripes[level], backgroundColor: failed ? log.errorGround : 'transparent' };
+  return {
+    borderLeftColor: stripes[level],
+    backgroundColor: isFailure(level) ? log.errorGround : 'transparent',
+  };
 }
 
 export function inkColours({ log }: Palette, ink: Piece['ink']): { color: string; backgroundColor?: string } {

@@ -56,7 +56,7 @@ export function SummarySheet({ appName, entries, actions }: SummarySheetProps): 
             count={otherErrors}
             title={codes.length > 0 ? 'Other errors' : 'Errors'}
             note="Exceptions, crashes and 5xx with no Heroku code"
-            onPress={actions.showErrors}
+            onPress={() => actions.setFocus({ code: undefined })}
           />
         )}
         {codes.length + otherErrors === 0 && <Text variant="label">No errors in these lines</Text>}

@@ -49,7 +49,7 @@ test.each([
   ['have a gap just before it', withLines(withGap(bufferOf([served(5, 1)]), 9), [timedOut(600)], 0)],
 ])('does not clear a release of a code when the lines %s', (_, { entries }) => {
   const [code] = summarise(entries, { at: START, release: 'v9' }).codes;
-  expect(describeCode(code)).toBe('H12 on web.2, 10 min after v9 or earlier');
+  expect(describeCode(code)).toBe('H12 on web.2, already there 10 min after v9');
 });
 
 test('an empty buffer has no figures, and a rare failure is not rounded away', () => {

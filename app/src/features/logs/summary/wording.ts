@@ -15,10 +15,9 @@ export function describeCode({ code, dynos, began, mayBeOlder, after }: CodeSumm
   const named = dynos.length > 2 ? `${dynos[0]} and ${dynos.length - 1} more` : dynos.join(' and ');
   const where = named ? `${code} on ${named}` : code;
   if (began === undefined) return where;
-  const when = after
-    ? `${duration(began - after.at)} after ${after.release ?? 'a restart'}`
-    : `from ${clockTime(began)}`;
-  return `${where}, ${when}${mayBeOlder ? ' or earlier' : ''}`;
+  if (!after) return `${where}, ${mayBeOlder ? 'already there at' : 'from'} ${clockTime(began)}`;
+  const when = `${duration(began - after.at)} after ${after.release ?? 'a restart'}`;
+  return `${where}, ${mayBeOlder ? 'already there ' : ''}${when}`;
 }
 
 export function describeSpan({ lines, span }: Summary): string {
