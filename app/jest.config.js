@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const untranspiled = 'react-redux|@reduxjs|immer|@sentry|@gorhom|standard-navigation';
@@ -18,4 +19,6 @@ module.exports = {
   ),
   setupFilesAfterEnv: ['./testing/jestAfterEnv.js'],
   testTimeout: 60_000,
+  // Jest would leave one core free, which is half of a small machine.
+  maxWorkers: Math.min(4, availableParallelism()),
 };

@@ -21,11 +21,12 @@ const steps: Record<string, (extra: string[]) => Promise<unknown>> = {
       runTool('tsc', ['-p', 'app']),
       runTool('tsc', ['-p', 'app/serviceWorker']),
     ]),
-  async bundles() {
-    await ensureWebBuild();
-    await exportApp('ios', path.join(root, 'dist/ios'));
-    await exportApp('android', path.join(root, 'dist/android'));
-  },
+  bundles: () =>
+    Promise.all([
+      ensureWebBuild(),
+      exportApp('ios', path.join(root, 'dist/ios')),
+      exportApp('android', path.join(root, 'dist/android')),
+    ]),
   app: (extra) => runTool('jest', extra, { folder: 'app' }),
   async node(extra) {
     ensureRuby();

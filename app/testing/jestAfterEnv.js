@@ -10,3 +10,14 @@ console.error = (message, ...details) => {
   if (!(String(message).includes('not wrapped in act') && selfUpdating.test(details[0])))
     logError(message, ...details);
 };
+
+// The bottom sheet passes dependency lists that Reanimated has no use for, and finds no native view here.
+const sheetWarnings = /^(\[Reanimated\] Dependencies|Couldn't find the scrollable node)/;
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!sheetWarnings.test(message)) logWarning(message, ...details);
+};
+
+// Under Jest's CommonJS, though not in Metro's bundles, a worklet captures all of react-native. Reanimated would load
+// every part of it, were it a plain object.
+Object.setPrototypeOf(require('react-native'), {});

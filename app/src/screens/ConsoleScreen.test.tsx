@@ -148,7 +148,7 @@ test('no dyno starts for a screen that was left while its cost notice showed', a
 
 test('the cost notice comes again after each sign-in, also of the same account', async () => {
   const { api } = await openConsole();
-  await api.endConsole('shop');
+  await act(() => api.endConsole('shop'));
   api.failNext('listApps', 'session_expired');
   await act(() => api.listApps().catch(() => {}));
   await enterKey();
