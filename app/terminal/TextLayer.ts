@@ -13,6 +13,7 @@ const MARGIN_ROWS = 150;
 export class TextLayer {
   private timer: ReturnType<typeof setTimeout> | undefined;
   private touched = false;
+  private shown = '';
 
   constructor(
     private readonly element: HTMLElement,
@@ -33,6 +34,7 @@ export class TextLayer {
   }
 
   clear(): void {
+    this.shown = '';
     this.element.replaceChildren();
   }
 
@@ -44,13 +46,20 @@ export class TextLayer {
     const buffer = this.terminal.buffer.active;
     const from = Math.max(0, this.firstVisibleRow() - MARGIN_ROWS);
     const to = Math.min(usedRows(buffer), this.firstVisibleRow() + this.terminal.rows + MARGIN_ROWS);
-    const nodes = readRows(buffer, from, to).flatMap(({ text, endsLine }) => {
+    const rows = readRows(buffer, from, to);
+    this.element.style.setProperty('--first-row', String(from));
+
+    // New nodes would also lose a clicked place that a selection is about to start from, and a screen reader's.
+    const wanted = JSON.stringify(rows);
+    if (wanted === this.shown) return;
+    this.shown = wanted;
+
+    const nodes = rows.flatMap(({ text, endsLine }) => {
       // Inline blocks fill a row each, yet are copied with no line break between them.
       const row = document.createElement('span');
       row.textContent = endsLine ? text.trimEnd() : text;
       return endsLine ? [row, '\n'] : [row];
     });
-    this.element.style.setProperty('--first-row', String(from));
     this.element.replaceChildren(...nodes);
   }
 }

@@ -96,6 +96,8 @@ test.describe('with scripted dynos', () => {
     expect(Math.abs((await row('second').boundingBox())!.y - drawn.y)).toBeLessThan(1);
 
     await row('token').click({ position: { x: 1, y: 5 } });
+    // A person takes longer over the second click than the selectable text takes to refresh.
+    await page.waitForTimeout(400);
     await row('second').click({ modifiers: ['Shift'], position: { x: 200, y: 5 } });
     await page.keyboard.press('Control+c');
     await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(`${long}\nsecond`);
