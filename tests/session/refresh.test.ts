@@ -65,6 +65,44 @@ test.each([
   await expect.poll(async () => (await session.get('/apps')).status).toBe(200);
 });
 
+describe('when the store goes away', () => {
+  async function onRedis(tuning) {
+    const redis = await startRedis();
+    onTestFinished(redis.close);
+    return { ...(await signedIn({ env: { REDIS_URL: redis.url }, tuning })), redis };
+  }
+
+  test('in the middle of a refresh, the new token is saved once it is back', async () => {
+    const { sandbox, session, expire, refreshes, redis } = await onRedis({ herokuDeadlineMs: 2000 });
+    expire();
+    sandbox.faults.add({ path: '/oauth/tokens', kind: 'hold' });
+    const reply = session.get('/apps');
+    await expect.poll(() => sandbox.faults.held()).toBe(1);
+    await redis.stop();
+    sandbox.faults.release();
+    expect(await reply).toMatchObject(failedWith('store_unavailable'));
+
+    await redis.start();
+    await expect.poll(async () => (await session.get('/apps')).status).toBe(200);
+    expect(refreshes()).toBe(1);
+  });
+
+  test('a log stream that needs a refresh waits for it, and loses nothing', async () => {
+    const { sandbox, session, expire, redis } = await onRedis({ logs: { outageMs: 50 } });
+    const socket = await session.socket('/apps/storefront/logs');
+    await socket.frame('lines');
+    await redis.stop();
+    expire();
+    sandbox.logs.cut('storefront', { clean: true });
+    sandbox.logs.say('storefront', 'while the store was away');
+    await socket.frame('link', ({ up }) => !up);
+
+    await redis.start();
+    await socket.frame('lines', ({ lines }) => lines.join().includes('while the store was away'));
+    expect([...socket.ofType('gap'), ...socket.ofType('end')]).toEqual([]);
+  });
+});
+
 describe('the session ends after one try at a refresh', () => {
   test('when the authorization was revoked', async () => {
     const { sandbox, account, session, refreshes } = await signedIn();

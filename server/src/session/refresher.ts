@@ -2,15 +2,26 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Grant } from '../heroku/auth/authorizations.ts';
 import { refreshTokens } from '../heroku/auth/oauth.ts';
 import type { Services } from '../services.ts';
+import { settleWithin } from '../waiting.ts';
 import type { SessionRecord } from './record.ts';
 
 const POLL_MS = 40;
 const SAVE_MARGIN_MS = 1_000;
+const SAVE_RETRY_MS = 500;
+
+interface Refresh {
+  answer: Promise<Grant | undefined>;
+  /** Outlasts the answer while the new token waits for the store to come back. */
+  finished: Promise<void>;
+}
+
+type OnStoreFault = (fault: unknown) => void;
 
 /** Replaces a session's access token once, however many calls and instances find it expired together. */
 export class Refresher {
   readonly #services: Services;
-  readonly #running = new Map<string, Promise<Grant | undefined>>();
+  readonly #running = new Map<string, Refresh>();
+  #closed = false;
 
   constructor(services: Services) {
     this.#services = services;
@@ -19,19 +30,27 @@ export class Refresher {
   /** Gives the grant that follows the refused token, or undefined where none does. A passing fault is thrown. */
   replace(record: SessionRecord, refusedToken: string): Promise<Grant | undefined> {
     const key = `${record.id} ${refusedToken}`;
-    const running =
-      this.#running.get(key) ??
-      this.#underLock(record, refusedToken).finally(() => this.#running.delete(key));
-    this.#running.set(key, running);
-    return running;
+    if (!this.#running.has(key)) {
+      const { promise: answer, resolve, reject } = Promise.withResolvers<Grant | undefined>();
+      const finished = this.#underLock(record, refusedToken, reject)
+        .finally(() => this.#running.delete(key))
+        .then(resolve, reject);
+      this.#running.set(key, { answer, finished });
+    }
+    return this.#running.get(key)!.answer;
   }
 
-  /** For shutdown: a new token that is not saved may be the only one that works. */
-  get running(): Iterable<Promise<unknown>> {
-    return this.#running.values();
+  async close(): Promise<void> {
+    const unfinished = this.#running.values().map(({ finished }) => finished);
+    await settleWithin(this.#services.tuning.hooksMs, unfinished);
+    this.#closed = true;
   }
 
-  async #underLock(record: SessionRecord, refusedToken: string): Promise<Grant | undefined> {
+  async #underLock(
+    record: SessionRecord,
+    refusedToken: string,
+    onStoreFault: OnStoreFault,
+  ): Promise<Grant | undefined> {
     const { config, store, transport, tuning } = this.#services;
     // The lock of an instance that dies runs out by itself.
     const lock = `${record.id}:refresh`;
@@ -41,9 +60,26 @@ export class Refresher {
       if (grant?.accessToken !== refusedToken) return grant;
       if (!grant.refreshToken || !config.oauth) return undefined;
       const tokens = await refreshTokens(transport, config.oauth.secret, grant.refreshToken);
-      return tokens && (await record.update((current) => ({ ...current, ...tokens })));
+      return tokens && (await this.#save(record, tokens, onStoreFault));
     } finally {
       await store.take(lock).catch(() => {});
+    }
+  }
+
+  /** Heroku may have retired the old refresh token, so giving up here would sign the user out. */
+  async #save(
+    record: SessionRecord,
+    tokens: Partial<Grant>,
+    onStoreFault: OnStoreFault,
+  ): Promise<Grant | undefined> {
+    for (;;) {
+      try {
+        return await record.update((current) => ({ ...current, ...tokens }));
+      } catch (fault) {
+        if (this.#closed) throw fault;
+        onStoreFault(fault);
+        await sleep(SAVE_RETRY_MS);
+      }
     }
   }
 }

@@ -4,7 +4,6 @@ import { clientFor, revoke, type Account, type Grant } from '../heroku/auth/auth
 import { HerokuClient } from '../heroku/client.ts';
 import type { Services } from '../services.ts';
 import { newSecret } from '../store/sealed.ts';
-import { settleWithin } from '../waiting.ts';
 import { isAllowed } from './allowedAccounts.ts';
 import { SessionEndings, type EndListener } from './endings.ts';
 import { sessionRecord, sha256, type SessionRecord } from './record.ts';
@@ -41,7 +40,7 @@ export class Sessions {
 
   async close(): Promise<void> {
     this.#endings.close();
-    await settleWithin(this.#services.tuning.hooksMs, this.#refresher.running);
+    await this.#refresher.close();
   }
 
   requireAllowed(email: string): void {
