@@ -23,6 +23,24 @@ test('a slow draw is followed by a longer rest', () => {
   expect(draw).toHaveBeenCalledTimes(2);
 });
 
+test('after a rest, the next draw waits for the end of a frame', () => {
+  const frames = [];
+  const requestFrame = jest
+    .spyOn(global, 'requestAnimationFrame')
+    .mockImplementation((frame) => frames.push(frame));
+  const draw = jest.fn();
+  const pacer = new DrawPacer(draw);
+  pacer.request();
+  pacer.request();
+  frames.shift()();
+  jest.runAllTimers();
+  frames.shift()();
+  expect(draw).toHaveBeenCalledTimes(1);
+  jest.runAllTimers();
+  expect(draw).toHaveBeenCalledTimes(2);
+  requestFrame.mockRestore();
+});
+
 test('a cancelled request is not drawn', () => {
   const draw = jest.fn();
   const pacer = new DrawPacer(draw);

@@ -1,6 +1,14 @@
 /** The rest after a draw is this many times what the draw took. Less shows newer lines, and answers a touch later. */
-const REST_FACTOR = 2.5;
+const REST_FACTOR = 2;
 const LONGEST_REST_MS = 250;
+
+/** Calls back once the next frame has been laid out and painted, with how long that took. */
+function afterNextFrame(painted: (frameMs: number) => void): void {
+  requestAnimationFrame(() => {
+    const started = performance.now();
+    setTimeout(() => painted(performance.now() - started));
+  });
+}
 
 /**
  * Draws at once, and not again until that has been painted and a rest has followed. So however slow the device, a
@@ -29,13 +37,10 @@ export class DrawPacer {
     let renderMs = 0;
     // React renders in a microtask that the draw has just queued.
     queueMicrotask(() => (renderMs = performance.now() - started));
-    requestAnimationFrame(() => {
-      const frameStarted = performance.now();
-      // This timer runs once the frame has been laid out and painted.
-      setTimeout(() => {
-        const took = renderMs + performance.now() - frameStarted;
-        setTimeout(() => this.wake(), Math.min(took * REST_FACTOR, LONGEST_REST_MS));
-      });
+    afterNextFrame((frameMs) => {
+      const restMs = Math.min((renderMs + frameMs) * REST_FACTOR, LONGEST_REST_MS);
+      // Rendering just after a frame leaves the whole of the next one for layout and paint.
+      setTimeout(() => afterNextFrame(() => this.wake()), restMs);
     });
   }
 
