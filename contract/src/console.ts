@@ -30,6 +30,9 @@ export const ConsoleSession = z.object({
 });
 export type ConsoleSession = z.infer<typeof ConsoleSession>;
 
+/** Heroku ends a one-off dyno after this long, whatever time limit it was given. */
+export const LONGEST_CONSOLE_SECONDS = 86_400;
+
 export const CONSOLE_SOCKET_PATH = '/apps/:id/console/:consoleId';
 
 /** What a program prints to ask the terminal where its cursor is. */

@@ -17,12 +17,14 @@ async function signedIn(options?) {
   return { ...world, expire, session: await world.signInByBrowser() };
 }
 
-test('twenty calls on two instances refresh an expired token once', async () => {
+async function onRedis(tuning = {}) {
   const redis = await startRedis();
   onTestFinished(redis.close);
-  const { stack, sandbox, env, session, expire, refreshes } = await signedIn({
-    env: { REDIS_URL: redis.url },
-  });
+  return { ...(await signedIn({ env: { REDIS_URL: redis.url }, tuning })), redis };
+}
+
+test('twenty calls on two instances refresh an expired token once', async () => {
+  const { stack, sandbox, env, session, expire, refreshes } = await onRedis();
   const sessions = [session, session.at((await stack.addBackend({ env })).url)];
 
   for (const round of [1, 2]) {
@@ -66,12 +68,6 @@ test.each([
 });
 
 describe('when the store goes away', () => {
-  async function onRedis(tuning) {
-    const redis = await startRedis();
-    onTestFinished(redis.close);
-    return { ...(await signedIn({ env: { REDIS_URL: redis.url }, tuning })), redis };
-  }
-
   test('in the middle of a refresh, the new token is saved once it is back', async () => {
     const { sandbox, session, expire, refreshes, redis } = await onRedis({ herokuDeadlineMs: 2000 });
     expire();

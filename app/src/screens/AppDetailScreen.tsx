@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { Columns } from '../components/Columns';
+import { EvenRow } from '../components/EvenRow';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { useColumnStyle } from '../components/useColumnStyle';
 import { AppActions } from '../features/apps/AppActions';
@@ -22,6 +22,9 @@ import { useRead } from '../features/requests/useRead';
 import type { ScreenProps } from '../navigation/routes';
 import { useAppSelector } from '../store/hooks';
 import { useLayout } from '../theme';
+
+/** The cards stand in two columns where each gets about a phone's width. */
+const NARROWEST_COLUMN = 360;
 
 export function AppDetailScreen({ route, navigation }: ScreenProps<'AppDetail'>): ReactNode {
   const { appName } = route.params;
@@ -51,7 +54,7 @@ export function AppDetailScreen({ route, navigation }: ScreenProps<'AppDetail'>)
       <ScrollView refreshControl={usePullToRefresh(read)} contentContainerStyle={useColumnStyle()}>
         {detail && <StaleBanner read={read} cachedAt={detail.cachedAt} />}
         {app ? (
-          <Columns>
+          <EvenRow narrowest={NARROWEST_COLUMN}>
             <>
               <TitleCard app={app} health={health} />
               <AppActions
@@ -73,7 +76,7 @@ export function AppDetailScreen({ route, navigation }: ScreenProps<'AppDetail'>)
             ) : (
               nothingLoaded
             )}
-          </Columns>
+          </EvenRow>
         ) : (
           nothingLoaded
         )}

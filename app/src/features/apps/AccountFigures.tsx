@@ -3,15 +3,19 @@ import { memo, type ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { Figure } from '../../components/Figure';
 import { Row } from '../../components/Row';
-import { useNow } from '../../services/useNow';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const releasedInLastDay = (app: App, now: number): app is App & { releasedAt: string } =>
   app.releasedAt !== null && now - Date.parse(app.releasedAt) < DAY_MS;
 
-export const AccountFigures = memo(function AccountFigures({ apps }: { apps: App[] }): ReactNode {
-  const now = useNow();
+export const AccountFigures = memo(function AccountFigures({
+  apps,
+  now,
+}: {
+  apps: App[];
+  now: number;
+}): ReactNode {
   const inMaintenance = apps.filter((app) => app.maintenance).length;
   return (
     <Card>

@@ -8,7 +8,6 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatAge } from '../../services/time';
-import { useNow } from '../../services/useNow';
 import { counted } from '../../services/words';
 import { makeStyles, space, usePalette } from '../../theme';
 import { releasedInLastDay } from './AccountFigures';
@@ -19,17 +18,17 @@ import { useCachedDetail, useInMaintenance } from './useApp';
 interface AppCardProps {
   app: App;
   chosen: boolean;
+  now: number;
   onOpen: (appName: string) => void;
 }
 
-export const AppCard = memo(function AppCard({ app, chosen, onOpen }: AppCardProps): ReactNode {
+export const AppCard = memo(function AppCard({ app, chosen, now, onOpen }: AppCardProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   const inMaintenance = useInMaintenance(app);
   const detail = useCachedDetail(app.name);
   const dynoCount = detail && counted(totalDynos(detail.formation), 'dyno');
   const facts = [app.region, app.stack, dynoCount].filter(Boolean);
-  const now = useNow();
   // The list knows no app's health, and a fresh release is the best hint of where trouble began.
   const released = releasedInLastDay(app, now) && `Released ${formatAge(app.releasedAt, now)}`;
   const label = [app.name, ...facts, inMaintenance && 'Maintenance', released, chosen && 'shown']

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/SearchField';
+import { useNow } from '../../services/useNow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { space, useLayout } from '../../theme';
 import { isOld, NothingLoaded, RefreshButton, StaleBanner } from '../requests/ReadStatus';
@@ -23,14 +24,17 @@ interface AppListProps {
 export function AppList({ chosenApp, onOpen }: AppListProps): ReactNode {
   const dispatch = useAppDispatch();
   const { short } = useLayout();
+  const now = useNow();
   const list = useAppSelector((state) => state.apps.list);
   const search = useAppSelector((state) => state.apps.search);
   const read = useRead('list:apps', loadAppList(), () => isOld(list?.cachedAt));
   const refreshControl = usePullToRefresh(read);
   const found = useMemo(() => searchApps(list?.apps ?? [], search), [list, search]);
   const renderApp = useCallback(
-    ({ item }: { item: App }) => <AppCard app={item} chosen={item.name === chosenApp} onOpen={onOpen} />,
-    [chosenApp, onOpen],
+    ({ item }: { item: App }) => (
+      <AppCard app={item} chosen={item.name === chosenApp} now={now} onOpen={onOpen} />
+    ),
+    [chosenApp, now, onOpen],
   );
 
   if (!list) return <NothingLoaded read={read} subject="your apps" />;
@@ -66,7 +70,7 @@ export function AppList({ chosenApp, onOpen }: AppListProps): ReactNode {
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.cards}
         ListHeaderComponent={
-          hasApps && search === '' && !short ? <AccountFigures apps={list.apps} /> : undefined
+          hasApps && search === '' && !short ? <AccountFigures apps={list.apps} now={now} /> : undefined
         }
         ListEmptyComponent={
           hasApps ? (

@@ -1,3 +1,4 @@
+import { LONGEST_CONSOLE_SECONDS } from '@heroku-management/contract';
 import { useState } from 'react';
 import { useConfirm } from '../../components/Confirm';
 import { failureOf } from '../../services/api/ApiError';
@@ -6,9 +7,6 @@ import type { PlatformApi } from '../../services/api/PlatformApi';
 import { useAppSelector } from '../../store/hooks';
 import { useOfflineLabel } from '../connectivity/useOfflineLabel';
 import type { RecentCommand } from './recentCommandsSlice';
-
-/** The most that the backend’s time limit can be. */
-const LONGEST_CONSOLE_MS = 24 * 60 * 60_000;
 
 /** Undefined where the backend does not say. */
 async function findBusyApps(api: PlatformApi): Promise<string[] | undefined> {
@@ -25,7 +23,7 @@ function warningAbout(busyApps: string[] | undefined, recent: RecentCommand[]): 
     return busyApps.length > 0 ? `A command is still running on ${busyApps.join(' and ')}.` : undefined;
   // A backend that is out of reach hears of the sign-out later, and ends the consoles then.
   const mayHaveConsole = recent.some(
-    ({ lastUsedAt }) => Date.now() - Date.parse(lastUsedAt) < LONGEST_CONSOLE_MS,
+    ({ lastUsedAt }) => Date.now() - Date.parse(lastUsedAt) < LONGEST_CONSOLE_SECONDS * 1000,
   );
   return mayHaveConsole ? 'The backend did not say whether a command is still running.' : undefined;
 }

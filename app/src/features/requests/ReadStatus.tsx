@@ -14,16 +14,16 @@ const NOTICEABLY_OLD_MS = 60_000;
 export const isOld = (cachedAt: number | undefined): boolean =>
   cachedAt === undefined || Math.abs(Date.now() - cachedAt) > NOTICEABLY_OLD_MS;
 
+const lastUpdated = (cachedAt: number): string => `Last updated ${formatMoment(cachedAt)}`;
+
 /** Says how old the data on screen is while it is fetched again, in words for a place where they move no button. */
 export const updatingNote = (read: Read, cachedAt: number | undefined): string | undefined =>
-  read.loading && cachedAt !== undefined && isOld(cachedAt)
-    ? `Last updated ${formatMoment(cachedAt)}`
-    : undefined;
+  read.loading && cachedAt !== undefined && isOld(cachedAt) ? lastUpdated(cachedAt) : undefined;
 
 /** Stands above cached data whenever it may be out of date. */
 export function StaleBanner({ read, cachedAt }: { read: Read; cachedAt: number }): ReactNode {
   const offlineLabel = useOfflineLabel();
-  const message = `Last updated ${formatMoment(cachedAt)}`;
+  const message = lastUpdated(cachedAt);
   if (offlineLabel) return <Banner tone="caution" icon="cloud-off" title={offlineLabel} message={message} />;
   if (!read.failure) return null;
   const retry = { label: 'Retry', onPress: read.refresh, disabled: read.loading || read.rateLimited };

@@ -29,8 +29,6 @@ const row: CSSProperties = {
   borderStyle: 'solid',
   borderWidth: `0 0 0 ${ROW.stripe}px`,
   font: `${ROW.fontSize}px/${ROW.lineHeight}px ${MONO_FONT}, monospace`,
-  // The font would join characters such as => and != into one sign, and looking for them is slow.
-  fontVariantLigatures: 'none',
   textRendering: 'optimizeSpeed',
   textAlign: 'left',
   whiteSpace: 'pre-wrap',
