@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 import { account } from './inMemoryData';
@@ -6,6 +7,9 @@ import { press, renderApp } from './renderApp';
 export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 export const seeApps = () => screen.findByText('blog');
+
+export const asyncStorageText = async () =>
+  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 
 export async function enterPassword() {
   await type('Email', account.email);

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Platform, StyleSheet, TextInput } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { press, renderApp } from '../../testing/renderApp';
-import { enterKey } from '../../testing/signInHelpers';
+import { asyncStorageText, enterKey } from '../../testing/signInHelpers';
 import { goTo, shellNavigation } from '../navigation/goTo';
 
 const mockToPage = [];
@@ -67,6 +67,15 @@ test('a console starts at the measured size, and 1+1 reaches the web view as 2',
   await submit(later());
   await waitFor(() => expect(drawn()).toContain('=> 2'));
   expect([typed(), field().props.value]).toEqual(['1+1\r', '']);
+});
+
+test('the command is remembered, and what is typed inside the console is not', async () => {
+  await openConsole();
+  await edit('planted');
+  await submit(later());
+  await waitFor(() => expect(drawn()).toContain('planted'));
+  await waitFor(async () => expect(await asyncStorageText()).toContain('rails console'));
+  expect(await asyncStorageText()).not.toContain('planted');
 });
 
 describe('the native field, which refuses a text from JavaScript that its own edit has crossed', () => {

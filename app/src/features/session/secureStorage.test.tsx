@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -7,6 +6,7 @@ import { InMemoryPlatformApi } from '../../../testing/inMemoryPlatformApi';
 import { press, renderApp } from '../../../testing/renderApp';
 import { deleteItemAsync, getItemAsync, keychain, setItemAsync } from '../../../testing/secureStoreMock';
 import {
+  asyncStorageText,
   enterKey,
   enterPassword,
   forgetListeners,
@@ -37,9 +37,6 @@ function breakCall(call, message) {
 }
 afterEach(() => mends.splice(0).forEach((mend) => mend()));
 beforeEach(forgetListeners);
-
-const asyncStorageText = async () =>
-  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 
 test('the token is in the keychain and nowhere else, and outlasts a restart', async () => {
   const app = await renderApp({ signedIn: false });
