@@ -3,7 +3,7 @@ const onlyImports = (folder, ...allowed) => ({
   severity: 'error',
   from: { path: `^${folder}/` },
   to: {
-    path: '^(app|bench|contract|e2e|sandbox|scripts|server|tests)/',
+    path: '^(app|bench|contract|e2e|loglines|sandbox|scripts|server|tests)/',
     pathNot: `^(${[folder, ...allowed].join('|')})/`,
   },
 });
@@ -11,9 +11,10 @@ const onlyImports = (folder, ...allowed) => ({
 export default {
   forbidden: [
     onlyImports('contract'),
+    onlyImports('loglines'),
     onlyImports('sandbox'),
-    onlyImports('server', 'contract'),
-    onlyImports('app', 'contract'),
+    onlyImports('server', 'contract', 'loglines'),
+    onlyImports('app', 'contract', 'loglines'),
     { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true } },
     {
       name: 'test-doubles-are-never-bundled',

@@ -5,7 +5,7 @@ import { runTool } from './lib/run.ts';
 import { buildTerminalPage } from './lib/terminalBuild.ts';
 import { ensureWebBuild, exportApp } from './lib/webBuild.ts';
 
-const codeFolders = ['app', 'bench', 'contract', 'e2e', 'sandbox', 'scripts', 'server', 'tests'];
+const codeFolders = ['app', 'bench', 'contract', 'e2e', 'loglines', 'sandbox', 'scripts', 'server', 'tests'];
 
 /** `npm test -- <step> [arguments]` runs one of these, and passes the arguments to its runner. */
 const steps: Record<string, (extra: string[]) => Promise<unknown>> = {

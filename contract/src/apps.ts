@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { Route } from './route.ts';
 
 /** The most that a user may set. Heroku may report more, and that is shown as it is. */
 export const MAX_QUANTITY = 100;
@@ -76,3 +77,36 @@ export const AppDetail = App.extend({
   currentRelease: Release.nullable(),
 });
 export type AppDetail = z.infer<typeof AppDetail>;
+
+export const appRoutes = {
+  listApps: { method: 'GET', path: '/apps', answer: z.array(App) },
+  getApp: { method: 'GET', path: '/apps/:id', answer: AppDetail },
+  getFormation: { method: 'GET', path: '/apps/:id/formation', answer: z.array(FormationEntry) },
+  updateFormation: {
+    method: 'PATCH',
+    path: '/apps/:id/formation',
+    body: z.strictObject({ updates: z.array(FormationUpdate).min(1).max(100) }),
+    answer: z.array(FormationEntry),
+  },
+  listSizes: { method: 'GET', path: '/apps/:id/sizes', answer: z.array(DynoSize) },
+  listDynos: { method: 'GET', path: '/apps/:id/dynos', answer: z.array(Dyno) },
+  restart: { method: 'POST', path: '/apps/:id/restart' },
+  setMaintenance: {
+    method: 'PATCH',
+    path: '/apps/:id/maintenance',
+    body: z.strictObject({ maintenance: z.boolean() }),
+    answer: App,
+  },
+  listReleases: {
+    method: 'GET',
+    path: '/apps/:id/releases',
+    query: z.object({ before: z.coerce.number().int().min(1).optional() }),
+    answer: z.array(Release),
+  },
+  rollback: {
+    method: 'POST',
+    path: '/apps/:id/rollback',
+    body: z.strictObject({ releaseId: z.guid() }),
+    answer: Release,
+  },
+} as const satisfies Record<string, Route>;

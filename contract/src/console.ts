@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { Route } from './route.ts';
 
 export const ConsoleStatus = z.enum(['connecting', 'connected', 'closed', 'error']);
 export type ConsoleStatus = z.infer<typeof ConsoleStatus>;
@@ -61,3 +62,11 @@ export const ConsoleClientFrame = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ack'), offset: z.int().min(0) }),
 ]);
 export type ConsoleClientFrame = z.infer<typeof ConsoleClientFrame>;
+
+export const consoleRoutes = {
+  startConsole: { method: 'POST', path: '/apps/:id/console', body: ConsoleRequest, answer: ConsoleSession },
+  getConsole: { method: 'GET', path: '/apps/:id/console', answer: ConsoleSession },
+  endConsole: { method: 'DELETE', path: '/apps/:id/console' },
+  /** The open consoles that signing out would end. */
+  listConsoles: { method: 'GET', path: '/consoles', answer: z.array(ConsoleSession) },
+} as const satisfies Record<string, Route>;

@@ -28,6 +28,11 @@ export const ErrorDetail = z.object({
   message: z.string(),
   /** With `wrong_code`: how many more codes this challenge takes. */
   triesLeft: z.int().optional(),
+  /**
+   * With a write: `unknown` when it left for Heroku and no clear answer came, and `done` when Heroku made the change
+   * and a later step failed. When it is absent, nothing was changed.
+   */
+  outcome: z.enum(['done', 'unknown']).optional(),
 });
 export type ErrorDetail = z.infer<typeof ErrorDetail>;
 

@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+export const LOGS_SOCKET_PATH = '/apps/:id/logs';
+
 export const LogsQuery = z.object({ after: z.string().max(2048).optional() });
 export type LogsQuery = z.infer<typeof LogsQuery>;
 

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { AppReference, ConsoleSession, FormationUpdate, pathForApp, routes } from './index.ts';
+import { AppReference, ConsoleSession, fillPath, FormationUpdate, routes } from './index.ts';
 
 describe('an app reference', () => {
   test.each(['shop', 'shop-eu-2', '01234567-89ab-cdef-0123-456789abcdef'])('%s is accepted', (reference) => {
@@ -14,7 +14,7 @@ describe('an app reference', () => {
   );
 
   test('stays inside its path segment', () => {
-    expect(pathForApp(routes.restart.path, 'a/b?c')).toBe('/apps/a%2Fb%3Fc/restart');
+    expect(fillPath(routes.restart.path, { id: 'a/b?c' })).toBe('/apps/a%2Fb%3Fc/restart');
   });
 });
 

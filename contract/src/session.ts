@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { unwrapped } from './pasted.ts';
+import type { Route } from './route.ts';
 
 export const MAX_CODE_TRIES = 5;
 
@@ -103,3 +104,31 @@ export const Health = z.object({
   sentryDsn: z.string().optional(),
 });
 export type Health = z.infer<typeof Health>;
+
+export const sessionRoutes = {
+  health: { method: 'GET', path: '/health', open: true, answer: Health },
+  signIn: {
+    method: 'POST',
+    path: '/session',
+    open: true,
+    body: Credentials,
+    answer: z.union([Session, TwoFactorChallenge]),
+  },
+  submitCode: { method: 'POST', path: '/session/2fa', open: true, body: CodeAnswer, answer: Session },
+  startBrowserSignIn: {
+    method: 'POST',
+    path: '/session/browser',
+    open: true,
+    body: BrowserStart,
+    answer: LoginPage,
+  },
+  finishBrowserSignIn: {
+    method: 'POST',
+    path: '/session/browser/finish',
+    open: true,
+    body: BrowserFinish,
+    answer: Session,
+  },
+  signOut: { method: 'DELETE', path: '/session' },
+  signOutLate: { method: 'POST', path: '/session/end', open: true, body: LateSignOut },
+} as const satisfies Record<string, Route>;

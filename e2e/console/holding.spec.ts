@@ -130,7 +130,7 @@ test.describe('with scripted dynos', () => {
     await terminal.expectPrompt();
     expect(sandbox.oneOffs.list()).toHaveLength(2);
 
-    await page.clock.setSystemTime(Date.now() + 14_400_000 - 5 * 60_000);
+    await page.clock.setSystemTime(Date.now() + 86_400_000 - 5 * 60_000);
     await expect(shownText(page, /^The time limit stops this dyno in [4-6]:\d\d$/)).toBeVisible();
   });
 

@@ -12,7 +12,7 @@ const stamp = path.join(root, 'dist/web.hash');
 const inputs = [
   'package*.json',
   'app/*.{ts,js,json}',
-  '{app/{src,terminal,serviceWorker,assets,public},contract/src,scripts/lib}/**/*.*',
+  '{app/{src,terminal,serviceWorker,assets,public},contract/src,loglines/src,scripts/lib}/**/*.*',
 ];
 
 function hashInputs(): string {

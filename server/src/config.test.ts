@@ -13,8 +13,8 @@ test('with no settings it listens on loopback and talks to Heroku', () => {
     herokuApiUrl: 'https://api.heroku.com',
     herokuIdUrl: 'https://id.heroku.com',
     oauth: undefined,
-    consoleGraceMs: 300_000,
-    consoleMaxSeconds: 14_400,
+    consoleGraceMs: 3_300_000,
+    consoleMaxSeconds: 86_400,
     corsOrigins: [],
   });
 });

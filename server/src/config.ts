@@ -106,8 +106,8 @@ const Settings = z.object({
   HEROKU_ID_URL: herokuOrigin.default('https://id.heroku.com'),
   HEROKU_OAUTH_ID: z.string().optional(),
   HEROKU_OAUTH_SECRET: z.string().optional(),
-  CONSOLE_GRACE_SECONDS: wholeNumber(0, LONGEST_CONSOLE_SECONDS).default(300),
-  CONSOLE_MAX_SECONDS: wholeNumber(1, LONGEST_CONSOLE_SECONDS).default(14_400),
+  CONSOLE_GRACE_SECONDS: wholeNumber(0, LONGEST_CONSOLE_SECONDS).default(55 * 60),
+  CONSOLE_MAX_SECONDS: wholeNumber(1, LONGEST_CONSOLE_SECONDS).default(LONGEST_CONSOLE_SECONDS),
   CORS_ORIGINS: commaList.pipe(z.array(origin)).default([]),
   SENTRY_DSN: webUrl.optional(),
   LOG_LEVEL: z

@@ -32,7 +32,9 @@ describe('when Heroku fails, the call says how and the session goes on', () => {
     const { sandbox, signIn } = await testStack();
     const client = await signIn();
     sandbox.faults.add(fault);
-    expect(await client.get('/apps')).toMatchObject(failedWith(kind, /^(?!.*may have)/));
+    const reply = await client.get('/apps');
+    expect(reply).toMatchObject(failedWith(kind));
+    expect(reply.body.error).not.toHaveProperty('outcome');
     expect((await client.get('/apps')).status).toBe(200);
   });
 
@@ -115,9 +117,7 @@ describe('a write with no clear answer is not sent again, and may have happened'
     const { sandbox, signIn } = await testStack({ tuning: { herokuDeadlineMs: 1500 } });
     const client = await signIn();
     sandbox.faults.add({ ...RESTARTS, kind: fault, afterApplying: true });
-    expect(await client.post('/apps/storefront/restart')).toMatchObject(
-      failedWith(kind, /may have been made/),
-    );
+    expect(await client.post('/apps/storefront/restart')).toMatchObject(failedWith(kind, /./, 'unknown'));
     expect(sandbox.journal.count(RESTARTS)).toBe(1);
   });
 
@@ -126,8 +126,10 @@ describe('a write with no clear answer is not sent again, and may have happened'
     const closed = await testProxy(stack.sandbox.apiUrl);
     await closed.close();
     const cutOff = await stack.addBackend({ env: { HEROKU_API_URL: closed.url } });
-    expect(await (await stack.signIn()).at(cutOff.url).post('/apps/storefront/restart')).toMatchObject(
-      failedWith('platform_unavailable', 'The backend cannot connect to Heroku.'),
-    );
+    const { body } = await (await stack.signIn()).at(cutOff.url).post('/apps/storefront/restart');
+    expect(body.error).toEqual({
+      kind: 'platform_unavailable',
+      message: 'The backend cannot connect to Heroku.',
+    });
   });
 });

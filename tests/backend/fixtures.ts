@@ -48,9 +48,9 @@ export async function testProxy(url: string): Promise<LinkProxy> {
 }
 
 /** For `toMatchObject` on a reply. */
-export function failedWith(kind: ErrorKind, message: string | RegExp = /./): object {
+export function failedWith(kind: ErrorKind, message: string | RegExp = /./, outcome?: string): object {
   const text = typeof message === 'string' ? message : expect.stringMatching(message);
-  return { status: errorStatus[kind], body: { error: { kind, message: text } } };
+  return { status: errorStatus[kind], body: { error: { kind, message: text, ...(outcome && { outcome }) } } };
 }
 
 export const passwordOf = ({ email, password }: { email: string; password: string }) => ({ email, password });

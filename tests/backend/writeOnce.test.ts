@@ -85,7 +85,7 @@ describe.each([
 
     const next = await addBackend({ tuning: { herokuDeadlineMs: 1 } });
     expect(await client.at(next.url).post(RESTART, undefined, key)).toMatchObject(
-      failedWith('timeout', /never finished.*may have been made/),
+      failedWith('timeout', /never finished/, 'unknown'),
     );
     expect(sandbox.journal.count(RESTARTS)).toBe(1);
     expect((await client.get('/apps')).status).toBe(200);

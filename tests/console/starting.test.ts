@@ -36,7 +36,7 @@ test('a console is answered while its dyno boots, drops input until then, and hi
   expect(lastDyno(stack)).toMatchObject({
     command: 'rails console',
     input: '1+1\r',
-    timeToLive: 14_400,
+    timeToLive: 86_400,
     env: { COLUMNS: '80', LINES: '24', IRB_USE_AUTOCOMPLETE: 'false', PAGER: 'cat' },
   });
   expect(outputOf(socket)).not.toContain('rendezvous');

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 export interface LinkProxy {
   /** The target's URL, with the proxy's port. */
@@ -15,9 +16,16 @@ export interface LinkProxy {
   refuse(): void;
   /** Holds traffic for this long in each direction. */
   delay(ms: number): void;
+  /** Passes this much a second in each direction, shared by all links. A queue of 256 kB stands before it. */
+  limit(kilobitsPerSecond: number): void;
+  /** How many bytes the target has sent through, on all links. */
+  bytesReceived(): number;
   restore(): void;
   close(): Promise<void>;
 }
+
+const QUEUE_BYTES = 256 * 1024;
+const PACKET_BYTES = 1400;
 
 interface Link {
   ends: Socket[];
@@ -32,26 +40,55 @@ export async function startProxy(targetUrl: string): Promise<LinkProxy> {
   let mode: 'pass' | 'blackhole' | 'refuse' = 'pass';
   let delayMs = 0;
   let cutsNextAnswer = false;
+  let bytesPerMs = Infinity;
+  let bytesReceived = 0;
+  const busyUntil = { up: 0, down: 0 };
 
   const reset = (link: Link): void =>
     link.ends.forEach((end) => (end.readyState === 'open' ? end.resetAndDestroy() : end.destroy()));
 
-  function forward(link: Link, from: Socket, to: Socket, isAnswer: boolean): void {
+  function forward(link: Link, from: Socket, to: Socket, direction: 'up' | 'down'): void {
     let queue = Promise.resolve();
-    const inOrder = (step: () => void): void => {
-      const due = delayMs > 0 ? new Promise<void>((resolve) => setTimeout(resolve, delayMs)) : undefined;
-      queue = queue.then(() => due).then(() => void (link.isDead || step()));
-    };
-    from.on('data', (chunk) => {
-      if (isAnswer && cutsNextAnswer) {
+    let queuedBytes = 0;
+    const keepPace = (): void =>
+      void (to.writableNeedDrain || (bytesPerMs < Infinity && queuedBytes > QUEUE_BYTES)
+        ? from.pause()
+        : from.resume());
+
+    function inOrder(bytes: number, step: () => void): void {
+      const now = performance.now();
+      busyUntil[direction] = Math.max(now, busyUntil[direction]) + bytes / bytesPerMs;
+      const waitMs = busyUntil[direction] - now + delayMs;
+      const due = waitMs > 0 ? sleep(waitMs, undefined, { ref: false }) : undefined;
+      queuedBytes += bytes;
+      queue = queue
+        .then(() => due)
+        .then(() => {
+          queuedBytes -= bytes;
+          if (!link.isDead) step();
+          keepPace();
+        });
+    }
+
+    from.on('data', (chunk: Buffer) => {
+      if (direction === 'down' && cutsNextAnswer) {
         cutsNextAnswer = false;
-        reset(link);
-      } else inOrder(() => to.writable && !to.write(chunk) && from.pause());
+        return reset(link);
+      }
+      const packetBytes = bytesPerMs < Infinity ? PACKET_BYTES : chunk.length;
+      for (let start = 0; start < chunk.length; start += packetBytes) {
+        const packet = chunk.subarray(start, start + packetBytes);
+        inOrder(packet.length, () => {
+          if (direction === 'down') bytesReceived += packet.length;
+          if (to.writable) to.write(packet);
+        });
+      }
+      keepPace();
     });
-    to.on('drain', () => from.resume());
+    to.on('drain', keepPace);
     from.on('error', () => {});
     from.on('close', (broke) => {
-      inOrder(() => (broke ? to.destroy() : to.destroySoon()));
+      inOrder(0, () => (broke ? to.destroy() : to.destroySoon()));
       if (to.destroyed) links.delete(link);
     });
   }
@@ -61,8 +98,8 @@ export async function startProxy(targetUrl: string): Promise<LinkProxy> {
     const target = connect({ host: '127.0.0.1', port: targetPort, noDelay: true });
     const link = { ends: [client, target], isDead: mode === 'blackhole' };
     links.add(link);
-    forward(link, client, target, false);
-    forward(link, target, client, true);
+    forward(link, client, target, 'up');
+    forward(link, target, client, 'down');
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const { port } = server.address() as AddressInfo;
@@ -82,8 +119,11 @@ export async function startProxy(targetUrl: string): Promise<LinkProxy> {
       links.forEach(reset);
     },
     delay: (ms) => void (delayMs = ms),
+    limit: (kilobitsPerSecond) => void (bytesPerMs = kilobitsPerSecond / 8),
+    bytesReceived: () => bytesReceived,
     restore() {
       mode = 'pass';
+      bytesPerMs = Infinity;
       delayMs = 0;
     },
     async close() {

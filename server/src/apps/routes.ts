@@ -41,6 +41,7 @@ async function scale(
     throw new ApiError(
       'platform_unavailable',
       'Heroku made the change, but the new numbers could not be read.',
+      { outcome: 'done' },
     );
   });
 }

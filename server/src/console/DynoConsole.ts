@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
   CONSOLE_SOCKET_PATH,
-  pathForApp,
+  fillPath,
   type ConsoleRequest,
   type ConsoleSession,
 } from '@heroku-management/contract';
@@ -80,7 +80,7 @@ export class DynoConsole {
       id: this.id,
       appId: this.app.id,
       appName: this.app.name,
-      attachUrl: pathForApp(CONSOLE_SOCKET_PATH, this.app.id).replace(':consoleId', this.id),
+      attachUrl: fillPath(CONSOLE_SOCKET_PATH, { id: this.app.id, consoleId: this.id }),
       status: this.#relay.status,
       busy: this.#relay.busy,
       startedAt: this.#startedAt.toISOString(),

@@ -33,15 +33,13 @@ export class HerokuRefusal extends ApiError {
   }
 }
 
-export const MAY_HAVE_HAPPENED = 'The change may have been made: check before you try again.';
-
 /** For a call that got no clear answer, so that a write may or may not have happened. */
 export function unanswered(
   kind: 'timeout' | 'platform_unavailable',
   what: string,
   isWrite: boolean,
 ): ApiError {
-  return new ApiError(kind, isWrite ? `${what} ${MAY_HAVE_HAPPENED}` : what);
+  return new ApiError(kind, what, isWrite ? { outcome: 'unknown' } : {});
 }
 
 /** `body` is the answer's JSON, or undefined where it had none. */

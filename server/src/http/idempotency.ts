@@ -1,7 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import * as z from 'zod';
 import { ApiError } from '../errors.ts';
-import { MAY_HAVE_HAPPENED } from '../heroku/errors.ts';
 import type { Services } from '../services.ts';
 import { SealedRecord } from '../store/sealed.ts';
 import { Answer } from './answers.ts';
@@ -37,7 +36,7 @@ export async function writeOnce(
     if (first?.answer) return first.answer;
     // The instance that took the write has died, and no one knows how far it got.
     if (!first || Date.now() > Math.min(first.answerBy, answerBy)) {
-      throw new ApiError('timeout', `The first try of this call never finished. ${MAY_HAVE_HAPPENED}`);
+      throw new ApiError('timeout', 'The first try of this call never finished.', { outcome: 'unknown' });
     }
     await sleep(POLL_MS);
   }

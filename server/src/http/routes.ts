@@ -22,6 +22,7 @@ interface SignedIn {
 export type Call<R extends Route> = {
   /** The app's id or name, as the path has it. */
   app: string;
+  params: Parsed<R['params']>;
   body: Parsed<R['body']>;
   query: Parsed<R['query']>;
   request: FastifyRequest;
@@ -52,6 +53,7 @@ export function createRoutes(
       const session = route.open ? undefined : await sessions.authenticate(token);
       const call = {
         app: appInPath(request),
+        params: route.params && parseInput(route.params, request.params),
         body: route.body && parseInput(route.body, request.body),
         query: route.query && parseInput(route.query, request.query),
         request,
@@ -69,7 +71,7 @@ export function createRoutes(
         return answer();
       return writeOnce(
         services,
-        [route.open ? call.body : token, route.method, route.path, call.app, key],
+        [route.open ? call.body : token, route.method, route.path, call.app, key].concat(call.params ?? []),
         answer,
       );
     }

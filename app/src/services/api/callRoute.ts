@@ -1,7 +1,7 @@
 import {
   ErrorBody,
+  fillPath,
   IDEMPOTENCY_HEADER,
-  pathForApp,
   REQUEST_TIMEOUT_MS,
   type Route,
   type RouteAnswer,
@@ -34,7 +34,7 @@ export async function callRoute<R extends Route>(
     .request({
       baseURL: connection.backendUrl,
       method: route.method,
-      url: pathForApp(route.path, input.app ?? ''),
+      url: fillPath(route.path, { id: input.app }),
       params: input.query,
       data: input.body,
       headers: {

@@ -2,7 +2,7 @@ import {
   ConsoleFrame,
   LogFrame,
   LOGS_SOCKET_PATH,
-  pathForApp,
+  fillPath,
   routes,
   type Route,
   type RouteAnswer,
@@ -80,7 +80,7 @@ export function createHttpPlatformApi(newWriteKey: () => string): PlatformApi {
 
     openLogs: (app, after, listener) =>
       open(
-        pathForApp(LOGS_SOCKET_PATH, app) + (after ? `?after=${encodeURIComponent(after)}` : ''),
+        fillPath(LOGS_SOCKET_PATH, { id: app }) + (after ? `?after=${encodeURIComponent(after)}` : ''),
         LogFrame,
         listener,
       ),
