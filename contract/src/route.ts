@@ -2,6 +2,9 @@ import type * as z from 'zod';
 
 export const IDEMPOTENCY_HEADER = 'idempotency-key';
 
+/** On each signed-in answer that met Heroku: how many calls the account's rate limit has left. */
+export const CALLS_LEFT_HEADER = 'heroku-calls-left';
+
 /** How long the app waits for an answer. The backend gives up sooner, so that it can say why. */
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -11,6 +14,8 @@ export interface Route {
   path: string;
   /** The route needs no session. */
   open?: true;
+  /** The answer or an error's message may hold a secret, so neither is stored. A repeat gets only the outcome. */
+  privateAnswer?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

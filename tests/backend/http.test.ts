@@ -1,7 +1,9 @@
+import { once } from 'node:events';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import http from 'node:http';
 import path from 'node:path';
-import { afterAll, describe, expect, test } from 'vitest';
+import { json } from 'node:stream/consumers';
+import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import manifest from '../../package.json' with { type: 'json' };
 import { scratchFolder } from '../support/scratch.ts';
 import { ECHO, failedWith, testStack } from './fixtures.ts';
@@ -62,7 +64,9 @@ test('a body must be JSON of at most 1 MiB, and an empty one may have any label'
   const { url, signIn, sandbox } = await testStack();
   const client = await signIn();
   const { apiKey } = sandbox.accounts.twoFactor;
-  expect(await client.post('/session', { apiKey: 'x'.repeat(1024 * 1024) })).toMatchObject(
+  const padded = (bytes) => ({ padding: 'x'.repeat(bytes) });
+  expect((await client.post('/apps/storefront/restart', padded(1000 * 1024))).status).toBe(204);
+  expect(await client.post('/apps/storefront/restart', padded(1024 * 1024))).toMatchObject(
     failedWith('too_large'),
   );
   expect(await client.post('/session', { apiKey }, { 'content-type': 'text/plain' })).toMatchObject(
@@ -80,6 +84,50 @@ test('a body must be JSON of at most 1 MiB, and an empty one may have any label'
       204,
     );
   }
+});
+
+describe('an upload with no session', () => {
+  /** Sends the headers and one byte of the body, and gives the answer that comes without the rest. */
+  async function unfinishedUpload(url, bytes) {
+    const headers = { 'content-type': 'application/json', 'content-length': bytes };
+    const request = http.request(url, {
+      method: 'POST',
+      headers,
+      agent: new http.Agent({ keepAlive: true }),
+    });
+    onTestFinished(() => void request.destroy());
+    request.write('{');
+    const [response] = await once(request, 'response');
+    return {
+      status: response.statusCode,
+      body: await json(response),
+      connection: response.headers.connection,
+    };
+  }
+
+  test('is refused before its body is read, where the call needs a session', async () => {
+    const { url } = await testStack();
+    expect(await unfinishedUpload(`${url}/apps/storefront/rollback`, 1024 * 1024)).toMatchObject(
+      failedWith('session_expired'),
+    );
+  });
+
+  test.each(['/session', '/no-such-address'])('to %s must be small and prompt', async (path) => {
+    const { url } = await testStack({ tuning: { openBodyMs: 50 } });
+    expect(await unfinishedUpload(url + path, 16 * 1024 + 1)).toMatchObject(
+      failedWith('too_large', /16 KiB/),
+    );
+    expect(await unfinishedUpload(url + path, 100)).toMatchObject({
+      ...failedWith('timeout', /too long to arrive/),
+      connection: 'close',
+    });
+  });
+
+  test('that has arrived may wait for Heroku for longer', async () => {
+    const { sandbox, signIn } = await testStack({ tuning: { openBodyMs: 200 } });
+    sandbox.faults.add({ kind: 'delay', ms: 300 });
+    expect((await signIn()).token).toBeDefined();
+  });
 });
 
 describe('rate limits', () => {

@@ -1,4 +1,7 @@
 import { afterAll, describe, expect, test } from 'vitest';
+import * as z from 'zod';
+import { ApiError } from '../../server/src/errors.ts';
+import { storeUnavailable } from '../../server/src/store/store.ts';
 import { startRedis } from '../support/redis.ts';
 import { failedWith, newKey, testProxy, testStack } from './fixtures.ts';
 
@@ -89,5 +92,59 @@ describe.each([
     );
     expect(sandbox.journal.count(RESTARTS)).toBe(1);
     expect((await client.get('/apps')).status).toBe(200);
+  });
+});
+
+/** Serves `handle` as a write, and gives the way to send it again and again under one key. */
+async function writeOf(handle, fields = {}) {
+  const route = { method: 'POST', path: '/write', answer: z.unknown(), ...fields };
+  const stack = await testStack({ extraFeatures: [(backend) => backend.route(route, handle)] });
+  const [client, key] = [await stack.signIn(), newKey()];
+  return () => client.call(route.method, route.path, undefined, key);
+}
+
+describe('a write with a private answer', () => {
+  test('gives the answer once, and tells a repeat only that it was done', async () => {
+    const send = await writeOf(() => ({ value: 'planted' }), { privateAnswer: true });
+    expect((await send()).body).toEqual({ value: 'planted' });
+    expect(await send()).toMatchObject(
+      failedWith('conflict', 'Heroku has already made this change.', 'done'),
+    );
+  });
+
+  test.each([undefined, 'unknown'])(
+    'tells a repeat the kind of a failure and the outcome %s',
+    async (outcome) => {
+      const refuse = () => Promise.reject(new ApiError('refused', 'planted is not valid', { outcome }));
+      const send = await writeOf(refuse, { privateAnswer: true });
+      expect((await send()).body.error.message).toBe('planted is not valid');
+      expect((await send()).body.error).toEqual({
+        kind: 'refused',
+        message: 'The first try of this call failed.',
+        outcome,
+      });
+    },
+  );
+});
+
+describe('a fault of the backend’s own', () => {
+  const afterRestart =
+    (fault) =>
+    async ({ heroku }) => {
+      await heroku.perform({ method: 'DELETE', path: '/apps/storefront/dynos' });
+      throw fault;
+    };
+
+  test.each([
+    ['internal', new Error('a bug')],
+    ['store_unavailable', storeUnavailable()],
+  ])('of kind %s leaves the outcome of a write unknown', async (kind, fault) => {
+    const send = await writeOf(afterRestart(fault));
+    expect(await send()).toMatchObject(failedWith(kind, /./, 'unknown'));
+  });
+
+  test('in a read has no outcome', async () => {
+    const send = await writeOf(() => Promise.reject(new Error('a bug')), { method: 'GET' });
+    expect((await send()).body.error).toEqual({ kind: 'internal', message: expect.any(String) });
   });
 });

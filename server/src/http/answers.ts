@@ -1,4 +1,4 @@
-import { errorStatus, type ErrorBody } from '@heroku-management/contract';
+import { errorStatus, type ErrorBody, type ErrorDetail } from '@heroku-management/contract';
 import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 import { ApiError, errorDetail } from '../errors.ts';
@@ -11,10 +11,13 @@ export function logIfUnexpected(log: Log, error: unknown): void {
   if (!(error instanceof ApiError)) log.error({ error }, 'unexpected fault');
 }
 
+export function errorAnswer(error: ErrorDetail): Answer {
+  return { status: errorStatus[error.kind], body: { error } satisfies ErrorBody };
+}
+
 export function failure(log: Log, error: unknown): Answer {
   logIfUnexpected(log, error);
-  const body: ErrorBody = { error: errorDetail(error) };
-  return { status: errorStatus[body.error.kind], body };
+  return errorAnswer(errorDetail(error));
 }
 
 export function sendAnswer(reply: FastifyReply, { status, body }: Answer): FastifyReply {

@@ -1,14 +1,15 @@
 import { finished } from 'node:stream/promises';
 import { IDEMPOTENCY_HEADER, type Route, type RouteAnswer } from '@heroku-management/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { parseInput } from '../errors.ts';
+import { errorDetail, parseInput } from '../errors.ts';
 import type { HerokuClient } from '../heroku/client.ts';
 import type { Services } from '../services.ts';
 import type { ActiveSession, Sessions } from '../session/sessions.ts';
-import { failure, sendAnswer, type Answer } from './answers.ts';
+import { errorAnswer, logIfUnexpected, sendAnswer, type Answer } from './answers.ts';
 import { writeOnce } from './idempotency.ts';
 import type { RateLimits } from './rateLimits.ts';
 import { appInPath, bearerToken, type Parsed } from './requests.ts';
+import { SIGNED_IN_BODY_BYTES } from './server.ts';
 
 /** A sign-in's answer is sealed under its key and its password, so a key that can be guessed is not used. */
 const MIN_SIGN_IN_KEY_LENGTH = 16;
@@ -48,9 +49,25 @@ export function createRoutes(
   const running = new Set<Promise<unknown>>();
 
   const add: AddRoute = (route, handle) => {
+    const isSignedInWrite = !route.open && route.method !== 'GET';
+    const sessionOf = new WeakMap<FastifyRequest, ActiveSession>();
+
+    /** Runs before the body is read, so that a caller with no session cannot make the backend hold one. */
+    async function admit(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+      await (route.open ? limits.signIn : limits.calls)(request, reply);
+      if (!route.open) sessionOf.set(request, await sessions.authenticate(bearerToken(request)));
+    }
+
+    function failed(error: unknown): Answer {
+      logIfUnexpected(services.log, error);
+      const detail = errorDetail(error);
+      // Heroku's failures carry their own outcome. The backend's own may have come after the write left.
+      const mayHaveHappened = isSignedInWrite && ['internal', 'store_unavailable'].includes(detail.kind);
+      return errorAnswer(mayHaveHappened ? { outcome: 'unknown', ...detail } : detail);
+    }
+
     async function serve(request: FastifyRequest): Promise<Answer> {
-      const token = bearerToken(request);
-      const session = route.open ? undefined : await sessions.authenticate(token);
+      const session = sessionOf.get(request);
       const call = {
         app: appInPath(request),
         params: route.params && parseInput(route.params, request.params),
@@ -63,17 +80,15 @@ export function createRoutes(
       const answer = (): Promise<Answer> =>
         Promise.try(handle, call as Call<typeof route>).then(
           (body) => (route.answer ? { status: 200, body } : { status: 204 }),
-          (error: unknown) => failure(services.log, error),
+          failed,
         );
 
       const key = request.headers[IDEMPOTENCY_HEADER];
       if (route.method === 'GET' || !key || (route.open && key.length < MIN_SIGN_IN_KEY_LENGTH))
         return answer();
-      return writeOnce(
-        services,
-        [route.open ? call.body : token, route.method, route.path, call.app, key].concat(call.params ?? []),
-        answer,
-      );
+      const secret = route.open ? call.body : bearerToken(request);
+      const identity = [secret, route.method, route.path, call.app, key].concat(call.params ?? []);
+      return writeOnce(services, identity, answer, route);
     }
 
     async function handler(request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
@@ -89,7 +104,8 @@ export function createRoutes(
     http.route({
       method: route.method,
       url: route.path,
-      onRequest: route.open ? limits.signIn : limits.calls,
+      bodyLimit: route.open ? undefined : SIGNED_IN_BODY_BYTES,
+      onRequest: admit,
       handler,
     });
   };
