@@ -34,6 +34,8 @@ export class HerokuClient {
   readonly #transport: HerokuTransport;
   readonly #credential: HerokuCredential;
   readonly #deadline?: AbortSignal;
+  /** Shared with the copies that `withDeadline` makes. */
+  #usage: { callsLeft?: number; writesSent: number } = { writesSent: 0 };
 
   constructor(transport: HerokuTransport, credential: HerokuCredential, deadline?: AbortSignal) {
     this.#transport = transport;
@@ -41,11 +43,23 @@ export class HerokuClient {
     this.#deadline = deadline;
   }
 
+  /** What Heroku's latest answer said is left of the account's rate limit. */
+  get callsLeft(): number | undefined {
+    return this.#usage.callsLeft;
+  }
+
+  /** Whether a write has been sent that Heroku did not refuse. */
+  get hasSentWrite(): boolean {
+    return this.#usage.writesSent > 0;
+  }
+
   /** A client whose calls all share one deadline, from now. Otherwise each call has its own. */
   withDeadline(limitMs = this.#transport.deadlineMs): HerokuClient {
     const deadline = AbortSignal.timeout(limitMs);
     setMaxListeners(0, deadline);
-    return new HerokuClient(this.#transport, this.#credential, deadline);
+    const copy = new HerokuClient(this.#transport, this.#credential, deadline);
+    copy.#usage = this.#usage;
+    return copy;
   }
 
   async request<T>(call: HerokuCall, schema: z.ZodType<T>): Promise<T> {
@@ -83,9 +97,17 @@ export class HerokuClient {
     const deadline = this.#deadline ?? AbortSignal.timeout(this.#transport.deadlineMs);
     for (let isLastTry = false; ; isLastTry = true) {
       const authorization = await this.#credential.authorization();
+      const usage = this.#usage;
+      if (isWrite(call)) usage.writesSent++;
       try {
-        return await this.#transport.send(call, authorization, deadline);
+        return await this.#transport.send(
+          call,
+          authorization,
+          deadline,
+          (count) => (usage.callsLeft = count),
+        );
       } catch (error) {
+        if (isWrite(call) && error instanceof HerokuRefusal) usage.writesSent--;
         if (!(error instanceof HerokuRefusal && error.unauthorized)) throw error;
         if (!this.#credential.onUnauthorized) throw error;
         // A refresh outlasts this call's deadline if it must, so that a new token is never lost.

@@ -58,6 +58,7 @@ export class HerokuTransport {
     call: HerokuCall,
     authorization: string | undefined,
     deadline: AbortSignal,
+    onCallsLeft?: (count: number) => void,
   ): Promise<HerokuAnswer> {
     if (deadline.aborted) throw new ApiError('timeout', 'Heroku did not answer in time.');
     const hasBody = call.body !== undefined;
@@ -77,6 +78,8 @@ export class HerokuTransport {
         signal: deadline,
       });
       const response = await untilAborted(deadline, request);
+      const callsLeft = Number.parseInt(String(response.headers['ratelimit-remaining']));
+      if (callsLeft >= 0) onCallsLeft?.(callsLeft);
       const body = parseJson(await response.body.text());
       if (response.statusCode >= 300) throw errorFromAnswer(response.statusCode, body, isWrite(call));
       const nextRange = response.statusCode === 206 ? response.headers['next-range']?.toString() : undefined;
