@@ -28,6 +28,13 @@ export const ErrorDetail = z.object({
   message: z.string(),
   /** With `wrong_code`: how many more codes this challenge takes. */
   triesLeft: z.int().optional(),
+  /** A sentence or two on the likely cause and the way on, to be shown after the usual words for the kind. */
+  hint: z.string().optional(),
+  /** With `account_locked`, when the cause is an expired password: the page that resets it. */
+  resetUrl: z
+    .string()
+    .regex(/^https?:\/\//)
+    .optional(),
   /**
    * With a write: `unknown` when it left for Heroku and no clear answer came, and `done` when Heroku made the change
    * and a later step failed. When it is absent, nothing was changed.

@@ -86,6 +86,22 @@ test('a body must be JSON of at most 1 MiB, and an empty one may have any label'
   }
 });
 
+test('each signed-in answer that met Heroku says how many calls are left, failures too', async () => {
+  const { sandbox, signIn } = await testStack();
+  const client = await signIn();
+  sandbox.rateLimits.set(sandbox.accounts.twoFactor.email, 2);
+  const seen = [];
+  for (const path of ['/apps', '/apps/no-such-app/dynos', '/apps']) {
+    const { status, headers } = await client.get(path);
+    seen.push([status, headers.get('heroku-calls-left')]);
+  }
+  expect(seen).toEqual([
+    [200, '1'],
+    [404, '0'],
+    [429, '0'],
+  ]);
+});
+
 describe('an upload with no session', () => {
   /** Sends the headers and one byte of the body, and gives the answer that comes without the rest. */
   async function unfinishedUpload(url, bytes) {

@@ -1,5 +1,10 @@
 import { finished } from 'node:stream/promises';
-import { IDEMPOTENCY_HEADER, type Route, type RouteAnswer } from '@heroku-management/contract';
+import {
+  CALLS_LEFT_HEADER,
+  IDEMPOTENCY_HEADER,
+  type Route,
+  type RouteAnswer,
+} from '@heroku-management/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { errorDetail, parseInput } from '../errors.ts';
 import type { HerokuClient } from '../heroku/client.ts';
@@ -49,7 +54,6 @@ export function createRoutes(
   const running = new Set<Promise<unknown>>();
 
   const add: AddRoute = (route, handle) => {
-    const isSignedInWrite = !route.open && route.method !== 'GET';
     const sessionOf = new WeakMap<FastifyRequest, ActiveSession>();
 
     /** Runs before the body is read, so that a caller with no session cannot make the backend hold one. */
@@ -58,12 +62,12 @@ export function createRoutes(
       if (!route.open) sessionOf.set(request, await sessions.authenticate(bearerToken(request)));
     }
 
-    function failed(error: unknown): Answer {
+    function failed(error: unknown, hasSentWrite = false): Answer {
       logIfUnexpected(services.log, error);
       const detail = errorDetail(error);
-      // Heroku's failures carry their own outcome. The backend's own may have come after the write left.
-      const mayHaveHappened = isSignedInWrite && ['internal', 'store_unavailable'].includes(detail.kind);
-      return errorAnswer(mayHaveHappened ? { outcome: 'unknown', ...detail } : detail);
+      // Heroku's failures carry their own outcome. The backend's own faults do not know how far the write got.
+      const isOwnFault = detail.kind === 'internal' || detail.kind === 'store_unavailable';
+      return errorAnswer(isOwnFault && hasSentWrite ? { outcome: 'unknown', ...detail } : detail);
     }
 
     async function serve(request: FastifyRequest): Promise<Answer> {
@@ -80,7 +84,7 @@ export function createRoutes(
       const answer = (): Promise<Answer> =>
         Promise.try(handle, call as Call<typeof route>).then(
           (body) => (route.answer ? { status: 200, body } : { status: 204 }),
-          failed,
+          (error: unknown) => failed(error, session?.heroku.hasSentWrite),
         );
 
       const key = request.headers[IDEMPOTENCY_HEADER];
@@ -98,7 +102,10 @@ export function createRoutes(
         running.delete(done),
       );
       running.add(done);
-      return sendAnswer(reply, await served);
+      const answer = await served;
+      const callsLeft = sessionOf.get(request)?.heroku.callsLeft;
+      if (callsLeft !== undefined) reply.header(CALLS_LEFT_HEADER, callsLeft);
+      return sendAnswer(reply, answer);
     }
 
     http.route({
