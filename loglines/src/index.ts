@@ -1,1 +1,13 @@
-export {};
+export type { AllClear } from './allClear.ts';
+export * from './entries.ts';
+export { explainCode } from './errorCodes.ts';
+export { EventGrouper } from './EventGrouper.ts';
+export { evidenceKind } from './evidence.ts';
+export { fieldsOf, indentedJson, requestIdOf, type Field } from './fields.ts';
+export type { Finding } from './findings.ts';
+export { LogAnalysis, type Summary, type SummaryOptions } from './LogAnalysis.ts';
+export * from './numbers.ts';
+export { parseLine } from './parseLine.ts';
+export type { Mark, Memory } from './Tallies.ts';
+export type { PathFigures, Traffic } from './traffic.ts';
+export * from './wording.ts';
