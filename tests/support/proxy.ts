@@ -14,11 +14,14 @@ export interface LinkProxy {
   blackhole(): void;
   /** Resets every open link, and every new one until `restore`. */
   refuse(): void;
-  /** Holds traffic for this long in each direction. */
+  /** Holds traffic for this long in each direction. A new link first spends a round trip on its handshake. */
   delay(ms: number): void;
-  /** Passes this much a second in each direction, shared by all links. A queue of 256 kB stands before it. */
+  /**
+   * Passes this much a second in each direction, packet headers included, shared by all links. Up to 256 kB queue
+   * for it, as on a mobile network. No packet is lost, and there is no slow start.
+   */
   limit(kilobitsPerSecond: number): void;
-  /** How many bytes the target has sent through, on all links. */
+  /** How many bytes the target has sent through on all links, without packet headers. */
   bytesReceived(): number;
   restore(): void;
   close(): Promise<void>;
@@ -26,6 +29,8 @@ export interface LinkProxy {
 
 const QUEUE_BYTES = 256 * 1024;
 const PACKET_BYTES = 1400;
+/** The headers of IPv4 and TCP, with timestamps. */
+const HEADER_BYTES = 52;
 
 interface Link {
   ends: Socket[];
@@ -48,6 +53,7 @@ export async function startProxy(targetUrl: string): Promise<LinkProxy> {
     link.ends.forEach((end) => (end.readyState === 'open' ? end.resetAndDestroy() : end.destroy()));
 
   function forward(link: Link, from: Socket, to: Socket, direction: 'up' | 'down'): void {
+    const connectedAt = performance.now() + (direction === 'up' ? 2 * delayMs : 0);
     let queue = Promise.resolve();
     let queuedBytes = 0;
     const keepPace = (): void =>
@@ -57,8 +63,8 @@ export async function startProxy(targetUrl: string): Promise<LinkProxy> {
 
     function inOrder(bytes: number, step: () => void): void {
       const now = performance.now();
-      busyUntil[direction] = Math.max(now, busyUntil[direction]) + bytes / bytesPerMs;
-      const waitMs = busyUntil[direction] - now + delayMs;
+      busyUntil[direction] = Math.max(now, busyUntil[direction]) + (bytes + HEADER_BYTES) / bytesPerMs;
+      const waitMs = Math.max(busyUntil[direction], connectedAt) - now + delayMs;
       const due = waitMs > 0 ? sleep(waitMs, undefined, { ref: false }) : undefined;
       queuedBytes += bytes;
       queue = queue
@@ -124,7 +130,7 @@ export async function startProxy(targetUrl: string): Promise<LinkProxy> {
     restore() {
       mode = 'pass';
       bytesPerMs = Infinity;
-      delayMs = 0;
+      delayMs = busyUntil.up = busyUntil.down = 0;
     },
     async close() {
       links.forEach(reset);
