@@ -84,6 +84,20 @@ test('a stalled stream can keep its heartbeats, and carries no lines', async ({ 
   await expect.poll(() => stream.text).toMatch(/^\0{3,}$/);
 });
 
+test('a Fir stream can start late, with no headers before its first line and no heartbeat', async ({
+  sandbox,
+  read,
+}) => {
+  sandbox.logs.configure({ lateHeaders: true, firSetupMs: 100, heartbeatMs: Infinity });
+  let stream;
+  void read('search-api').then((opened) => (stream = opened));
+  await expect.poll(() => sandbox.journal.count({ path: '/stream/*' })).toBe(1);
+  await expect.poll(() => sandbox.logs.openStreams()).toBe(1);
+  expect(stream).toBeUndefined();
+  sandbox.logs.emit('search-api', ['first']);
+  await expect.poll(() => stream?.text).toBe('first');
+});
+
 test('a reader that falls behind is told how many lines it lost', async ({ sandbox, read }) => {
   sandbox.logs.configure({ bufferBytes: 1000 });
   const stream = await read('storefront');

@@ -1,7 +1,6 @@
 import type { App } from '../platform/model.ts';
-import type { Cut, LogStream } from './stream.ts';
+import { encode, type Cut, type LogStream, type WireFormat } from './stream.ts';
 import { nextActivity, pastActivity } from './traffic.ts';
-import { encode, type WireFormat } from './wire.ts';
 
 export const HISTORY_LINES = 1500;
 

@@ -2,9 +2,8 @@ import type { ServerResponse } from 'node:http';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Apps } from '../platform/apps.ts';
 import { AppLog } from './appLog.ts';
-import { LogStream, type Cut, type StreamSettings } from './stream.ts';
+import { encode, LogStream, type Cut, type StreamSettings, type WireFormat } from './stream.ts';
 import { logLine } from './traffic.ts';
-import { encode, type WireFormat } from './wire.ts';
 
 export interface LogSettings extends StreamSettings {
   /** Lines of past traffic that an app's log starts with. */
@@ -13,6 +12,14 @@ export interface LogSettings extends StreamSettings {
   announceSessions: boolean;
   /** How often `setRate` writes. */
   tickMs: number;
+  /** A Fir stream misses the lines that are written this soon after it opens. */
+  firSetupMs: number;
+  /** False answers 403, as a space does to an IP address outside its trusted ranges. */
+  trustsReader: boolean;
+  /** Serves streams over TLS, with the sandbox's certificate. */
+  tls: boolean;
+  /** Puts this port in new sessions' addresses, for a proxy in front of the log host. */
+  proxyPort?: number;
 }
 
 const defaults: LogSettings = {
@@ -20,12 +27,16 @@ const defaults: LogSettings = {
   linesPerEvent: 1,
   chunkBytes: Infinity,
   heartbeatMs: 15_000,
+  lateHeaders: false,
   lifetimeMs: 15 * 60_000,
   atLifetime: 'stall',
   bufferBytes: 16 * 1024 * 1024,
   historyLines: 1500,
   announceSessions: true,
   tickMs: 20,
+  firSetupMs: 0,
+  trustsReader: true,
+  tls: false,
 };
 
 export interface LogSession {
@@ -47,6 +58,10 @@ export class Logs {
   constructor(apps: Apps, settings: Partial<LogSettings> = {}) {
     this.#apps = apps;
     this.#settings = { ...defaults, ...settings };
+  }
+
+  get settings(): Readonly<LogSettings> {
+    return this.#settings;
   }
 
   /** Streams that are already open keep their format and timers. */
@@ -149,8 +164,13 @@ export class Logs {
     const format: WireFormat = sendsEvents ? 'sse' : isFir ? 'runTogether' : 'plain';
 
     const stream = new LogStream(response, format, this.#settings, filter);
-    log.streams.add(stream);
-    response.once('close', () => log.streams.delete(stream));
+    const start = (): void => void log.streams.add(stream);
+    const { firSetupMs } = this.#settings;
+    const settingUp = isFir && firSetupMs > 0 ? setTimeout(start, firSetupMs) : void start();
+    response.once('close', () => {
+      clearTimeout(settingUp);
+      log.streams.delete(stream);
+    });
     const cut = log.plannedCuts.shift();
     if (cut) stream.cut(cut);
 

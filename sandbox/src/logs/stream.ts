@@ -1,6 +1,18 @@
 import type { ServerResponse } from 'node:http';
 import { logLine } from './traffic.ts';
-import { contentType, encode, heartbeat, type WireFormat } from './wire.ts';
+
+/** `runTogether` is what Fir sends a client that did not ask for server-sent events. */
+export type WireFormat = 'sse' | 'plain' | 'runTogether';
+
+export function encode(format: WireFormat, lines: string[], firstId: number, linesPerEvent = 1): Buffer {
+  if (format === 'runTogether') return Buffer.from(lines.join(''));
+  if (format === 'plain') return Buffer.from(lines.map((line) => `${line}\n`).join(''));
+  let events = '';
+  for (let index = 0; index < lines.length; index += linesPerEvent) {
+    events += `id: ${firstId + index}\ndata: ${lines.slice(index, index + linesPerEvent).join('\ndata: ')}\n\n`;
+  }
+  return Buffer.from(events);
+}
 
 export interface StreamSettings {
   /** Heroku's sources disagree on whether Cedar honours `Accept: text/event-stream`. `plain` ignores it. */
@@ -8,7 +20,12 @@ export interface StreamSettings {
   linesPerEvent: number;
   /** Splits each write into HTTP chunks of at most this size. */
   chunkBytes: number;
+  /** `Infinity` sends no heartbeats, which no source promises. */
   heartbeatMs: number;
+  /** Replaces the format's own content type. Open-source Logplex sends `text/html`. */
+  contentType?: string;
+  /** Holds the response's headers back until its first byte, as Fir may. */
+  lateHeaders: boolean;
   lifetimeMs: number;
   /** `stall` stops the lines and keeps the heartbeats, as Heroku has been seen to do. */
   atLifetime: 'stall' | 'end';
@@ -43,13 +60,14 @@ export class LogStream {
     this.filter = filter;
     this.#response = response;
     this.#settings = settings;
-    response
-      .writeHead(200, { 'content-type': contentType(format), 'cache-control': 'no-cache' })
-      .flushHeaders();
+    const ownType = format === 'sse' ? 'text/event-stream' : 'text/plain; charset=utf-8';
+    response.writeHead(200, { 'content-type': settings.contentType ?? ownType, 'cache-control': 'no-cache' });
+    if (!settings.lateHeaders) response.flushHeaders();
 
-    const beating = setInterval(() => {
-      if (this.#state !== 'silent') this.#write(heartbeat(format));
-    }, settings.heartbeatMs);
+    const beat = (): void => {
+      if (this.#state !== 'silent') this.#write(Buffer.from(format === 'sse' ? ':\n\n' : '\0'));
+    };
+    const beating = settings.heartbeatMs < Infinity ? setInterval(beat, settings.heartbeatMs) : undefined;
     const lifetime = setTimeout(() => {
       if (settings.atLifetime === 'end') this.end();
       else if (this.#state === 'flowing') this.stall(true);
