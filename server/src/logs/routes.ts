@@ -2,8 +2,8 @@ import { LOGS_SOCKET_PATH, LogsQuery, type LogFrame } from '@heroku-management/c
 import type { Backend } from '../backend.ts';
 import { forSending } from '../byteText.ts';
 import { LogSessions } from '../heroku/logs/logSessions.ts';
-import { Follower } from './follower.ts';
-import type { SendFrame } from './outbox.ts';
+import { LogFollower } from './LogFollower.ts';
+import type { SendFrame } from './Outbox.ts';
 import { defaultLogTiming } from './timing.ts';
 
 export function registerLogs({ config, tuning, http, socket: addSocket }: Backend): void {
@@ -15,6 +15,6 @@ export function registerLogs({ config, tuning, http, socket: addSocket }: Backen
     const open = logSessions.forApp(session.heroku, app);
     // Lines are UTF-8 bytes already, which JSON's escaping leaves alone.
     const send: SendFrame = (frame, sent) => socket.sendJson(forSending(JSON.stringify(frame)), sent);
-    return new Follower(open, send, timing, socket.signal).follow(query.after);
+    return new LogFollower(open, send, timing, socket.signal).follow(query.after);
   });
 }

@@ -1,13 +1,13 @@
 import { crc32 } from 'node:zlib';
 import { HISTORY_LINES } from '../heroku/logs/connection.ts';
 import { isTailOverflow } from '../heroku/logs/lineDecoder.ts';
-import { NOWHERE, type Place } from './place.ts';
+import { NOWHERE, type Place } from './cursor.ts';
 
 const CAPACITY = HISTORY_LINES + 512;
 const WIDEST_MARGIN = 32;
 
 /** The hashes of the lines last read from one connection: as many as a later history could hold. 8 kB. */
-export class Trail {
+export class RecentLineHashes {
   #hashes = new Uint32Array(CAPACITY);
   #length = 0;
   #broken = false;
@@ -55,7 +55,7 @@ export class Trail {
     return start >= 0 && lines.every((line, index) => this.#hashes[start + index] === crc32(line));
   }
 
-  /** How many lines have been read since this one last was, itself included. Zero if it is not in the trail. */
+  /** How many lines have been read since this one last was, itself included. Zero if it is not in the hashes. */
   linesSince(line: string): number {
     const index = this.#hashes.subarray(0, this.#length).lastIndexOf(crc32(line));
     return index < 0 ? 0 : this.#length - index;

@@ -1,6 +1,6 @@
 import { LineQueue, MOST_HELD } from './lineQueue.ts';
 import type { LogTiming } from './timing.ts';
-import type { Trail } from './trail.ts';
+import type { RecentLineHashes } from './RecentLineHashes.ts';
 
 export interface Handover {
   /** What the new connection has sent so far. */
@@ -13,9 +13,9 @@ export interface Handover {
  * Renews a stream that has no history. The old and the new connection are both read until their lines show
  * where they meet, or until a quiet log shows that there was nothing to miss.
  */
-export class Overlap {
+export class RenewalOverlap {
   #onDone?: (handover: Handover) => void;
-  #trail: Trail;
+  #hashes: RecentLineHashes;
   #timing: LogTiming;
   #held = new LineQueue();
   #oldIsAlive = false;
@@ -23,9 +23,9 @@ export class Overlap {
   #settle?: NodeJS.Timeout;
   #limit: NodeJS.Timeout;
 
-  /** `trail` is the old connection's, and goes on growing. */
-  constructor(trail: Trail, timing: LogTiming, onDone: (handover: Handover) => void) {
-    this.#trail = trail;
+  /** `hashes` is the old connection's, and goes on growing. */
+  constructor(hashes: RecentLineHashes, timing: LogTiming, onDone: (handover: Handover) => void) {
+    this.#hashes = hashes;
     this.#timing = timing;
     this.#onDone = onDone;
     // The next renewal waits for this one. By this time a connection that works has shown it.
@@ -78,13 +78,13 @@ export class Overlap {
   }
 
   #isOldEnding(held: string[], count: number): boolean {
-    return this.#trail.linesSince(held[count - 1]!) === 1 && this.#trail.endsWith(held.slice(0, count));
+    return this.#hashes.linesSince(held[count - 1]!) === 1 && this.#hashes.endsWith(held.slice(0, count));
   }
 
   #check(): void {
     const held = this.#held.lines;
-    const { span } = this.#trail.place();
-    if (held[0] !== undefined && span > 0 && this.#trail.linesSince(held[0]) >= span) {
+    const { span } = this.#hashes.place();
+    if (held[0] !== undefined && span > 0 && this.#hashes.linesSince(held[0]) >= span) {
       this.#resolve({ held, seen: 'seek' });
       return;
     }

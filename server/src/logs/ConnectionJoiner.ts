@@ -1,24 +1,24 @@
 import { HISTORY_LINES } from '../heroku/logs/connection.ts';
-import type { Outbox } from './outbox.ts';
-import type { Handover } from './overlap.ts';
-import type { Place } from './place.ts';
-import { Seeker, type Join } from './seeker.ts';
-import { Trail } from './trail.ts';
+import type { Outbox } from './Outbox.ts';
+import type { Handover } from './RenewalOverlap.ts';
+import type { Place } from './cursor.ts';
+import { CursorSearch, type Join } from './CursorSearch.ts';
+import { RecentLineHashes } from './RecentLineHashes.ts';
 
 /** A log that never pauses still has to be shown, so a search ends after this many settling times. */
 const LONGEST_SEARCH = 3;
 
 /** Makes one run of lines out of many connections, with a gap wherever it cannot prove a join. */
-export class Splicer {
+export class ConnectionJoiner {
   /** How many lines have been passed on. */
   delivered = 0;
-  trail = new Trail();
+  hashes = new RecentLineHashes();
   readonly #outbox: Outbox;
   readonly #settleMs: number;
   /** The cursor's place, until a connection has been joined to it. */
   #start?: Place;
   #resumed = false;
-  #seeker?: Seeker;
+  #search?: CursorSearch;
   #quiet?: NodeJS.Timeout;
   #limit?: NodeJS.Timeout;
 
@@ -37,7 +37,7 @@ export class Splicer {
   /** For a new connection. The old one may have run `ahead` of the new one's history by so many lines. */
   rejoin(history: boolean, ahead: number): void {
     this.suspend();
-    if (!history) this.#join({ gap: true, lines: [], trail: new Trail() });
+    if (!history) this.#join({ gap: true, lines: [], hashes: new RecentLineHashes() });
     else if (this.#resumed || this.delivered > 0) this.#seek(HISTORY_LINES + ahead);
   }
 
@@ -51,15 +51,15 @@ export class Splicer {
 
   accept(lines: string[]): Promise<void> | undefined {
     if (lines.length === 0) return undefined;
-    if (!this.#seeker) {
-      for (const line of lines) this.trail.add(line);
+    if (!this.#search) {
+      for (const line of lines) this.hashes.add(line);
       return this.#deliver(lines);
     }
-    const join = this.#seeker.read(lines);
+    const join = this.#search.read(lines);
     if (join) return this.#join(join);
     // Nothing marks the end of a history, so one shorter than the most is known only by the pause after it.
-    const seeker = this.#seeker;
-    const giveUp = (): void => void this.#join(seeker.giveUp());
+    const search = this.#search;
+    const giveUp = (): void => void this.#join(search.giveUp());
     this.#quiet = this.#quiet?.refresh() ?? setTimeout(giveUp, this.#settleMs);
     this.#limit ??= setTimeout(giveUp, LONGEST_SEARCH * this.#settleMs);
     return undefined;
@@ -69,23 +69,23 @@ export class Splicer {
   suspend(): void {
     clearTimeout(this.#quiet);
     clearTimeout(this.#limit);
-    this.#seeker = this.#quiet = this.#limit = undefined;
+    this.#search = this.#quiet = this.#limit = undefined;
   }
 
   #seek(reach: number): void {
-    this.#seeker = new Seeker(this.#start ?? this.trail.place(), reach);
+    this.#search = new CursorSearch(this.#start ?? this.hashes.place(), reach);
   }
 
-  #join({ gap, lines, trail }: Join): Promise<void> | undefined {
+  #join({ gap, lines, hashes }: Join): Promise<void> | undefined {
     this.suspend();
     this.#start = undefined;
     if (gap) this.#outbox.gap();
-    this.trail = trail;
+    this.hashes = hashes;
     return this.#deliver(lines);
   }
 
   #deliver(lines: string[]): Promise<void> | undefined {
     this.delivered += lines.length;
-    return this.#outbox.push(lines, this.trail);
+    return this.#outbox.push(lines, this.hashes);
   }
 }

@@ -1,7 +1,7 @@
 import type { LinesListener, LogConnection, OpenLog } from '../heroku/logs/connection.ts';
 
 /** One of the connections that, end to end, make up a phone's stream. */
-export class Leg {
+export class UpstreamConnection {
   readonly history: boolean;
   #connection: LogConnection;
   #closer: AbortController;
@@ -9,9 +9,18 @@ export class Leg {
   #listener?: LinesListener;
   #ended?: Promise<void>;
 
-  static async open(open: OpenLog, historyLines: number, stallMs: number, signal: AbortSignal): Promise<Leg> {
+  static async open(
+    open: OpenLog,
+    historyLines: number,
+    stallMs: number,
+    signal: AbortSignal,
+  ): Promise<UpstreamConnection> {
     const closer = new AbortController();
-    return new Leg(await open(historyLines, AbortSignal.any([signal, closer.signal])), closer, stallMs);
+    return new UpstreamConnection(
+      await open(historyLines, AbortSignal.any([signal, closer.signal])),
+      closer,
+      stallMs,
+    );
   }
 
   constructor(connection: LogConnection, closer: AbortController, stallMs: number) {

@@ -1,6 +1,6 @@
 import { PassThrough } from 'node:stream';
 import { expect, onTestFinished, test } from 'vitest';
-import { Follower } from './follower.ts';
+import { LogFollower } from './LogFollower.ts';
 import { defaultLogTiming } from './timing.ts';
 
 const timing = { ...defaultLogTiming, batchMs: 1, renewMs: 50, settleMs: 20, stallMs: 1000 };
@@ -24,7 +24,7 @@ function followFir(onRenewal) {
     shown.push(...(frame.type === 'gap' ? ['<gap>'] : (frame.lines ?? [])));
     if (sent) queueMicrotask(sent);
   };
-  void new Follower(open, send, timing, leaving.signal).follow(undefined);
+  void new LogFollower(open, send, timing, leaving.signal).follow(undefined);
   onTestFinished(() => leaving.abort());
   return { connections, shown };
 }

@@ -1,8 +1,8 @@
 import type { LogFrame } from '@heroku-management/contract';
 import { LineQueue } from './lineQueue.ts';
-import { toCursor } from './place.ts';
+import { toCursor } from './cursor.ts';
 import type { LogTiming } from './timing.ts';
-import type { Trail } from './trail.ts';
+import type { RecentLineHashes } from './RecentLineHashes.ts';
 
 const FRAME_SIZE = 128 * 1024;
 const MOST_UNSENT = 256 * 1024;
@@ -18,7 +18,7 @@ export class Outbox {
   #send: SendFrame;
   #timing: LogTiming;
   #queue = new LineQueue();
-  #trail?: Trail;
+  #hashes?: RecentLineHashes;
   #unsent = 0;
   #gap?: { dropped?: number };
   #batchTimer?: NodeJS.Timeout;
@@ -30,11 +30,11 @@ export class Outbox {
     this.#timing = timing;
   }
 
-  /** `trail` ends with these lines. Where a promise comes back, read no more until it resolves. */
-  push(lines: readonly string[], trail: Trail): Promise<void> | undefined {
+  /** `hashes` ends with these lines. Where a promise comes back, read no more until it resolves. */
+  push(lines: readonly string[], hashes: RecentLineHashes): Promise<void> | undefined {
     if (lines.length === 0) return undefined;
     this.#queue.push(lines);
-    this.#trail = trail;
+    this.#hashes = hashes;
     if (this.#shedding) this.#shed(FRAME_SIZE);
     this.#sendIfDue();
     return this.#shedding || this.#queue.size < FRAME_SIZE ? undefined : this.#waitForRoom();
@@ -50,11 +50,11 @@ export class Outbox {
   flush(): void {
     if (this.#gap) this.#send({ type: 'gap', ...this.#gap });
     this.#gap = undefined;
-    if (!this.#trail || this.#queue.lines.length === 0) return;
+    if (!this.#hashes || this.#queue.lines.length === 0) return;
 
     const { size } = this.#queue;
     this.#unsent += size;
-    this.#send({ type: 'lines', lines: this.#queue.take(), cursor: toCursor(this.#trail.place()) }, () => {
+    this.#send({ type: 'lines', lines: this.#queue.take(), cursor: toCursor(this.#hashes.place()) }, () => {
       this.#unsent -= size;
       this.#sendIfDue();
     });

@@ -1,6 +1,6 @@
 import { LineQueue, MOST_HELD } from './lineQueue.ts';
-import type { Place } from './place.ts';
-import { Trail } from './trail.ts';
+import type { Place } from './cursor.ts';
+import { RecentLineHashes } from './RecentLineHashes.ts';
 
 /** Where a new connection takes up from the last. */
 export interface Join {
@@ -9,14 +9,14 @@ export interface Join {
   /** What follows the join, of the lines read so far. */
   lines: string[];
   /** Everything read so far, on both sides of the join. */
-  trail: Trail;
+  hashes: RecentLineHashes;
 }
 
 /** Reads the start of a new connection, looking for the place where the last one stopped. */
-export class Seeker {
+export class CursorSearch {
   #place: Place;
   #linesLeft: number;
-  #trail = new Trail();
+  #hashes = new RecentLineHashes();
   #held = new LineQueue();
   #passedLastLine = false;
 
@@ -30,23 +30,23 @@ export class Seeker {
     let unseenFrom = 0;
     let found = false;
     for (const [index, line] of lines.entries()) {
-      this.#trail.add(line);
+      this.#hashes.add(line);
       if (found || this.#linesLeft-- <= 0) continue;
-      found = this.#trail.isAt(this.#place);
+      found = this.#hashes.isAt(this.#place);
       // Should the place not be found, the reader is still spared the lines up to its last one.
-      if (found || (!this.#passedLastLine && this.#trail.endsOnLastLineOf(this.#place))) {
+      if (found || (!this.#passedLastLine && this.#hashes.endsOnLastLineOf(this.#place))) {
         this.#passedLastLine = true;
         this.#held.take();
         unseenFrom = index + 1;
       }
     }
-    if (found) return { gap: false, lines: lines.slice(unseenFrom), trail: this.#trail };
+    if (found) return { gap: false, lines: lines.slice(unseenFrom), hashes: this.#hashes };
     this.#held.push(lines.slice(unseenFrom));
     this.#held.trimTo(MOST_HELD);
     return this.#linesLeft <= 0 ? this.giveUp() : undefined;
   }
 
   giveUp(): Join {
-    return { gap: true, lines: this.#held.take(), trail: this.#trail };
+    return { gap: true, lines: this.#held.take(), hashes: this.#hashes };
   }
 }
