@@ -17,13 +17,22 @@ const REPLACE = `
   redis.call('SET', KEYS[1], ARGV[2], 'KEEPTTL')
   return 1`;
 
+/** A counter never lives longer than its window, even after the clock is set back. */
 const INCREMENT = `
   local count = redis.call('INCR', KEYS[1])
-  if count == 1 then redis.call('PEXPIRE', KEYS[1], ARGV[1]) end
+  if count == 1 or redis.call('PTTL', KEYS[1]) > tonumber(ARGV[1]) then
+    redis.call('PEXPIRE', KEYS[1], ARGV[1])
+  end
   return {count, redis.call('PTTL', KEYS[1])}`;
 
-/** One with no message says that an instance has dealt with the broadcast of that id. */
+/** An envelope with no message says that an instance has dealt with the broadcast of that id. */
 const Envelope = z.object({ id: z.uuid(), message: z.string().optional() });
+
+function describeFailure({ message }: Error): string {
+  return /\b(OOM|MISCONF)\b/.test(message)
+    ? 'Redis refuses writes, because its memory or its disk is full. Free some, or raise its maxmemory.'
+    : 'a Redis command failed';
+}
 
 async function connect(url: string, log: Log): Promise<Redis> {
   // Loaded here, since most backends use SQLite and need not pay for it at each start.
@@ -65,7 +74,7 @@ export async function openRedisStore(url: string, log: Log): Promise<Store> {
     try {
       return (await command) ?? undefined;
     } catch (error) {
-      if (redis.status === 'ready') log.error({ error }, 'a Redis command failed');
+      if (redis.status === 'ready') log.error({ error }, describeFailure(error as Error));
       throw storeUnavailable();
     }
   }
