@@ -6,6 +6,8 @@ import { palettes } from './src/theme/palette.ts';
 const APP_ID = process.env.APP_ID || 'app.herokumanagement.mobile';
 const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
 
+const faceIDPermission = 'Face ID unlocks Heroku Management.';
+
 const config: ExpoConfig = {
   name: 'Heroku Management',
   slug: 'heroku-management',
@@ -43,6 +45,7 @@ const config: ExpoConfig = {
     allowBackup: false,
     // What react-native-keyboard-controller expects.
     softwareKeyboardLayoutMode: 'resize',
+    // The template and the libraries ask for these, and the app uses none of them.
     blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
       (name) => `android.permission.${name}`,
     ),
@@ -50,7 +53,8 @@ const config: ExpoConfig = {
   web: { output: 'single' },
   plugins: [
     // Its rules also keep the token and the cache out of a transfer between phones, which allowBackup does not stop.
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission }],
+    ['expo-local-authentication', { faceIDPermission }],
     'expo-web-browser',
     [
       'expo-splash-screen',

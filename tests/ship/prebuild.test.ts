@@ -85,15 +85,19 @@ test('the token and the cache are left out of backups and transfers', () => {
   expect(transfer).toContain('<exclude domain="sharedpref" path="SecureStore');
 });
 
-test('it asks for the network and the vibration motor only', () => {
+test('it asks for the network, the app lock and the vibration motor only', () => {
   const asked = manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove');
   expect(asked.map(({ $ }) => $['android:name'])).toEqual([
     'android.permission.INTERNET',
+    'android.permission.USE_BIOMETRIC',
+    'android.permission.USE_FINGERPRINT',
     'android.permission.VIBRATE',
   ]);
-  expect(Object.keys(plist).filter((key) => key.endsWith('UsageDescription'))).toEqual([
-    'NSLocalNetworkUsageDescription',
-  ]);
+  expect(
+    Object.keys(plist)
+      .filter((key) => key.endsWith('UsageDescription'))
+      .sort(),
+  ).toEqual(['NSFaceIDUsageDescription', 'NSLocalNetworkUsageDescription']);
 });
 
 test('it has its identifiers, URL scheme, icons and splash', () => {

@@ -1,5 +1,6 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
+import { CALLS_LEFT_HEADER } from '@heroku-management/contract';
 import type { FastifyInstance } from 'fastify';
 import { isPublic, type Config } from '../config.ts';
 import { ApiError } from '../errors.ts';
@@ -46,6 +47,10 @@ export async function registerGuards(http: FastifyInstance, config: Config): Pro
   }
 
   if (config.corsOrigins.length > 0) {
-    await http.register(cors, { origin: config.corsOrigins, methods: ['GET', 'POST', 'PATCH', 'DELETE'] });
+    await http.register(cors, {
+      origin: config.corsOrigins,
+      methods: ['GET', 'POST', 'PATCH', 'DELETE'],
+      exposedHeaders: [CALLS_LEFT_HEADER],
+    });
   }
 }
