@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { statSync, writeFileSync } from 'node:fs';
+import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import * as z from 'zod';
 import { createLog } from '../../server/src/log.ts';
 import { openRedisStore } from '../../server/src/store/redis.ts';
@@ -50,6 +50,14 @@ describe.each([
     const counters = await race((at) => at.increment(key, LONG));
     expect(counters.map(({ count }) => count).sort((a, b) => a - b)).toEqual(counters.map((_, n) => n + 1));
     expect((await store.increment(key, 10 * LONG)).ttlMs).toBeLessThanOrEqual(LONG);
+  });
+
+  test('lets no counter live for longer than it is asked to, as after the clock is set back', async () => {
+    const key = randomUUID();
+    await store.increment(key, 60 * LONG);
+    const counter = await store.increment(key, LONG);
+    expect(counter.count).toBe(2);
+    expect(counter.ttlMs).toBeLessThanOrEqual(LONG);
   });
 
   test('treats an expired key as absent in every way', async () => {
@@ -100,6 +108,13 @@ describe.each([
       }
     });
 
+    test('is created once by many upserts, and loses none of them', async () => {
+      const secret = newSecret();
+      const edit = (current = note) => ({ ...current, edits: current.edits + 1 });
+      await race((at) => new SealedRecord(at, kind, secret).upsert(edit, LONG));
+      expect((await new SealedRecord(store, kind, secret).get()).edits).toBe(20);
+    });
+
     test('loses none of many updates, and stays deleted', async () => {
       const secret = newSecret();
       const record = new SealedRecord(store, kind, secret);
@@ -120,6 +135,15 @@ describe('SQLite', () => {
     return { dataDir: scratch.path, file: path.join(scratch.path, 'store.sqlite') };
   }
 
+  function openWithDatabase(dataDir, log) {
+    const exec = vi.spyOn(DatabaseSync.prototype, 'exec');
+    const store = openSqliteStore(dataDir, log);
+    const [database] = exec.mock.contexts;
+    exec.mockRestore();
+    onTestFinished(store.close);
+    return { store, database };
+  }
+
   test('keeps its files from other users', () => {
     for (const name of ['store.sqlite', '.'])
       expect(statSync(path.join(folder.path, name)).mode & 0o077).toBe(0);
@@ -136,7 +160,49 @@ describe('SQLite', () => {
   test('names the setting when the file is damaged', () => {
     const { dataDir, file } = newFolder();
     writeFileSync(file, 'not a database '.repeat(100));
-    expect(() => openSqliteStore(dataDir, log)).toThrow(/DATA_DIR.*not a database/);
+    expect(() => openSqliteStore(dataDir, log)).toThrow(/DATA_DIR.*is corrupt.*delete that file/);
+  });
+
+  /** Gives a closed store of many pages, and the way to overwrite those in its middle. */
+  async function filledStore() {
+    const { dataDir, file } = newFolder();
+    const store = openSqliteStore(dataDir, log);
+    for (let n = 0; n < 100; n++) await store.add(`key ${n}`, 'x'.repeat(1000), LONG);
+    await store.close();
+    return { dataDir, damage: () => writeFileSync(file, readFileSync(file).fill(0xab, 3 * 4096, 20 * 4096)) };
+  }
+
+  function logInMemory() {
+    const messages = [];
+    return { messages, log: createLog('info', { write: (line) => messages.push(JSON.parse(line).msg) }) };
+  }
+
+  test('does not start on corrupt pages, and says what to do', async () => {
+    const { dataDir, damage } = await filledStore();
+    damage();
+    expect(() => openSqliteStore(dataDir, log)).toThrow(/DATA_DIR.*is corrupt.*delete that file/);
+  });
+
+  test('names pages that become corrupt while it runs, to the caller and once in the log', async () => {
+    const { dataDir, damage } = await filledStore();
+    const { log, messages } = logInMemory();
+    const { store, database } = openWithDatabase(dataDir, log);
+    damage();
+    database.exec('PRAGMA shrink_memory');
+    for (const key of ['key 20', 'key 21']) await expect(store.get(key)).rejects.toThrow(/is corrupt/);
+    expect(messages).toEqual([expect.stringMatching(/is corrupt.*delete that file/)]);
+  });
+
+  test('names a full disk, and goes on when there is room again', async () => {
+    const { log, messages } = logInMemory();
+    const { store, database } = openWithDatabase(newFolder().dataDir, log);
+    // SQLite reports this limit with the code that it uses for a full disk.
+    database.exec('PRAGMA max_page_count = 4');
+    const addLarge = () => store.add('key', 'x'.repeat(100_000), LONG);
+    await expect(addLarge()).rejects.toThrow(/disk.*is full/);
+    expect(messages).toEqual([expect.stringMatching(/disk that holds DATA_DIR is full. Free some space/)]);
+    database.exec('PRAGMA max_page_count = 1000');
+    expect(await addLarge()).toBe(true);
   });
 });
 

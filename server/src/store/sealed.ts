@@ -65,6 +65,17 @@ export class SealedRecord<T> {
     }
   }
 
+  /** Like `update`, but creates the record where there is none, and gives it a new life of `ttlMs`. */
+  async upsert(change: (current: T | undefined) => T, ttlMs: number): Promise<T> {
+    for (;;) {
+      const sealed = await this.#store.renew(this.id, ttlMs);
+      const next = change(this.#open(sealed));
+      const isSaved =
+        sealed === undefined ? this.add(next, ttlMs) : this.#store.replace(this.id, sealed, this.#seal(next));
+      if (await isSaved) return next;
+    }
+  }
+
   #seal(value: T): string {
     const nonce = randomBytes(NONCE_BYTES);
     const cipher = createCipheriv(CIPHER, this.#key, nonce);

@@ -2,11 +2,30 @@ import { closeSync, mkdirSync, openSync } from 'node:fs';
 import path from 'node:path';
 import { DatabaseSync, type SQLInputValue } from 'node:sqlite';
 import { ConfigError } from '../config.ts';
+import { ApiError } from '../errors.ts';
 import type { Log } from '../log.ts';
 import { storeUnavailable, type Store } from './store.ts';
 
 const FORMAT_VERSION = 1;
 const SWEEP_INTERVAL_MS = 60_000;
+
+/** SQLite's primary result codes, which are the low byte of its extended ones. */
+const [IOERR, CORRUPT, FULL, NOTADB] = [10, 11, 13, 26];
+
+/** Names a fault that will not pass by itself, with what to do about it. */
+function lastingFault(error: unknown): string | undefined {
+  const { code, errcode = 0 } = error as { code?: string; errcode?: number };
+  const result = errcode & 0xff;
+  if (result === CORRUPT || result === NOTADB) {
+    return 'The file store.sqlite in DATA_DIR is corrupt. Stop the backend, delete that file and its -wal and -shm files, and start it again. Everyone must then sign in again.';
+  }
+  if (result === FULL || code === 'ENOSPC') {
+    return 'The disk that holds DATA_DIR is full. Free some space there. No session is lost.';
+  }
+  if (result === IOERR)
+    return 'The disk that holds DATA_DIR is full or failing. Free some space, or check the disk.';
+  return undefined;
+}
 
 function openDatabase(dataDir: string): DatabaseSync {
   const file = path.join(dataDir, 'store.sqlite');
@@ -15,10 +34,15 @@ function openDatabase(dataDir: string): DatabaseSync {
   closeSync(openSync(file, 'a', 0o600));
 
   const database = new DatabaseSync(file, { timeout: 500 });
-  const version = Number(database.prepare('PRAGMA user_version').get()!.user_version);
-  if (version > FORMAT_VERSION) {
+  function refuse(error: Error): never {
     database.close();
-    throw new Error('it was written by a newer version of this program');
+    throw error;
+  }
+  const version = Number(database.prepare('PRAGMA user_version').get()!.user_version);
+  if (version > FORMAT_VERSION) refuse(new Error('it was written by a newer version of this program'));
+  // Damaged pages would otherwise show only when a call needs them.
+  if (database.prepare('PRAGMA integrity_check(1)').get()!.integrity_check !== 'ok') {
+    refuse(Object.assign(new Error(), { errcode: CORRUPT }));
   }
   database.exec(`
     PRAGMA journal_mode = WAL;
@@ -35,7 +59,19 @@ export function openSqliteStore(dataDir: string, log: Log): Store {
   try {
     database = openDatabase(dataDir);
   } catch (error) {
-    throw new ConfigError(`DATA_DIR: cannot use store.sqlite in ${dataDir}: ${(error as Error).message}.`);
+    const reason = lastingFault(error) ?? `${(error as Error).message}.`;
+    throw new ConfigError(`DATA_DIR: cannot use ${dataDir}: ${reason}`);
+  }
+
+  /** Every call meets a lasting fault, so each message is logged only once between two sweeps. */
+  const logged = new Set<string>();
+  function fail(error: unknown): never {
+    const fault = lastingFault(error);
+    const message = fault ?? 'the SQLite store failed';
+    if (!logged.has(message)) log.error({ error }, message);
+    logged.add(message);
+    if (!fault) throw storeUnavailable();
+    throw new ApiError('store_unavailable', `Whoever runs the backend must mend its store. ${fault}`);
   }
 
   type Row = { value: string; expires: number } | undefined;
@@ -46,8 +82,7 @@ export function openSqliteStore(dataDir: string, log: Log): Store {
         // `all` runs to the end, so that a commit that fails is seen.
         return statement.all({ ...parameters, now: Date.now() })[0] as Row;
       } catch (error) {
-        log.error({ error }, 'the SQLite store failed');
-        throw storeUnavailable();
+        return fail(error);
       }
     };
   }
@@ -66,10 +101,13 @@ export function openSqliteStore(dataDir: string, log: Log): Store {
     INSERT INTO entries VALUES (:key, 1, :now + :ttlMs)
     ON CONFLICT DO UPDATE SET
       value = iif(expires > :now, value + 1, 1),
-      expires = iif(expires > :now, expires, excluded.expires)
+      expires = iif(expires > :now, min(expires, excluded.expires), excluded.expires)
     RETURNING value, expires`);
   const sweep = prepare('DELETE FROM entries WHERE expires <= :now');
-  const sweeper = setInterval(() => void sweep({}).catch(() => {}), SWEEP_INTERVAL_MS).unref();
+  const sweeper = setInterval(() => {
+    logged.clear();
+    sweep({}).catch(() => {});
+  }, SWEEP_INTERVAL_MS).unref();
 
   return {
     get: async (key) => (await get({ key }))?.value.toString(),

@@ -17,7 +17,7 @@ export interface Store {
   add(key: string, value: string, ttlMs: number): Promise<boolean>;
   /** Writes a key only while it holds `expected`, and says whether it did. The key keeps its expiry. */
   replace(key: string, expected: string, value: string): Promise<boolean>;
-  /** Counts from 1. The counter lives for `ttlMs` from its first count. */
+  /** Counts from 1. The counter lives for `ttlMs` from its first count, or from now if the clock was set back. */
   increment(key: string, ttlMs: number): Promise<Counter>;
   /** Tells the other instances, and settles once each has dealt with it or `waitMs` is over. */
   broadcast(message: string, waitMs: number): Promise<void>;
