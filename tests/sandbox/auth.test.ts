@@ -67,6 +67,36 @@ test('tokens expire and can be revoked, and "~" is the API key', async ({ sandbo
   expect(await statusWith(second)).toBe(401);
 });
 
+describe('a key with a narrow scope', () => {
+  const CALLS = [
+    'GET /account',
+    'GET /apps',
+    'GET /apps/storefront/releases',
+    'POST /apps/storefront/log-sessions',
+    'DELETE /apps/storefront/dynos',
+    'GET /oauth/authorizations',
+    'POST /oauth/authorizations',
+  ];
+  const lenient = { readCoversReleases: true, readCoversLogs: true };
+
+  test.for([
+    ['identity', {}, [0]],
+    ['read', {}, [1]],
+    ['read', lenient, [1, 2, 3]],
+    ['read-protected', {}, [1, 2]],
+    ['write', {}, [1, 3, 4]],
+    ['write-protected', {}, [1, 2, 3, 4]],
+    ['global', {}, [0, 1, 2, 3, 4, 5, 6]],
+  ])('of %s, with %j, may make the calls %j', async ([scope, settings, allowed], { sandbox, call }) => {
+    sandbox.authorizations.configure(settings);
+    const token = sandbox.authorizations.createKey(sandbox.accounts.twoFactor, [scope]);
+    const replies = await Promise.all(CALLS.map((request) => call(request, { token })));
+    expect(replies.map(({ status }) => (status < 300 ? 'ok' : status))).toEqual(
+      CALLS.map((_, index) => (allowed.includes(index) ? 'ok' : 403)),
+    );
+  });
+});
+
 test('a request with no token matches no authorization', async ({ call }) => {
   expect(await call('GET /apps', { headers: { authorization: '' } })).toMatchObject(
     refusal(401, 'unauthorized'),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { unauthorized } from '../http/errors.ts';
 import { newToken, type Account } from './accounts.ts';
+import type { ScopeSettings } from './scopes.ts';
 
 export interface AccessToken {
   id: string;
@@ -12,8 +13,8 @@ export interface AccessToken {
 export interface Authorization {
   id: string;
   account: Pick<Account, 'id' | 'email'>;
-  /** `apiKey` is the account's Dashboard key, which no client of ours should ever revoke. */
-  origin: 'apiKey' | 'password' | 'oauth';
+  /** `apiKey` is the account's Dashboard key, and `cli` a key that the user made. The backend must revoke neither. */
+  origin: 'apiKey' | 'cli' | 'password' | 'oauth';
   description: string;
   scope: string[];
   createdAt: string;
@@ -35,9 +36,26 @@ export const newAccessToken = (expiresInSeconds: number | null, token = newToken
   expiresAt: expiresInSeconds === null ? null : Date.now() + expiresInSeconds * 1000,
 });
 
+/** How Heroku limits what a token may do, where that is not documented. */
+export interface AccessSettings extends ScopeSettings {
+  /** The teams that bar OAuth clients, each with how its apps then look to a browser sign-in. */
+  barringTeams: Record<string, 'missing' | 'refused'>;
+}
+
 /** Every credential that Heroku has issued and not yet revoked. */
 export class Authorizations {
+  readonly settings: AccessSettings = { readCoversReleases: false, readCoversLogs: false, barringTeams: {} };
   #live: Authorization[] = [];
+
+  configure(settings: Partial<AccessSettings>): void {
+    Object.assign(this.settings, settings);
+  }
+
+  /** Gives a new key, as `heroku authorizations:create --scope` does. */
+  createKey(account: Account, scope = ['global']): string {
+    return this.grant(account, { origin: 'cli', description: 'Long-lived user authorization', scope })
+      .accessToken!.token;
+  }
 
   grant(
     { id, email, apiKey }: Account,
@@ -73,10 +91,10 @@ export class Authorizations {
     this.#live = this.#live.filter(({ id, account }) => id !== idOrEmail && account.email !== idOrEmail);
   }
 
-  /** Expires an account's access tokens. Its API key and refresh tokens still work. */
+  /** Expires an account's access tokens. Its keys and refresh tokens still work. */
   expire(email: string): void {
     for (const { origin, accessToken } of this.list(email)) {
-      if (accessToken && origin !== 'apiKey') accessToken.expiresAt = Date.now() - 1;
+      if (accessToken && origin !== 'apiKey' && origin !== 'cli') accessToken.expiresAt = Date.now() - 1;
     }
   }
 }

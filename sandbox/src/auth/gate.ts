@@ -2,8 +2,9 @@ import { createHash, randomUUID } from 'node:crypto';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { HerokuError } from '../http/errors.ts';
 import { assertActive, type Account, type Accounts } from './accounts.ts';
-import type { Authorizations } from './authorizations.ts';
+import type { AccessSettings, Authorizations } from './authorizations.ts';
 import type { RateLimits } from './rateLimits.ts';
+import { acceptedScopes } from './scopes.ts';
 
 export interface Credentials {
   accounts: Accounts;
@@ -11,10 +12,21 @@ export interface Credentials {
   rateLimits: RateLimits;
 }
 
-const callers = new WeakMap<FastifyRequest, Account>();
+const callers = new WeakMap<
+  FastifyRequest,
+  { account: Account; barringTeams: AccessSettings['barringTeams'] }
+>();
 
 /** The account whose token a request behind `requireToken` carries. */
-export const callerOf = (request: FastifyRequest): Account => callers.get(request)!;
+export const callerOf = (request: FastifyRequest): Account => callers.get(request)!.account;
+
+/** How an app of this team looks to the request, when the team bars OAuth clients and the token is a client's. */
+export const barOn = (request: FastifyRequest, team: string | null): 'missing' | 'refused' | undefined =>
+  callers.get(request)!.barringTeams[team ?? ''];
+
+/** Heroku's words for a scope that is too narrow are not known, so these give no clue. */
+export const forbidden = (): HerokuError =>
+  new HerokuError(403, 'forbidden', 'You do not have access to this resource.');
 
 export const wantsSdkVariant = (request: FastifyRequest): boolean =>
   /version=3\.sdk/.test(request.headers.accept ?? '');
@@ -41,7 +53,7 @@ export function applyConventions(api: FastifyInstance): void {
   });
 }
 
-/** Routes registered on `api` need a live token, and spend its account's rate limit. */
+/** Routes registered on `api` need a live token with the right scope, and spend its account's rate limit. */
 export function requireToken(
   api: FastifyInstance,
   { accounts, authorizations, rateLimits }: Credentials,
@@ -55,6 +67,10 @@ export function requireToken(
     if (request.url !== '/account/rate-limits') rateLimits.spend(account.email);
     reply.header('RateLimit-Remaining', rateLimits.remaining(account.email));
     reply.header('Oauth-Scope', authorization.scope.join(' '));
-    callers.set(request, account);
+    const accepted = acceptedScopes(request, authorizations.settings);
+    reply.header('Oauth-Scope-Accepted', accepted.join(' '));
+    if (!authorization.scope.some((scope) => accepted.includes(scope))) throw forbidden();
+    const barringTeams = authorization.origin === 'oauth' ? authorizations.settings.barringTeams : {};
+    callers.set(request, { account, barringTeams });
   });
 }

@@ -11,6 +11,8 @@ export interface OAuthSettings {
   accessTokenSeconds: number;
   /** Whether a refresh replaces the refresh token too. */
   rotateRefreshTokens: boolean;
+  /** Whether Deny comes back with the request's `state`. Heroku's published login code leaves it out. */
+  denyKeepsState: boolean;
 }
 
 export interface TokenRequest {
@@ -28,6 +30,7 @@ export class OAuth {
     redirectUri: '',
     accessTokenSeconds: 8 * 60 * 60,
     rotateRefreshTokens: false,
+    denyKeepsState: false,
   };
   readonly #codes = new Map<string, { email: string; scope: string[]; expiresAt: number }>();
   readonly #accounts: Accounts;
@@ -47,12 +50,12 @@ export class OAuth {
     const code = randomUUID();
     const scope = (this.#parse(authorizeUrl).get('scope') || 'global').split(' ');
     this.#codes.set(code, { email, scope, expiresAt: Date.now() + CODE_LIFETIME_MS });
-    return this.#callback(authorizeUrl, 'code', code);
+    return this.#callback(authorizeUrl, { code }, true);
   }
 
   /** Where the browser goes when the user declines. */
   deny(authorizeUrl: string): string {
-    return this.#callback(authorizeUrl, 'error', 'access_denied');
+    return this.#callback(authorizeUrl, { error: 'access_denied' }, this.#settings.denyKeepsState);
   }
 
   exchange({ grantType, clientSecret, code = '', refreshToken }: TokenRequest): Authorization {
@@ -91,11 +94,10 @@ export class OAuth {
     return query;
   }
 
-  #callback(authorizeUrl: string, name: string, value: string): string {
+  #callback(authorizeUrl: string, fields: Record<string, string>, keepsState: boolean): string {
     const state = this.#parse(authorizeUrl).get('state');
     const url = new URL(this.#settings.redirectUri);
-    url.searchParams.set(name, value);
-    if (state !== null) url.searchParams.set('state', state);
+    url.search = new URLSearchParams(keepsState && state !== null ? { ...fields, state } : fields).toString();
     return url.href;
   }
 }

@@ -2,7 +2,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { fail, HerokuError, notFound } from '../http/errors.ts';
 import { pageOf } from '../http/paging.ts';
 import { assertActive, type Account } from './accounts.ts';
-import { callerOf, type Credentials } from './gate.ts';
+import { callerOf, forbidden, type Credentials } from './gate.ts';
 import type { OAuth } from './oauth.ts';
 import { accountView, authorizationView, tokenView } from './views.ts';
 
@@ -25,8 +25,10 @@ function identify({ headers }: FastifyRequest, { accounts, authorizations }: Cre
 
   // A token works in place of the password, and needs no second factor.
   if (scheme !== 'Basic' || authorizations.list().some(({ accessToken }) => accessToken?.token === secret)) {
-    const account = accounts.get(authorizations.check(secret).account.email);
+    const authorization = authorizations.check(secret);
+    const account = accounts.get(authorization.account.email);
     assertActive(account);
+    if (!authorization.scope.includes('global')) throw forbidden();
     return account;
   }
   const account = accounts.checkPassword(email, secret);
