@@ -30,6 +30,8 @@ export const ErrorDetail = z.object({
   triesLeft: z.int().optional(),
   /** A sentence or two on the likely cause and the way on, to be shown after the usual words for the kind. */
   hint: z.string().optional(),
+  /** With `refused`: `ssh_key` says that the call works once the user allows a temporary SSH key. */
+  needs: z.string().optional(),
   /** With `account_locked`, when the cause is an expired password: the page that resets it. */
   resetUrl: z
     .string()

@@ -63,7 +63,9 @@ export const Code = z
   .overwrite(tidyCode)
   .regex(/^(?:\d{6}|[\x21-\x7e]{8,})$/, 'Enter all 6 digits, or a whole recovery code');
 
-export const CodeAnswer = z.strictObject({ challenge: z.string().max(256), code: Code });
+const Challenge = z.strictObject({ challenge: z.string().max(256) });
+
+export const CodeAnswer = Challenge.extend({ code: Code });
 export type CodeAnswer = z.infer<typeof CodeAnswer>;
 
 const Sha256 = z.string().regex(/^[\da-f]{64}$/, 'Must be a SHA-256 hash in lower-case hex');
@@ -90,8 +92,20 @@ export const Session = z.object({
   accountEmail: z.string(),
   tokenKind: z.enum(['oauth', 'apiKey']),
   expiresAt: z.string().nullable(),
+  /** The authorization that the backend made on Heroku. The device hands it to `revokeOrphan` after an expiry. */
+  authorizationId: z.string().optional(),
 });
 export type Session = z.infer<typeof Session>;
+
+export const SignedInDevice = z.object({
+  /** Such as "Safari on iPhone". */
+  name: z.string(),
+  /** Up to a minute early. */
+  lastUsedAt: z.string(),
+  /** Whether this is the device that asks. */
+  current: z.boolean(),
+});
+export type SignedInDevice = z.infer<typeof SignedInDevice>;
 
 export const TwoFactorChallenge = z.object({ twoFactorRequired: z.literal(true), challenge: z.string() });
 export type TwoFactorChallenge = z.infer<typeof TwoFactorChallenge>;
@@ -115,6 +129,7 @@ export const sessionRoutes = {
     answer: z.union([Session, TwoFactorChallenge]),
   },
   submitCode: { method: 'POST', path: '/session/2fa', open: true, body: CodeAnswer, answer: Session },
+  cancelChallenge: { method: 'POST', path: '/session/2fa/cancel', open: true, body: Challenge },
   startBrowserSignIn: {
     method: 'POST',
     path: '/session/browser',
@@ -131,4 +146,12 @@ export const sessionRoutes = {
   },
   signOut: { method: 'DELETE', path: '/session' },
   signOutLate: { method: 'POST', path: '/session/end', open: true, body: LateSignOut },
+  listDevices: { method: 'GET', path: '/session/devices', answer: z.array(SignedInDevice) },
+  signOutOtherDevices: { method: 'DELETE', path: '/session/devices' },
+  revokeOrphan: {
+    method: 'POST',
+    path: '/session/orphans',
+    // Only an id is taken, because Heroku reads `~` in its place as the account's own API key.
+    body: z.strictObject({ authorizationId: z.guid() }),
+  },
 } as const satisfies Record<string, Route>;

@@ -79,12 +79,25 @@ describe('the way back', () => {
 
   test('tells the app of a refusal, in words of its own', async () => {
     const { sandbox, start, visit } = await oauthStack();
+    sandbox.oauth.configure({ denyKeepsState: true });
     const back = async (error) =>
       (await visit(sandbox.oauth.deny((await start()).loginUrl).replace('access_denied', error))).headers.get(
         'location',
       );
     expect(await back('access_denied')).toBe('heroku-management://sign-in?error=denied');
     expect(await back('%3Cb%3E')).toBe('heroku-management://sign-in?error=failed');
+  });
+
+  test('after a Deny with no state is a page that says so, with a link to each app', async () => {
+    const { sandbox, start, visit } = await oauthStack();
+    const callback = sandbox.oauth.deny((await start()).loginUrl);
+    expect(callback).not.toContain('state');
+    const { body } = await visit(callback);
+    expect(body).toContain('Sign-in was cancelled');
+    expect(body.match(/(?<=href=").*(?=")/g)).toEqual([
+      '/sign-in?error=denied',
+      'heroku-management://sign-in?error=denied',
+    ]);
   });
 });
 

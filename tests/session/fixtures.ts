@@ -1,10 +1,13 @@
 import { hash, randomBytes } from 'node:crypto';
-import { afterEach, vi } from 'vitest';
+import { afterEach, expect, vi } from 'vitest';
 import { BROWSER_RETURN_LINK } from '../../contract/src/index.ts';
-import { testStack } from '../backend/fixtures.ts';
+import { passwordOf, testStack } from '../backend/fixtures.ts';
 import { Client } from '../support/client.ts';
 import { turnOnOAuth } from '../support/oauth.ts';
 import type { StackOptions } from '../support/stack.ts';
+
+export const DAY_MS = 86_400_000;
+export const REVOCATIONS = { method: 'DELETE', path: '/oauth/authorizations/*' };
 
 export const sha256 = (text: string) => hash('sha256', text);
 
@@ -14,6 +17,21 @@ export function skipAhead(ms: number) {
   vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + ms, shouldAdvanceTime: true });
 }
 afterEach(() => void vi.useRealTimers());
+
+/** A stack in which the right password has been sent, and a code is awaited. */
+export async function challenged(options: StackOptions = {}) {
+  const stack = await testStack(options);
+  const { client } = stack.backend;
+  const account = stack.sandbox.accounts.twoFactor;
+  const { body } = await client.post('/session', passwordOf(account));
+  expect(body).toEqual({ twoFactorRequired: true, challenge: expect.any(String) });
+  const { challenge } = body;
+  const submit = (code, headers?) => client.post('/session/2fa', { challenge, code }, headers);
+  const cancel = () => client.post('/session/2fa/cancel', { challenge });
+  const codesAtHeroku = () =>
+    stack.sandbox.journal.list().filter(({ headers }) => headers['heroku-two-factor-code']).length;
+  return { ...stack, account, submit, cancel, codesAtHeroku };
+}
 
 /** A stack with OAuth set up, and the steps of the browser flow as a device takes them. */
 export async function oauthStack(options: StackOptions = {}) {

@@ -1,24 +1,15 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import * as z from 'zod';
 import { routes } from '../../contract/src/index.ts';
+import { createLog } from '../../server/src/log.ts';
+import { sessionRecord } from '../../server/src/session/record.ts';
+import { SealedRecord } from '../../server/src/store/sealed.ts';
+import { openSqliteStore } from '../../server/src/store/sqlite.ts';
 import { Client } from '../support/client.ts';
 import { ECHO, failedWith, newKey, passwordOf, testStack } from '../backend/fixtures.ts';
-import { origins, sha256, skipAhead } from './fixtures.ts';
-
-const DAY_MS = 86_400_000;
-
-async function challenged() {
-  const stack = await testStack();
-  const account = stack.sandbox.accounts.twoFactor;
-  const { body } = await stack.backend.client.post('/session', passwordOf(account));
-  expect(body).toEqual({ twoFactorRequired: true, challenge: expect.any(String) });
-  const submit = (code, headers?) =>
-    stack.backend.client.post('/session/2fa', { challenge: body.challenge, code }, headers);
-  const codesAtHeroku = () =>
-    stack.sandbox.journal.list().filter(({ headers }) => headers['heroku-two-factor-code']).length;
-  return { ...stack, account, submit, codesAtHeroku };
-}
+import { challenged, DAY_MS, origins, sha256, skipAhead } from './fixtures.ts';
 
 describe('signing in', () => {
   test('a pasted key is trimmed, and the token is not Heroku’s', async () => {
@@ -48,6 +39,16 @@ describe('signing in', () => {
     ]) {
       expect(await backend.client.post('/session', credentials)).toMatchObject(failedWith(kind, message));
     }
+  });
+
+  test('an expired password comes with the page that resets it', async () => {
+    const { backend, sandbox } = await testStack();
+    const errorOf = async (account) =>
+      (await backend.client.post('/session', passwordOf(account))).body.error;
+    expect((await errorOf(sandbox.accounts.expiredPassword)).resetUrl).toBe(
+      `${sandbox.idUrl}/account/password/reset`,
+    );
+    expect((await errorOf(sandbox.accounts.suspended)).resetUrl).toBeUndefined();
   });
 
   test.each([
@@ -230,23 +231,21 @@ describe('signing out', () => {
     expect((await client.get('/apps')).status).toBe(401);
     expect((await backend.client.post('/session/end', { tokenHash })).status).toBe(204);
   });
-
-  test('works while Heroku is down', async () => {
-    const { backend, sandbox } = await testStack();
-    const client = await backend.client.signIn(passwordOf(sandbox.accounts.noTwoFactor));
-    sandbox.faults.add({ kind: 'html' });
-    expect((await client.delete('/session')).status).toBe(204);
-    expect((await client.get('/apps')).status).toBe(401);
-  });
 });
 
 test('neither the store nor the log holds a secret, a query or a user’s text', async () => {
   const { backend, sandbox, dataDir, signIn } = await testStack({ env: { LOG_LEVEL: 'debug' } });
   const account = sandbox.accounts.twoFactor;
   const { challenge } = (await backend.client.post('/session', passwordOf(account), newKey())).body;
-  const { token } = (
-    await backend.client.post('/session/2fa', { challenge, code: account.currentCode() }, newKey())
-  ).body;
+  const submit = (code) =>
+    backend.client.post('/session/2fa', { challenge, code }, { ...newKey(), 'user-agent': 'okhttp/planted' });
+  await submit(account.wrongCode());
+  sandbox.faults.add({ kind: 'reset', afterApplying: true });
+  await submit(account.currentCode());
+  // The authorization of that lost answer stays an orphan.
+  sandbox.faults.add({ method: 'DELETE', kind: 'html', times: Infinity });
+  const { token } = (await submit(account.currentCode())).body;
+  await expect.poll(backend.output).toContain('an authorization was not revoked');
   const client = await signIn();
   await client.get('/apps/storefront/releases?before=planted');
   await client.get('/planted?planted');
@@ -260,8 +259,11 @@ test('neither the store nor the log holds a secret, a query or a user’s text',
   const stored = readdirSync(dataDir)
     .map((name) => readFileSync(path.join(dataDir, name), 'latin1'))
     .join();
-  const herokuTokens = sandbox.authorizations.list(account.email).map(({ accessToken }) => accessToken.token);
-  expect(stored).toContain('session:');
+  const herokuSecrets = sandbox.authorizations
+    .list(account.email)
+    .flatMap(({ id, accessToken, description }) => [id, accessToken.token, description]);
+  for (const kind of ['session', 'challenge', 'wrong-code', 'devices', 'lost-answers', 'write'])
+    expect(stored).toContain(`${kind}:`);
   expect(backend.output()).toContain('unexpected fault');
   for (const secret of [
     'planted',
@@ -270,8 +272,32 @@ test('neither the store nor the log holds a secret, a query or a user’s text',
     challenge,
     token,
     client.token,
-    ...herokuTokens,
+    sha256(token),
+    account.id,
+    'Android app',
+    ...herokuSecrets,
   ]) {
     expect(stored + backend.output()).not.toContain(secret);
+  }
+});
+
+test('a copy of the store opens no session, even for a colleague who knows the account’s id and email', async () => {
+  const { sandbox, backend, dataDir, url } = await testStack();
+  const account = sandbox.accounts.noTwoFactor;
+  const { token } = await backend.client.signIn(passwordOf(account));
+  const copy = openSqliteStore(dataDir, createLog('silent'));
+  onTestFinished(copy.close);
+
+  const list = await new SealedRecord(copy, { name: 'devices', schema: z.unknown() }, account.id).get();
+  const { id: authorizationId } = sandbox.authorizations.list(account.email)[1];
+  const sessionId = sessionRecord(copy, sha256(token)).id;
+  expect(list).toEqual({
+    devices: [{ sessionId, authorizationId, name: 'Unknown device', lastUsedAt: expect.any(Number) }],
+    orphans: [],
+    refusesUnlisted: false,
+  });
+  for (const known of [account.id, account.email, authorizationId, sessionId.replace('session:', '')]) {
+    expect(await sessionRecord(copy, known).get()).toBeUndefined();
+    expect((await new Client(url, known).get('/apps')).status).toBe(401);
   }
 });

@@ -9,6 +9,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { errorDetail, parseInput } from '../errors.ts';
 import type { HerokuClient } from '../heroku/client.ts';
 import type { Services } from '../services.ts';
+import { deviceName } from '../session/deviceName.ts';
 import type { ActiveSession, Sessions } from '../session/sessions.ts';
 import { errorAnswer, logIfUnexpected, sendAnswer, type Answer } from './answers.ts';
 import { writeOnce } from './idempotency.ts';
@@ -59,7 +60,8 @@ export function createRoutes(
     /** Runs before the body is read, so that a caller with no session cannot make the backend hold one. */
     async function admit(request: FastifyRequest, reply: FastifyReply): Promise<void> {
       await (route.open ? limits.signIn : limits.calls)(request, reply);
-      if (!route.open) sessionOf.set(request, await sessions.authenticate(bearerToken(request)));
+      if (!route.open)
+        sessionOf.set(request, await sessions.authenticate(bearerToken(request), deviceName(request)));
     }
 
     function failed(error: unknown, hasSentWrite = false): Answer {

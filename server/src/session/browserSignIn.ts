@@ -11,8 +11,10 @@ import * as z from 'zod';
 import type { Backend } from '../backend.ts';
 import { isPublic, type Config } from '../config.ts';
 import { ApiError } from '../errors.ts';
+import type { Tokens } from '../heroku/auth/authorizations.ts';
 import { authorizeCode, loginPageUrl } from '../heroku/auth/oauth.ts';
 import { newSecret, SealedRecord } from '../store/sealed.ts';
+import { DENIED_PAGE, EXPIRED_PAGE } from './callbackPages.ts';
 import { sha256 } from './record.ts';
 import { signInExpired } from './signIn.ts';
 
@@ -79,26 +81,35 @@ export async function startBrowserSignIn(
 }
 
 /**
- * Where the browser goes on to, or undefined for a `state` that is unknown, used or too old. The code is only kept
- * here, so a sign-in that no device finishes gives the backend no token.
+ * Gives the address that the browser goes on to, or a page for it when the `state` is missing, used or too old.
+ * The code is only kept here, so a sign-in that no device finishes gives the backend no token.
  */
-export async function answerCallback(backend: Backend, query: unknown): Promise<string | undefined> {
+export async function answerCallback(
+  backend: Backend,
+  query: unknown,
+): Promise<{ address: string } | { page: string }> {
   const { state, code, error } = CallbackQuery.parse(query);
+  const isDenied = error === 'access_denied';
   const start = await new SealedRecord(backend.store, stateKind, state).take();
-  if (!start) return undefined;
-  if (!code) return `${start.returnTo}?error=${error === 'access_denied' ? 'denied' : 'failed'}`;
+  // Heroku may leave the state out when the user presses Deny.
+  if (!start) return { page: isDenied ? DENIED_PAGE : EXPIRED_PAGE };
+  if (!code) return { address: `${start.returnTo}?error=${isDenied ? 'denied' : 'failed'}` };
 
   const ticket = newSecret();
   await ticketRecord(backend, ticket, start.verifierHash).add({ code }, TICKET_MS);
-  return `${start.returnTo}?ticket=${ticket}`;
+  return { address: `${start.returnTo}?ticket=${ticket}` };
 }
 
 export async function finishBrowserSignIn(
   backend: Backend,
   { ticket, verifier }: BrowserFinish,
+  deviceName: string,
 ): Promise<Session> {
+  const { sessions, transport } = backend;
   const { secret } = oauthClient(backend.config);
   const kept = await ticketRecord(backend, ticket, sha256(verifier)).take();
   if (!kept) throw signInExpired();
-  return backend.sessions.create(await authorizeCode(backend.transport, secret, kept.code));
+  const discard = (accountId: string, tokens: Tokens): void =>
+    void sessions.revoker.revokeOwn(accountId, tokens);
+  return sessions.create(await authorizeCode(transport, secret, kept.code, discard), deviceName);
 }

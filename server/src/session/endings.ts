@@ -31,6 +31,11 @@ export class SessionEndings {
     clearInterval(this.#checks);
   }
 
+  /** Known on every instance as soon as the ending is announced, while the record may still be in the store. */
+  hasEnded(sessionId: string): boolean {
+    return this.#recent.has(sessionId);
+  }
+
   listen(sessionId: string, listener: EndListener): () => void {
     const listeners = this.#listeners.get(sessionId) ?? new Set();
     this.#listeners.set(sessionId, listeners.add(listener));

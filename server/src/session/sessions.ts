@@ -1,13 +1,15 @@
-import type { Session } from '@heroku-management/contract';
+import type { Session, SignedInDevice } from '@heroku-management/contract';
 import { ApiError, sessionExpired } from '../errors.ts';
-import { clientFor, revoke, type Account, type Grant } from '../heroku/auth/authorizations.ts';
+import type { Account, Grant } from '../heroku/auth/authorizations.ts';
 import { HerokuClient } from '../heroku/client.ts';
 import type { Services } from '../services.ts';
-import { newSecret } from '../store/sealed.ts';
-import { isAllowed } from './allowedAccounts.ts';
+import { newSecret, SealedRecord, type RecordKind } from '../store/sealed.ts';
+import { UNKNOWN_DEVICE } from './deviceName.ts';
+import { DeviceList, type Device } from './devices.ts';
 import { SessionEndings, type EndListener } from './endings.ts';
 import { sessionRecord, sha256, type SessionRecord } from './record.ts';
 import { Refresher } from './refresher.ts';
+import { Revoker } from './revoker.ts';
 
 const TOKEN_SHAPE = /^[\w-]{43}$/;
 const BEARER = 'Bearer ';
@@ -24,96 +26,188 @@ export interface ActiveSession {
    * the listener's promise settles. At `expired` it no longer works.
    */
   onEnd(listener: EndListener): () => void;
+  /** A record that only this session's device can open. `name` tells apart several of one kind. */
+  sealedRecord<T>(kind: RecordKind<T>, name?: string): SealedRecord<T>;
+  /** Counts as use of the device, which an open socket must report since it makes no calls. */
+  noteUse(): void;
   signOut(): Promise<void>;
 }
 
+const deviceOf = (record: SessionRecord, { authorizationId }: Grant, name: string): Device => ({
+  sessionId: record.id,
+  name,
+  lastUsedAt: Date.now(),
+  authorizationId,
+});
+
 export class Sessions {
+  readonly revoker: Revoker;
   readonly #services: Services;
   readonly #endings: SessionEndings;
   readonly #refresher: Refresher;
+  /** For each session whose use was stored a short while ago: whether its device list let it go on. */
+  readonly #recentlyUsed = new Map<string, Promise<boolean>>();
+  readonly #useListeners: ((session: ActiveSession) => Promise<void>)[] = [];
 
   constructor(services: Services) {
     this.#services = services;
     this.#endings = new SessionEndings(services);
     this.#refresher = new Refresher(services);
+    this.revoker = new Revoker(services);
   }
 
   async close(): Promise<void> {
     this.#endings.close();
-    await this.#refresher.close();
+    await Promise.all([this.revoker.close(), this.#refresher.close()]);
+  }
+
+  /** The listener is awaited before each signed-in call, socket or late sign-out goes on. It must not reject. */
+  onUse(listener: (session: ActiveSession) => Promise<void>): void {
+    this.#useListeners.push(listener);
   }
 
   requireAllowed(email: string): void {
-    if (isAllowed(this.#services.config.allowedAccounts, email)) return;
+    if (this.#isAllowed(email)) return;
     throw new ApiError(
       'forbidden',
       'This backend does not let that account in. Ask whoever runs it to add you to ALLOWED_ACCOUNTS.',
     );
   }
 
-  /** Turns a grant into a session, or gives the grant back to Heroku where it cannot. */
-  async create(grant: Grant): Promise<Session> {
+  /** Turns a grant into a session, or revokes the grant where it cannot. */
+  async create(grant: Grant, deviceName: string): Promise<Session> {
     const { store, tuning } = this.#services;
+    const { account, authorizationId, expiresAt } = grant;
     const token = newSecret();
+    const record = sessionRecord(store, sha256(token));
     try {
-      this.requireAllowed(grant.account.email);
-      await sessionRecord(store, sha256(token)).add(grant, tuning.sessionIdleMs);
+      this.requireAllowed(account.email);
+      // The record comes first, because a listed device without one counts as signed out.
+      await record.add(grant, tuning.sessionIdleMs);
+      await this.#devicesOf(account).add(deviceOf(record, grant, deviceName));
     } catch (error) {
-      await this.discard(grant);
+      await Promise.all([record.take().catch(() => {}), this.revoker.revokeOwn(account.id, grant)]);
       throw error;
     }
-    const tokenKind = grant.authorizationId ? 'oauth' : 'apiKey';
-    return { token, accountEmail: grant.account.email, tokenKind, expiresAt: grant.expiresAt };
+    void this.revoker.revokeOrphans(record.id, account, this.#clientFor(record, grant));
+    const tokenKind = authorizationId ? 'oauth' : 'apiKey';
+    return { token, accountEmail: account.email, tokenKind, expiresAt, authorizationId };
   }
 
-  /** Revokes what the backend made. A failure is only logged, since no one holds the credential any more. */
-  async discard(
-    grant: Grant,
-    heroku = clientFor(this.#services.transport, BEARER + grant.accessToken),
-  ): Promise<void> {
-    const { tuning, log } = this.#services;
-    await revoke(heroku.withDeadline(tuning.hooksMs), grant.authorizationId).catch((error: unknown) =>
-      log.warn({ error }, 'Heroku did not revoke an authorization'),
+  async authenticate(token: string | undefined, deviceName = UNKNOWN_DEVICE): Promise<ActiveSession> {
+    const { store, tuning } = this.#services;
+    if (!token || !TOKEN_SHAPE.test(token)) throw sessionExpired();
+    const tokenHash = sha256(token);
+    const record = sessionRecord(store, tokenHash);
+    const grant = await record.renew(tuning.sessionIdleMs);
+    if (!grant || grant.signedOutAt || this.#endings.hasEnded(record.id)) throw sessionExpired();
+
+    if (!this.#isAllowed(grant.account.email) || !(await this.#noteUse(record, grant, deviceName))) {
+      await this.signOutByHash(tokenHash);
+      throw sessionExpired();
+    }
+    return this.#open(tokenHash, record, grant);
+  }
+
+  /** Does nothing where there is no such session. */
+  async signOutByHash(tokenHash: string): Promise<void> {
+    const record = sessionRecord(this.#services.store, tokenHash);
+    const grant = await record.get();
+    if (grant) await (await this.#open(tokenHash, record, grant)).signOut();
+  }
+
+  /** The caller comes first, and then the most recently used. */
+  async listDevices({ id, account }: ActiveSession): Promise<SignedInDevice[]> {
+    const { devices } = await this.#devicesOf(account).read();
+    return devices
+      .toSorted(
+        (a, b) => Number(b.sessionId === id) - Number(a.sessionId === id) || b.lastUsedAt - a.lastUsedAt,
+      )
+      .map(({ sessionId, name, lastUsedAt }) => ({
+        name,
+        lastUsedAt: new Date(lastUsedAt).toISOString(),
+        current: sessionId === id,
+      }));
+  }
+
+  /** The caller cannot open the other sessions, so it deletes them and revokes their authorizations itself. */
+  async signOutOthers({ id, account, heroku }: ActiveSession): Promise<void> {
+    const list = this.#devicesOf(account);
+    await list.refuseUnlisted();
+    const others = (await list.read()).devices.filter(({ sessionId }) => sessionId !== id);
+    await Promise.all(
+      others.map(async ({ sessionId }) => {
+        // The record stays until its consoles have stopped, since stopping them may take a refresh.
+        await this.#endings.announce(sessionId, 'signed_out');
+        await this.#services.store.take(sessionId);
+      }),
+    );
+    await this.revoker.revokeOrphans(id, account, heroku);
+  }
+
+  /** A device remembers the authorization of its expired session, which a store that was wiped does not. */
+  async revokeOrphan({ id, account, heroku }: ActiveSession, authorizationId: string): Promise<void> {
+    await this.#devicesOf(account).addOrphans([authorizationId]);
+    await this.revoker.revokeOrphans(id, account, heroku);
+  }
+
+  #isAllowed(email: string): boolean {
+    const address = email.toLowerCase();
+    return this.#services.config.allowedAccounts.some(
+      (entry) => entry === '*' || entry === address || (entry.startsWith('@') && address.endsWith(entry)),
     );
   }
 
-  async authenticate(token: string | undefined): Promise<ActiveSession> {
-    const { config, store, tuning } = this.#services;
-    if (!token || !TOKEN_SHAPE.test(token)) throw sessionExpired();
-    const record = sessionRecord(store, sha256(token));
-    const grant = await record.renew(tuning.sessionIdleMs);
-    if (!grant || grant.signedOutAt) throw sessionExpired();
+  #devicesOf(account: Account): DeviceList {
+    return new DeviceList(this.#services.store, account.id);
+  }
 
-    if (!isAllowed(config.allowedAccounts, grant.account.email)) {
-      await this.#signOut(record);
-      throw sessionExpired();
-    }
-    return {
+  async #open(tokenHash: string, record: SessionRecord, grant: Grant): Promise<ActiveSession> {
+    const session: ActiveSession = {
       id: record.id,
       account: grant.account,
       heroku: this.#clientFor(record, grant),
       onEnd: (listener) => this.#endings.listen(record.id, listener),
+      sealedRecord: (kind, name = '') => new SealedRecord(this.#services.store, kind, tokenHash + name),
+      noteUse: () => void this.#noteUse(record, grant, UNKNOWN_DEVICE).catch(() => {}),
       signOut: () => this.#signOut(record),
     };
+    await Promise.all(this.#useListeners.map((listener) => listener(session)));
+    return session;
   }
 
-  /** Does nothing where there is no such session. */
-  signOutByHash(tokenHash: string): Promise<void> {
-    return this.#signOut(sessionRecord(this.#services.store, tokenHash));
+  /** `deviceName` counts only for a session that is not yet on the list. */
+  #noteUse(record: SessionRecord, grant: Grant, deviceName: string): Promise<boolean> {
+    let noted = this.#recentlyUsed.get(record.id);
+    if (!noted) {
+      const forget = (): void => void this.#recentlyUsed.delete(record.id);
+      noted = this.#devicesOf(grant.account).noteUse(deviceOf(record, grant, deviceName));
+      noted.then(() => setTimeout(forget, this.#services.tuning.lastUsedMs).unref(), forget);
+      this.#recentlyUsed.set(record.id, noted);
+    }
+    return noted;
   }
 
   /** A repeat must not revoke while the first still stops consoles, but does finish what a crash cut short. */
   async #signOut(record: SessionRecord): Promise<void> {
     const workMs = 2 * this.#services.tuning.hooksMs;
     let isUnderWay = false;
-    const grant = await record.update((current) => {
-      isUnderWay = Date.now() - (current.signedOutAt ?? 0) < workMs;
+    const marked = await record.update((current) => {
+      // The distance counts in both directions, because the clock may have been set back.
+      isUnderWay = Math.abs(Date.now() - (current.signedOutAt ?? 0)) < workMs;
       return isUnderWay ? current : { ...current, signedOutAt: Date.now() };
     });
-    if (!grant || isUnderWay) return;
+    if (!marked || isUnderWay) return;
     await this.#endings.announce(record.id, 'signed_out');
-    await this.discard(grant, this.#clientFor(record, grant));
-    await record.take();
+
+    let grant = marked;
+    try {
+      // Stopping a console may have refreshed the tokens.
+      grant = (await record.take()) ?? marked;
+      await this.#devicesOf(grant.account).remove([record.id]);
+    } finally {
+      await this.revoker.revokeOwn(grant.account.id, grant);
+    }
   }
 
   #clientFor(record: SessionRecord, firstGrant: Grant): HerokuClient {

@@ -1,92 +1,103 @@
-import {
-  MAX_CODE_TRIES,
-  type CodeAnswer,
-  type Credentials,
-  type PasswordCredentials,
-  type Session,
-  type TwoFactorChallenge,
-} from '@heroku-management/contract';
+import type { CodeAnswer, Credentials, Session, TwoFactorChallenge } from '@heroku-management/contract';
 import * as z from 'zod';
 import type { Backend } from '../backend.ts';
 import { ApiError, errorDetail } from '../errors.ts';
-import { authorizeKey, authorizePassword } from '../heroku/auth/authorizations.ts';
+import {
+  authorizeKey,
+  authorizePassword,
+  newDescription,
+  type Grant,
+} from '../heroku/auth/authorizations.ts';
 import { newSecret, SealedRecord } from '../store/sealed.ts';
-import { claimPasswordTry } from './passwordTries.ts';
+import { sha256 } from './record.ts';
+import { claimCodeTry, claimPasswordTry } from './tries.ts';
 
-const challengeKind = {
-  name: 'challenge',
-  schema: z.object({ email: z.string(), password: z.string(), passwordTry: z.string() }),
-};
+const AwaitingCode = z.object({ email: z.string(), password: z.string() });
+type AwaitingCode = z.infer<typeof AwaitingCode>;
+
+/** Once the code is right, the record names the session instead, so that a Cancel that crossed the answer ends it. */
+const Challenge = z.union([AwaitingCode, z.object({ tokenHash: z.string() })]);
+
+const challengeRecord = ({ store }: Backend, challenge: string): SealedRecord<z.infer<typeof Challenge>> =>
+  new SealedRecord(store, { name: 'challenge', schema: Challenge }, challenge);
 
 export const signInExpired = (): ApiError =>
   new ApiError('too_many_attempts', 'That sign-in has expired. Start again.');
 
+async function sendPassword(
+  backend: Backend,
+  login: AwaitingCode,
+  code?: string,
+): Promise<Grant | 'code needed'> {
+  const description = newDescription();
+  try {
+    return await authorizePassword(backend, login, description, code);
+  } catch (error) {
+    const { kind } = errorDetail(error);
+    if (kind === 'timeout' || kind === 'platform_unavailable') {
+      await backend.sessions.revoker.noteLostAnswer(login.email, description);
+    }
+    throw error;
+  }
+}
+
 export async function signIn(
   backend: Backend,
   credentials: Credentials,
+  deviceName: string,
 ): Promise<Session | TwoFactorChallenge> {
-  if (!('apiKey' in credentials)) return signInWithPassword(backend, credentials);
-  return backend.sessions.create(await authorizeKey(backend.transport, credentials.apiKey));
-}
+  const { sessions, transport, tuning } = backend;
+  if ('apiKey' in credentials) {
+    return sessions.create(await authorizeKey(transport, credentials.apiKey), deviceName);
+  }
 
-async function signInWithPassword(
-  backend: Backend,
-  credentials: PasswordCredentials,
-): Promise<Session | TwoFactorChallenge> {
-  const { sessions, store, transport, tuning } = backend;
   sessions.requireAllowed(credentials.email);
   const passwordTry = await claimPasswordTry(backend, credentials.email);
-
-  const grant = await authorizePassword(transport, credentials).catch(async (error: unknown) => {
+  const grant = await sendPassword(backend, credentials).catch(async (error: unknown) => {
     if (errorDetail(error).kind === 'wrong_credentials') {
       throw new ApiError('wrong_credentials', 'Wrong email or password.');
     }
-    await giveBack(backend, passwordTry);
+    await passwordTry.giveBack();
     throw error;
   });
-  if (grant !== 'code needed') {
-    await giveBack(backend, passwordTry);
-    return sessions.create(grant);
-  }
+  await passwordTry.giveBack();
+  if (grant !== 'code needed') return sessions.create(grant, deviceName);
 
-  // The try stays claimed until a code is right, or new challenges would allow endless guesses at the code.
   const challenge = newSecret();
-  await new SealedRecord(store, challengeKind, challenge).add(
-    { ...credentials, passwordTry },
-    tuning.challengeMs,
-  );
+  await challengeRecord(backend, challenge).add(credentials, tuning.challengeMs);
   return { twoFactorRequired: true, challenge };
 }
 
-export async function submitCode(backend: Backend, answer: CodeAnswer): Promise<Session> {
-  const { sessions, store, transport, tuning } = backend;
-  const challenge = new SealedRecord(store, challengeKind, answer.challenge);
-  const waiting = await challenge.get();
-  if (!waiting) throw signInExpired();
+export async function submitCode(backend: Backend, answer: CodeAnswer, deviceName: string): Promise<Session> {
+  const challenge = challengeRecord(backend, answer.challenge);
+  const login = await challenge.get();
+  if (!login || 'tokenHash' in login) throw signInExpired();
 
-  // Counted before Heroku is asked, so that parallel tries cannot pass the limit.
-  const { count } = await store.increment(`${challenge.id}:tries`, tuning.challengeMs);
-  if (count > MAX_CODE_TRIES) throw new ApiError('too_many_attempts', 'Too many wrong codes. Start again.');
-
-  const grant = await authorizePassword(transport, waiting, answer.code).catch((error: unknown) => {
-    if (errorDetail(error).kind === 'wrong_code') return 'code needed' as const;
+  const codeTry = await claimCodeTry(backend, login.email, challenge.id);
+  const grant = await sendPassword(backend, login, answer.code).catch(async (error: unknown) => {
+    await codeTry.giveBack();
     throw error;
   });
   if (grant === 'code needed') {
-    throw new ApiError('wrong_code', 'That code is not right.', { triesLeft: MAX_CODE_TRIES - count });
+    throw new ApiError('wrong_code', 'That code is not right.', { triesLeft: codeTry.triesLeft });
   }
+  await codeTry.giveBack();
 
-  await giveBack(backend, waiting.passwordTry);
-  try {
-    if (!(await challenge.take())) throw signInExpired();
-  } catch (error) {
-    await sessions.discard(grant);
-    throw error;
-  }
-  return sessions.create(grant);
+  const session = await backend.sessions.create(grant, deviceName);
+  const finished = { tokenHash: sha256(session.token) };
+  // A store fault here costs only the chance to cancel, which is no reason to refuse the session.
+  const stored = await challenge
+    .update((current) => ('tokenHash' in current ? current : finished))
+    .catch(() => finished);
+  if (stored === finished) return session;
+  // The challenge was cancelled, or another code finished it, while Heroku checked this one.
+  await backend.sessions.signOutByHash(finished.tokenHash);
+  throw signInExpired();
 }
 
-/** A try that a store fault keeps runs out by itself. */
-async function giveBack({ store }: Backend, passwordTry: string): Promise<void> {
-  await store.take(passwordTry).catch(() => {});
+/** Erases the waiting password, and ends the session if a code has made one meanwhile. */
+export async function cancelChallenge(backend: Backend, challenge: string): Promise<void> {
+  const record = challengeRecord(backend, challenge);
+  const cancelled = await record.take();
+  if (cancelled && 'tokenHash' in cancelled) await backend.sessions.signOutByHash(cancelled.tokenHash);
 }

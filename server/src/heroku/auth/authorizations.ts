@@ -1,11 +1,14 @@
+import { randomBytes } from 'node:crypto';
 import type { ErrorKind, PasswordCredentials } from '@heroku-management/contract';
 import * as z from 'zod';
-import { ApiError } from '../../errors.ts';
+import { ApiError, errorDetail } from '../../errors.ts';
+import type { Services } from '../../services.ts';
 import { HerokuClient, herokuPath } from '../client.ts';
 import { HerokuRefusal } from '../errors.ts';
 import type { HerokuTransport } from '../transport.ts';
 
-const AUTHORIZATION_SECONDS = 30 * 24 * 60 * 60;
+/** How long Heroku keeps the token of a sign-in by password. */
+export const AUTHORIZATION_MS = 30 * 24 * 60 * 60_000;
 
 export const Account = z.object({ id: z.string(), email: z.string() });
 export type Account = z.infer<typeof Account>;
@@ -22,6 +25,8 @@ export const Grant = z.object({
 });
 export type Grant = z.infer<typeof Grant>;
 
+export type Tokens = Pick<Grant, 'accessToken' | 'refreshToken' | 'authorizationId'>;
+
 const WireAuthorization = z
   .object({
     id: z.string(),
@@ -37,9 +42,7 @@ const WireAuthorization = z
 
 const signInKinds = new Map<string, ErrorKind>([
   ['unauthorized', 'wrong_credentials'],
-  ['invalid_two_factor_code', 'wrong_code'],
   ['suspended', 'account_locked'],
-  ['password_expired', 'account_locked'],
   ['vaas_enrolled', 'browser_required'],
   ['mfa_required', 'browser_required'],
   ['device_trust_required', 'browser_required'],
@@ -47,6 +50,9 @@ const signInKinds = new Map<string, ErrorKind>([
 
 /** Heroku publishes no id for a password that it refuses because of single sign-on. */
 const MENTIONS_SSO = /(?<![a-z])sso(?![a-z])|single sign.on|federated|identity provider/i;
+
+export const USE_GLOBAL_KEY =
+  'Sign in with a key of global scope, such as one from “heroku authorizations:create”.';
 
 export function failSignIn(error: unknown): never {
   const kind = error instanceof HerokuRefusal && signInKinds.get(error.id);
@@ -57,10 +63,17 @@ export function clientFor(transport: HerokuTransport, authorization?: string): H
   return new HerokuClient(transport, { authorization: () => authorization });
 }
 
-/** Heroku has no challenge of its own: a code is sent with the whole request again. */
+/** Names one authorization in Heroku's Dashboard, and differs from every other's description. */
+export const newDescription = (): string => `Heroku Management ${randomBytes(6).toString('hex')}`;
+
+/**
+ * Heroku has no challenge of its own: a code is sent with the whole request again. A wrong code also gives
+ * 'code needed'.
+ */
 export async function authorizePassword(
-  transport: HerokuTransport,
+  { transport, config }: Services,
   { email, password }: PasswordCredentials,
+  description: string,
   code?: string,
 ): Promise<Grant | 'code needed'> {
   try {
@@ -72,14 +85,18 @@ export async function authorizePassword(
         method: 'POST',
         path: '/oauth/authorizations',
         headers: code === undefined ? {} : { 'heroku-two-factor-code': code },
-        body: { scope: ['global'], description: 'Heroku Management', expires_in: AUTHORIZATION_SECONDS },
+        body: { scope: ['global'], description, expires_in: AUTHORIZATION_MS / 1000 },
         harmless: true,
       },
       WireAuthorization,
     );
   } catch (error) {
     if (!(error instanceof HerokuRefusal)) throw error;
-    if (error.id === 'two_factor') return 'code needed';
+    if (error.id === 'two_factor' || error.id === 'invalid_two_factor_code') return 'code needed';
+    if (error.id === 'password_expired') {
+      const resetUrl = `${config.herokuIdUrl}/account/password/reset`;
+      throw new ApiError('account_locked', error.message, { resetUrl });
+    }
     if (MENTIONS_SSO.test(`${error.id} ${error.message}`))
       throw new ApiError('browser_required', error.message);
     // Heroku's own client takes any other 412 for the challenge.
@@ -95,6 +112,12 @@ export async function authorizeKey(transport: HerokuTransport, apiKey: string): 
   const account = await clientFor(transport, `Bearer ${apiKey}`)
     .get('/account', Account)
     .catch((error: unknown) => {
+      if (errorDetail(error).kind === 'forbidden') {
+        throw new ApiError(
+          'forbidden',
+          `This key’s scope does not let it read the account. ${USE_GLOBAL_KEY}`,
+        );
+      }
       if (!(error instanceof HerokuRefusal && error.unauthorized)) failSignIn(error);
       throw new ApiError(
         'wrong_credentials',
@@ -104,13 +127,18 @@ export async function authorizeKey(transport: HerokuTransport, apiKey: string): 
   return { account, accessToken: apiKey, expiresAt: null };
 }
 
-/** A pasted key is the user's own, and is left alone. */
-export async function revoke(heroku: HerokuClient, authorizationId: string | undefined): Promise<void> {
-  if (!authorizationId) return;
+/** Gives the ids of the account's authorizations that have one of these descriptions. */
+export async function findAuthorizations(heroku: HerokuClient, descriptions: string[]): Promise<string[]> {
+  const row = z.object({ id: z.string(), description: z.string().catch('') });
+  const all = await heroku.list('/oauth/authorizations', row);
+  return all.filter(({ description }) => descriptions.includes(description)).map(({ id }) => id);
+}
+
+/** Also succeeds where the authorization is already gone. */
+export async function revoke(heroku: HerokuClient, authorizationId: string): Promise<void> {
   try {
     await heroku.perform({ method: 'DELETE', path: herokuPath`/oauth/authorizations/${authorizationId}` });
   } catch (error) {
-    const alreadyGone = error instanceof HerokuRefusal && (error.unauthorized || error.status === 404);
-    if (!alreadyGone) throw error;
+    if (errorDetail(error).kind !== 'not_found') throw error;
   }
 }

@@ -2,13 +2,16 @@ import * as z from 'zod';
 import { ApiError } from '../../errors.ts';
 import { HerokuRefusal } from '../errors.ts';
 import type { HerokuCall, HerokuTransport } from '../transport.ts';
-import { Account, clientFor, failSignIn, revoke, type Grant } from './authorizations.ts';
+import { Account, clientFor, failSignIn, type Grant, type Tokens } from './authorizations.ts';
 
 const WireTokens = z.object({
   access_token: z.object({ token: z.string() }),
   refresh_token: z.object({ token: z.string() }).nullish(),
 });
-const WireFirstTokens = WireTokens.extend({ authorization: z.object({ id: z.string() }) });
+const WireFirstTokens = WireTokens.extend({
+  authorization: z.object({ id: z.string() }),
+  user: z.object({ id: z.string() }),
+});
 
 export function loginPageUrl(idUrl: string, clientId: string, state: string): string {
   // Heroku does not say that any narrower scope covers consoles, logs and rollbacks.
@@ -28,13 +31,15 @@ const tokenCall = (secret: string, fields: object): HerokuCall => ({
 const isFinal = (error: unknown): boolean =>
   error instanceof HerokuRefusal && error.detail.kind !== 'rate_limited' && error.id !== 'suspended';
 
+/** Calls `discard` with tokens that Heroku gave, when the sign-in then fails. */
 export async function authorizeCode(
   transport: HerokuTransport,
   secret: string,
   code: string,
+  discard: (accountId: string, tokens: Tokens) => void,
 ): Promise<Grant> {
   const startedAt = Date.now();
-  const tokens = await clientFor(transport)
+  const answer = await clientFor(transport)
     .request(tokenCall(secret, { grant: { type: 'authorization_code', code } }), WireFirstTokens)
     .catch((error: unknown) => {
       if (!isFinal(error)) failSignIn(error);
@@ -44,23 +49,19 @@ export async function authorizeCode(
       );
     });
 
-  const accessToken = tokens.access_token.token;
-  const authorizationId = tokens.authorization.id;
-  const heroku = clientFor(transport, `Bearer ${accessToken}`);
-  const account = await heroku
+  const tokens = {
+    accessToken: answer.access_token.token,
+    authorizationId: answer.authorization.id,
+    refreshToken: answer.refresh_token?.token,
+  };
+  const account = await clientFor(transport, `Bearer ${tokens.accessToken}`)
     .withDeadline(Math.max(0, transport.deadlineMs - (Date.now() - startedAt)))
     .get('/account', Account)
     .catch((error: unknown) => {
-      revoke(heroku, authorizationId).catch(() => {});
+      discard(answer.user.id, tokens);
       failSignIn(error);
     });
-  return {
-    account,
-    accessToken,
-    authorizationId,
-    refreshToken: tokens.refresh_token?.token,
-    expiresAt: null,
-  };
+  return { ...tokens, account, expiresAt: null };
 }
 
 /** Undefined where Heroku will give no further token. A passing fault is thrown. */
@@ -68,7 +69,7 @@ export async function refreshTokens(
   transport: HerokuTransport,
   secret: string,
   refreshToken: string,
-): Promise<Pick<Grant, 'accessToken' | 'refreshToken'> | undefined> {
+): Promise<Tokens | undefined> {
   try {
     const tokens = await clientFor(transport).request(
       tokenCall(secret, { grant: { type: 'refresh_token' }, refresh_token: { token: refreshToken } }),
