@@ -21,6 +21,12 @@ test.each([false, true])(
   },
 );
 
+test('a socket is not compressed unless its route asks for that', async () => {
+  const socket = await (await (await testStack()).signIn()).socket(ECHO, { perMessageDeflate: true });
+  await socket.frame('ready');
+  expect(socket.ws.extensions).toBe('');
+});
+
 test('a missing or wrong token, or one in the URL, gets an end frame and then a close', async () => {
   const { url, backend, signIn } = await testStack();
   const { token } = await signIn();

@@ -14,6 +14,9 @@ export class FrameSocket<Frame extends { type: string }> {
   readonly #services: Pick<Services, 'tuning' | 'log'>;
   readonly #closing = new AbortController();
   readonly #idle: NodeJS.Timeout;
+  /** What waits for each numbered ping, oldest first. */
+  readonly #pongListeners = new Map<number, () => void>();
+  #pings = 0;
 
   constructor(socket: WebSocket, services: Pick<Services, 'tuning' | 'log'>) {
     this.#socket = socket;
@@ -21,10 +24,14 @@ export class FrameSocket<Frame extends { type: string }> {
     const { pingIntervalMs, deadLinkMs } = services.tuning;
 
     this.#idle = setTimeout(() => this.sendJson('{"type":"ping"}'), pingIntervalMs);
-    const pings = setInterval(() => socket.ping(), pingIntervalMs);
+    const pings = setInterval(() => this.ping(() => {}), pingIntervalMs);
     const deadLink = setTimeout(() => this.drop(), deadLinkMs);
 
-    socket.on('pong', () => this.isOpen && deadLink.refresh());
+    socket.on('pong', (data) => {
+      if (!this.isOpen) return;
+      deadLink.refresh();
+      this.#answerPings(Number(data.toString()));
+    });
     socket.on('message', (data: Buffer) => {
       if (data.length > MAX_FRAME_BYTES) this.end(new ApiError('too_large', 'A frame is at most 1 MiB.'));
     });
@@ -43,16 +50,22 @@ export class FrameSocket<Frame extends { type: string }> {
     return !this.#closing.signal.aborted;
   }
 
-  /** `onFlushed` is called when the network has taken the frame, or the link has broken. */
-  send(frame: Frame, onFlushed?: () => void): void {
-    this.sendJson(JSON.stringify(frame), onFlushed);
+  send(frame: Frame): void {
+    this.sendJson(JSON.stringify(frame));
   }
 
-  /** For a frame that is JSON already. Like `send`, it does nothing on a socket that has ended. */
-  sendJson(json: string | Buffer, onFlushed?: () => void): void {
+  /** Sends a frame that is JSON already. Like `send`, it does nothing on a socket that has ended. */
+  sendJson(json: string | Buffer): void {
     if (!this.isOpen) return;
     this.#idle.refresh();
-    this.#socket.send(json, { binary: false }, onFlushed);
+    this.#socket.send(json, { binary: false });
+  }
+
+  /** Sends a WebSocket ping, and calls back when its pong shows that all which was sent before it has arrived. */
+  ping(onPong: () => void): void {
+    if (!this.isOpen) return;
+    this.#pongListeners.set(++this.#pings, onPong);
+    this.#socket.ping(String(this.#pings));
   }
 
   /** A frame that the schema refuses, or a listener that throws, ends the socket. */
@@ -66,7 +79,7 @@ export class FrameSocket<Frame extends { type: string }> {
     });
   }
 
-  /** Called once, and at once if the socket has ended already. */
+  /** The listener is called once, and at once if the socket has ended already. */
   onClose(listener: () => void): void {
     if (this.isOpen) this.signal.addEventListener('abort', () => listener(), { once: true });
     else listener();
@@ -86,5 +99,15 @@ export class FrameSocket<Frame extends { type: string }> {
   drop(): void {
     this.#socket.terminate();
     this.#closing.abort();
+  }
+
+  /** A client may answer only the latest of several pings, so a pong answers the earlier ones too. */
+  #answerPings(latest: number): void {
+    if (!this.#pongListeners.has(latest)) return;
+    for (const [number, onPong] of this.#pongListeners) {
+      if (number > latest) break;
+      this.#pongListeners.delete(number);
+      onPong();
+    }
   }
 }

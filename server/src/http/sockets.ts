@@ -29,6 +29,7 @@ export type AddSocket = <Frame extends { type: string }, Query>(
   path: string,
   query: z.ZodType<Query>,
   handle: (socket: FrameSocket<Frame>, call: SocketCall<Query>) => void | Promise<void>,
+  options?: { compress: boolean },
 ) => void;
 
 export interface Sockets {
@@ -52,6 +53,8 @@ export async function createSockets(
       // Above the limit, so that a frame somewhat too large is told why. Beyond this, the close code tells.
       maxPayload: 4 * MAX_FRAME_BYTES,
       handleProtocols: (offered) => offered.has(BEARER_SUBPROTOCOL) && BEARER_SUBPROTOCOL,
+      // On log lines, higher levels take over twice the time and save a tenth of the bytes.
+      perMessageDeflate: { zlibDeflateOptions: { level: 2 } },
     },
   });
 
@@ -75,7 +78,7 @@ export async function createSockets(
     });
   }
 
-  const add: AddSocket = (path, query, handle) => {
+  const add: AddSocket = (path, query, handle, { compress } = { compress: false }) => {
     async function wsHandler(link: WebSocket, request: FastifyRequest): Promise<void> {
       const socket: Parameters<typeof handle>[0] = new FrameSocket(link, services);
       open.add(socket);
@@ -99,7 +102,12 @@ export async function createSockets(
       throw new ApiError('invalid', 'This address takes a WebSocket.');
     }
 
-    http.route({ method: 'GET', url: path, handler, wsHandler });
+    // Compression would delay a console's echo, and let the size of its frames hint at the secrets in them.
+    async function onRequest(request: FastifyRequest): Promise<void> {
+      if (!compress) delete request.raw.headers['sec-websocket-extensions'];
+    }
+
+    http.route({ method: 'GET', url: path, onRequest, handler, wsHandler });
   };
 
   async function endAll(): Promise<void> {
