@@ -12,7 +12,12 @@ export function wellFormed(text: string): string {
   return isUtf8(bytes) ? text : Buffer.from(bytes.toString()).toString('latin1');
 }
 
-/** What a socket must be given for it to send these very bytes. */
+/** Gives the characters that the bytes stand for. */
+export function decoded(text: string): string {
+  return isAscii(text) ? text : Buffer.from(text, 'latin1').toString();
+}
+
+/** Gives what a socket needs in order to send these very bytes. */
 export function forSending(text: string): string | Buffer {
   return isAscii(text) ? text : Buffer.from(text, 'latin1');
 }

@@ -1,10 +1,16 @@
 import type { AnyFrame } from '../support/frameClient.ts';
 
 export const GAP = '<gap>';
+export const SKIPPED = '<skipped>';
 
-/** What a phone would show for these frames. */
+/** Gives what a phone would show for these frames. A counted gap stands as one `SKIPPED` for each of its lines. */
 export function shown(frames: AnyFrame[]): string[] {
-  return frames.flatMap((frame) => (frame.type === 'gap' ? [GAP] : (frame.lines ?? [])));
+  const gapLines = ({ dropped }: AnyFrame): string[] => (dropped ? Array(dropped).fill(SKIPPED) : [GAP]);
+  const linesOf = (type: string): string[] =>
+    frames.flatMap((frame) =>
+      frame.type === type ? frame.lines : frame.type === 'gap' && type === 'lines' ? gapLines(frame) : [],
+    );
+  return [...linesOf('earlier'), ...linesOf('lines')];
 }
 
 export function lastCursor(frames: AnyFrame[]): string | undefined {

@@ -1,11 +1,14 @@
-import { HISTORY_LINES } from '../heroku/logs/connection.ts';
+import type { LogsQuery } from '@heroku-management/contract';
+import { HISTORY_LINES } from '../heroku/logs/logSessions.ts';
+import { fromCursor, placeAfter, RecentLineHashes, START, type Place } from './cursor.ts';
+import { CursorSearch } from './CursorSearch.ts';
 import type { Outbox } from './Outbox.ts';
 import type { Handover } from './RenewalOverlap.ts';
-import type { Place } from './cursor.ts';
-import { CursorSearch, type Join } from './CursorSearch.ts';
-import { RecentLineHashes } from './RecentLineHashes.ts';
+import type { LogTiming } from './timing.ts';
 
-/** A log that never pauses still has to be shown, so a search ends after this many settling times. */
+export const OPENING_LINES = 100;
+
+/** A log that never pauses still has to be shown, so a search ends after this many times the pause that it waits for. */
 const LONGEST_SEARCH = 3;
 
 /** Makes one run of lines out of many connections, with a gap wherever it cannot prove a join. */
@@ -14,78 +17,118 @@ export class ConnectionJoiner {
   delivered = 0;
   hashes = new RecentLineHashes();
   readonly #outbox: Outbox;
-  readonly #settleMs: number;
-  /** The cursor's place, until a connection has been joined to it. */
-  #start?: Place;
-  #resumed = false;
-  #search?: CursorSearch;
-  #quiet?: NodeJS.Timeout;
+  readonly #timing: LogTiming;
+  /** What the client asked for, until that has been answered. */
+  #query?: LogsQuery;
+  #search?: { search: CursorSearch; pauseMs: number; finish: () => Promise<void> | undefined };
+  #pause?: NodeJS.Timeout;
   #limit?: NodeJS.Timeout;
 
-  constructor(outbox: Outbox, settleMs: number) {
+  constructor(outbox: Outbox, timing: LogTiming, query: LogsQuery) {
     this.#outbox = outbox;
-    this.#settleMs = settleMs;
+    this.#timing = timing;
+    this.#query = query;
   }
 
-  /** For the first connection of a socket that goes on from another. */
-  resumeAt(place: Place, history: boolean): void {
-    this.#resumed = true;
-    this.#start = place;
-    this.rejoin(history, 0);
+  /** Prepares for the socket's first connection. */
+  start(history: boolean): void {
+    if (this.#query?.after !== undefined) this.rejoin(history, 0);
+    else if (this.#query?.earlier !== undefined && history) this.#openOnWholeHistory();
+    else this.#sendEarlier([]);
   }
 
-  /** For a new connection. The old one may have run `ahead` of the new one's history by so many lines. */
+  /** Prepares for a later connection. The old one may have run `ahead` of the new one's history by so many lines. */
   rejoin(history: boolean, ahead: number): void {
     this.suspend();
-    if (!history) this.#join({ gap: true, lines: [], hashes: new RecentLineHashes() });
-    else if (this.#resumed || this.delivered > 0) this.#seek(HISTORY_LINES + ahead);
+    const after = this.#query?.after;
+    const place = after === undefined ? placeAfter(this.hashes.all) : fromCursor(after);
+    // All that follows an empty log is sent as new lines, and nothing can be placed before a gap of unknown size.
+    if (place === START || !history) this.#sendEarlier([]);
+    if (history) this.#seek(place, HISTORY_LINES + ahead);
+    else void this.#join([], 0, false);
   }
 
-  /** For a new connection that was read beside the old one. */
+  /** Switches to a connection that was read beside the old one. */
   takeOver({ held, seen }: Handover, ahead: number): void {
     this.suspend();
-    if (seen === 'seek') this.#seek(ahead);
+    if (seen === 'seek') this.#seek(placeAfter(this.hashes.all), ahead);
     else if (seen === 'unknown') this.rejoin(false, 0);
     void this.accept(typeof seen === 'number' ? held.slice(seen) : held);
   }
 
   accept(lines: string[]): Promise<void> | undefined {
     if (lines.length === 0) return undefined;
-    if (!this.#search) {
-      for (const line of lines) this.hashes.add(line);
-      return this.#deliver(lines);
-    }
-    const join = this.#search.read(lines);
-    if (join) return this.#join(join);
-    // Nothing marks the end of a history, so one shorter than the most is known only by the pause after it.
-    const search = this.#search;
-    const giveUp = (): void => void this.#join(search.giveUp());
-    this.#quiet = this.#quiet?.refresh() ?? setTimeout(giveUp, this.#settleMs);
-    this.#limit ??= setTimeout(giveUp, LONGEST_SEARCH * this.#settleMs);
+    if (!this.#search) return this.#deliver(lines);
+
+    const { search, pauseMs, finish } = this.#search;
+    search.read(lines);
+    if (search.isOver) return finish();
+    // Nothing marks the end of a history, so one that is not full is known only by the pause after it.
+    clearTimeout(this.#pause);
+    this.#pause = setTimeout(finish, pauseMs);
+    this.#limit ??= setTimeout(finish, LONGEST_SEARCH * pauseMs);
     return undefined;
   }
 
-  /** A search that its connection does not outlive proves nothing. The next connection starts it again. */
+  /** A search proves nothing once its connection has ended, so the next connection starts it again. */
   suspend(): void {
-    clearTimeout(this.#quiet);
+    clearTimeout(this.#pause);
     clearTimeout(this.#limit);
-    this.#search = this.#quiet = this.#limit = undefined;
+    this.#search = this.#pause = this.#limit = undefined;
   }
 
-  #seek(reach: number): void {
-    this.#search = new CursorSearch(this.#start ?? this.hashes.place(), reach);
+  /** Reads the whole history, and sends its newest lines ahead of the rest. */
+  #openOnWholeHistory(): void {
+    const search = new CursorSearch(START, HISTORY_LINES);
+    const finish = (): Promise<void> | undefined => {
+      const earlier = search.lines.slice(0, -OPENING_LINES);
+      const wait = this.#join(search.lines, earlier.length, true);
+      this.#sendEarlier(earlier);
+      return wait;
+    };
+    this.#search = { search, finish, pauseMs: this.#timing.openingMs };
+    // An empty log never sends a line to start the pause.
+    this.#pause = setTimeout(finish, this.#timing.settleMs);
   }
 
-  #join({ gap, lines, hashes }: Join): Promise<void> | undefined {
+  #seek(place: Place, reach: number): void {
+    const search = new CursorSearch(place, reach);
+    const finish = (): Promise<void> | undefined => {
+      const { lines, seen, isExact } = search;
+      const wait = this.#join(lines, seen, isExact);
+      if (this.#query) this.#sendEarlier(linesBeforeClient(lines.slice(0, seen), this.#query));
+      return wait;
+    };
+    this.#search = { search, finish, pauseMs: this.#timing.settleMs };
+  }
+
+  #join(lines: string[], seen: number, isExact: boolean): Promise<void> | undefined {
     this.suspend();
-    this.#start = undefined;
-    if (gap) this.#outbox.gap();
-    this.hashes = hashes;
-    return this.#deliver(lines);
+    if (!isExact) this.#outbox.addGap();
+    this.hashes = new RecentLineHashes();
+    this.hashes.add(lines.slice(0, seen));
+    return this.#deliver(lines.slice(seen));
+  }
+
+  #sendEarlier(lines: string[]): void {
+    if (this.#query?.earlier !== undefined) this.#outbox.addEarlier(lines);
+    this.#query = undefined;
   }
 
   #deliver(lines: string[]): Promise<void> | undefined {
     this.delivered += lines.length;
-    return this.#outbox.push(lines, this.hashes);
+    this.hashes.add(lines);
+    return this.#outbox.addLines(lines, this.hashes.all);
   }
+}
+
+/** Takes a history that ends with the client's last line, and gives the part before the client's first line. */
+function linesBeforeClient(history: string[], { earlier = 0, before = '' }: LogsQuery): string[] {
+  const expected = history.length - earlier;
+  let first: number | undefined;
+  history.forEach((line, index) => {
+    const isNearer = first === undefined || Math.abs(index - expected) < Math.abs(first - expected);
+    if (isNearer && line.startsWith(before)) first = index;
+  });
+  return history.slice(0, expected > 0 ? (first ?? 0) : 0);
 }

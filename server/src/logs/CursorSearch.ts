@@ -1,52 +1,47 @@
-import { LineQueue, MOST_HELD } from './lineQueue.ts';
-import type { Place } from './cursor.ts';
-import { RecentLineHashes } from './RecentLineHashes.ts';
+import { endsAt, RecentLineHashes, START, type Place } from './cursor.ts';
 
-/** Where a new connection takes up from the last. */
-export interface Join {
-  /** Lines may be missing or repeated at the join. */
-  gap: boolean;
-  /** What follows the join, of the lines read so far. */
-  lines: string[];
-  /** Everything read so far, on both sides of the join. */
-  hashes: RecentLineHashes;
-}
+/** Heroku's longest history is 15 MB, so a stream that needs more than this to reach its end is not following the rules. */
+const MOST_HELD_BYTES = 16 * 1024 * 1024;
 
 /** Reads the start of a new connection, looking for the place where the last one stopped. */
 export class CursorSearch {
-  #place: Place;
-  #linesLeft: number;
-  #hashes = new RecentLineHashes();
-  #held = new LineQueue();
-  #passedLastLine = false;
+  /** Every line that has been read. */
+  readonly lines: string[] = [];
+  /** How many of those lines the client already has, as far as is known. */
+  seen = 0;
+  #found = false;
+  #bytes = 0;
+  readonly #place: Place;
+  readonly #reach: number;
+  readonly #hashes = new RecentLineHashes();
 
   /** If the place is there at all, it is within the first `reach` lines. */
   constructor(place: Place, reach: number) {
     this.#place = place;
-    this.#linesLeft = reach;
+    this.#reach = reach;
   }
 
-  read(lines: readonly string[]): Join | undefined {
-    let unseenFrom = 0;
-    let found = false;
-    for (const [index, line] of lines.entries()) {
-      this.#hashes.add(line);
-      if (found || this.#linesLeft-- <= 0) continue;
-      found = this.#hashes.isAt(this.#place);
-      // Should the place not be found, the reader is still spared the lines up to its last one.
-      if (found || (!this.#passedLastLine && this.#hashes.endsOnLastLineOf(this.#place))) {
-        this.#passedLastLine = true;
-        this.#held.take();
-        unseenFrom = index + 1;
-      }
+  get isOver(): boolean {
+    return this.#found || this.lines.length >= this.#reach || this.#bytes > MOST_HELD_BYTES;
+  }
+
+  /** Whether no line is missing or repeated at the join. A history that is not full still has the log's start. */
+  get isExact(): boolean {
+    return this.#place === START ? !this.isOver : this.#found;
+  }
+
+  read(lines: readonly string[]): void {
+    this.#hashes.add(lines);
+    const hashes = this.#hashes.all;
+    let end = hashes.length - lines.length;
+    for (const line of lines) {
+      const isLastLine = hashes[end++] === this.#place.lastLine && this.#place !== START && !this.isOver;
+      this.lines.push(line);
+      this.#bytes += line.length;
+      if (!isLastLine) continue;
+      this.#found = endsAt(hashes.subarray(0, end), this.#place);
+      // If the place is never found, the client is still spared the lines up to the first that equals its last one.
+      if (this.#found || this.seen === 0) this.seen = this.lines.length;
     }
-    if (found) return { gap: false, lines: lines.slice(unseenFrom), hashes: this.#hashes };
-    this.#held.push(lines.slice(unseenFrom));
-    this.#held.trimTo(MOST_HELD);
-    return this.#linesLeft <= 0 ? this.giveUp() : undefined;
-  }
-
-  giveUp(): Join {
-    return { gap: true, lines: this.#held.take(), hashes: this.#hashes };
   }
 }

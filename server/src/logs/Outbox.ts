@@ -1,106 +1,113 @@
 import type { LogFrame } from '@heroku-management/contract';
-import { LineQueue } from './lineQueue.ts';
-import { toCursor } from './cursor.ts';
+import { forSending } from '../byteText.ts';
+import type { FrameSocket } from '../http/frameSocket.ts';
+import { SendWindow } from '../http/SendWindow.ts';
 import type { LogTiming } from './timing.ts';
-import type { RecentLineHashes } from './RecentLineHashes.ts';
+import { UnsentLines } from './UnsentLines.ts';
 
-const FRAME_SIZE = 128 * 1024;
-const MOST_UNSENT = 256 * 1024;
+/** With this much unsent, Heroku's stream is made to wait, unless the link is full and lines are skipped instead. */
+const MOST_UNSENT_BYTES = 4 * 1024 * 1024;
 
-/** Sends a frame, and calls back once it has left the process. */
-export type SendFrame = (frame: LogFrame, sent?: () => void) => void;
+/** This much is sent without waiting for the rest of its batch. */
+const BATCH_BYTES = 128 * 1024;
 
-/**
- * Batches lines into frames at the pace of the phone. A burst makes Heroku's stream wait, so it loses nothing.
- * A phone that stays behind gets a gap and the newest lines.
- */
+/** The first 100 lines of a usual log fit in this much, so they need not wait for the link to be measured. */
+const OPENING_BYTES = 32 * 1024;
+
+export type LogSocket = Pick<FrameSocket<LogFrame>, 'send' | 'sendJson' | 'ping' | 'signal' | 'onClose'>;
+
+/** Sends one socket's lines in frames, as fast as the phone's link takes them. */
 export class Outbox {
-  #send: SendFrame;
-  #timing: LogTiming;
-  #queue = new LineQueue();
-  #hashes?: RecentLineHashes;
-  #unsent = 0;
-  #gap?: { dropped?: number };
+  readonly #socket: LogSocket;
+  readonly #timing: LogTiming;
+  readonly #window: SendWindow;
+  readonly #unsent = new UnsentLines();
+  readonly #readyAt = performance.now();
+  readonly #idle: NodeJS.Timeout;
+  #earlier?: string[];
   #batchTimer?: NodeJS.Timeout;
-  #waiter?: { resolve: () => void; timer: NodeJS.Timeout };
-  #shedding = false;
+  #room?: PromiseWithResolvers<void>;
 
-  constructor(send: SendFrame, timing: LogTiming) {
-    this.#send = send;
+  /** Sends the `ready` frame, from which every `asOf` is counted. */
+  constructor(socket: LogSocket, timing: LogTiming, history: boolean) {
+    this.#socket = socket;
     this.#timing = timing;
-  }
-
-  /** `hashes` ends with these lines. Where a promise comes back, read no more until it resolves. */
-  push(lines: readonly string[], hashes: RecentLineHashes): Promise<void> | undefined {
-    if (lines.length === 0) return undefined;
-    this.#queue.push(lines);
-    this.#hashes = hashes;
-    if (this.#shedding) this.#shed(FRAME_SIZE);
-    this.#sendIfDue();
-    return this.#shedding || this.#queue.size < FRAME_SIZE ? undefined : this.#waitForRoom();
-  }
-
-  gap(): void {
-    if (this.#shedding) this.#queue.take();
-    else if (this.#queue.lines.length > 0) this.flush();
-    this.#gap = {};
-    if (!this.#shedding) this.flush();
-  }
-
-  flush(): void {
-    if (this.#gap) this.#send({ type: 'gap', ...this.#gap });
-    this.#gap = undefined;
-    if (!this.#hashes || this.#queue.lines.length === 0) return;
-
-    const { size } = this.#queue;
-    this.#unsent += size;
-    this.#send({ type: 'lines', lines: this.#queue.take(), cursor: toCursor(this.#hashes.place()) }, () => {
-      this.#unsent -= size;
-      this.#sendIfDue();
+    socket.send({ type: 'ready', history });
+    this.#window = new SendWindow(socket, {
+      queueMs: timing.linkQueueMs,
+      smallestBytes: OPENING_BYTES,
+      onRoom: () => this.#sendWhatFits(),
     });
-    clearTimeout(this.#batchTimer);
-    this.#batchTimer = setTimeout(() => {
-      this.#batchTimer = undefined;
-      this.#sendIfDue();
-    }, this.#timing.batchMs);
-  }
-
-  close(): void {
-    this.#queue.take();
-    this.#gap = undefined;
-    clearTimeout(this.#batchTimer);
-    this.#stopWaiting();
-  }
-
-  /** The first line after a quiet spell goes at once. */
-  #sendIfDue(): void {
-    if (this.#unsent >= MOST_UNSENT) return;
-    if (!this.#batchTimer || this.#shedding || this.#queue.size >= FRAME_SIZE) this.flush();
-    this.#shedding = false;
-    this.#stopWaiting();
-  }
-
-  #shed(size: number): void {
-    const count = this.#queue.trimTo(size);
-    if (count === 0) return;
-    this.#gap ??= { dropped: 0 };
-    if (this.#gap.dropped !== undefined) this.#gap.dropped += count;
-  }
-
-  #waitForRoom(): Promise<void> {
-    this.#stopWaiting();
-    return new Promise((resolve) => {
-      const timer = setTimeout(() => {
-        this.#shedding = true;
-        this.#stopWaiting();
-      }, this.#timing.patienceMs);
-      this.#waiter = { resolve, timer };
+    this.#idle = setTimeout(() => this.#send({ type: 'ping' }), timing.idleMs);
+    socket.onClose(() => {
+      [this.#idle, this.#batchTimer].forEach(clearTimeout);
+      this.#room?.resolve();
     });
   }
 
-  #stopWaiting(): void {
-    clearTimeout(this.#waiter?.timer);
-    this.#waiter?.resolve();
-    this.#waiter = undefined;
+  /** `hashes` ends with the hashes of these lines. If a promise comes back, read no more until it resolves. */
+  addLines(lines: readonly string[], hashes: Uint32Array): Promise<void> | undefined {
+    this.#unsent.addLines(lines, hashes);
+    this.#sendWhatFits();
+    if (this.#unsent.bytes <= MOST_UNSENT_BYTES || this.#socket.signal.aborted) return undefined;
+    return (this.#room ??= Promise.withResolvers()).promise;
+  }
+
+  addGap(): void {
+    this.#unsent.addGap();
+    this.#sendWhatFits();
+  }
+
+  /** Earlier history is never skipped, and takes only the room that new lines leave. */
+  addEarlier(lines: string[]): void {
+    this.#earlier = lines;
+    this.#sendWhatFits();
+  }
+
+  #sendWhatFits(): void {
+    if (this.#socket.signal.aborted) return;
+    const [window, unsent] = [this.#window, this.#unsent];
+    // Lines are skipped as late as possible, since the link may recover first.
+    if (window.isLinkFull && (window.hasRoom || unsent.bytes > MOST_UNSENT_BYTES)) {
+      const deadline = performance.now() - this.#timing.patienceMs - window.roundTripMs;
+      unsent.skipOverdue(deadline, MOST_UNSENT_BYTES / 2, Math.min(window.size, MOST_UNSENT_BYTES / 8));
+    }
+
+    // The first line after a quiet spell goes at once, and so does a backlog.
+    const isDue = !this.#batchTimer || unsent.bytes >= Math.min(BATCH_BYTES, window.size);
+    while (isDue && window.hasRoom && unsent.oldestReadAt !== undefined) {
+      this.#send(unsent.takeFrame(window.frameBytes));
+      this.#batchTimer = this.#batchTimer?.refresh() ?? setTimeout(this.#endBatch, this.#timing.batchMs);
+    }
+    while (this.#earlier && window.hasRoom && unsent.bytes < window.frameBytes)
+      this.#sendEarlier(this.#earlier);
+
+    if (unsent.bytes > MOST_UNSENT_BYTES) return;
+    this.#room?.resolve();
+    this.#room = undefined;
+  }
+
+  readonly #endBatch = (): void => {
+    this.#batchTimer = undefined;
+    this.#sendWhatFits();
+  };
+
+  #sendEarlier(earlier: string[]): void {
+    let bytes = 0;
+    const last = earlier.findIndex((line) => (bytes += line.length) >= this.#window.frameBytes);
+    const lines = earlier.splice(0, last < 0 ? Infinity : last + 1);
+    if (earlier.length === 0) this.#earlier = undefined;
+    this.#send({ type: 'earlier', lines, done: earlier.length === 0 });
+  }
+
+  #send(frame: LogFrame): void {
+    if (frame.type === 'lines' || frame.type === 'ping') {
+      frame.asOf = Math.round((this.#unsent.oldestReadAt ?? performance.now()) - this.#readyAt);
+      this.#idle.refresh();
+    }
+    // Lines are UTF-8 bytes already, which JSON's escaping leaves alone.
+    const json = JSON.stringify(frame);
+    this.#socket.sendJson(forSending(json));
+    this.#window.add(json.length);
   }
 }

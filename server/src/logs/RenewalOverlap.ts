@@ -1,11 +1,12 @@
-import { LineQueue, MOST_HELD } from './lineQueue.ts';
+import { hashOf, placeAfter, type RecentLineHashes } from './cursor.ts';
 import type { LogTiming } from './timing.ts';
-import type { RecentLineHashes } from './RecentLineHashes.ts';
+
+const MOST_HELD_BYTES = 2 * 1024 * 1024;
 
 export interface Handover {
   /** What the new connection has sent so far. */
   held: string[];
-  /** How many of those the reader already has: `seek` to search for the place, `unknown` if there is no telling. */
+  /** How many of those the client already has, `seek` to search for the place, or `unknown` if there is no telling. */
   seen: number | 'seek' | 'unknown';
 }
 
@@ -15,82 +16,77 @@ export interface Handover {
  */
 export class RenewalOverlap {
   #onDone?: (handover: Handover) => void;
-  #hashes: RecentLineHashes;
-  #timing: LogTiming;
-  #held = new LineQueue();
-  #oldIsAlive = false;
+  readonly #oldHashes: RecentLineHashes;
+  readonly #timing: LogTiming;
+  readonly #held: string[] = [];
+  #heldBytes = 0;
+  #oldHasEnded = false;
   #oldLastLineAt = -Infinity;
   #settle?: NodeJS.Timeout;
-  #limit: NodeJS.Timeout;
+  readonly #limit: NodeJS.Timeout;
 
-  /** `hashes` is the old connection's, and goes on growing. */
-  constructor(hashes: RecentLineHashes, timing: LogTiming, onDone: (handover: Handover) => void) {
-    this.#hashes = hashes;
+  /** The old connection's hashes go on growing while the two overlap. */
+  constructor(oldHashes: RecentLineHashes, timing: LogTiming, onDone: (handover: Handover) => void) {
+    this.#oldHashes = oldHashes;
     this.#timing = timing;
     this.#onDone = onDone;
-    // The next renewal waits for this one. By this time a connection that works has shown it.
-    this.#limit = setTimeout(() => this.finish(), timing.stallMs);
+    this.#limit = setTimeout(() => this.finish(), timing.overlapMs);
   }
 
   oldSent(lines: readonly string[]): void {
-    this.#oldIsAlive = true;
-    if (lines.length > 0) {
-      this.#oldLastLineAt = performance.now();
-      this.#settle?.refresh();
-    }
+    if (lines.length === 0) return;
+    this.#oldLastLineAt = performance.now();
+    this.#settle?.refresh();
     this.#check();
   }
 
   newSent(lines: readonly string[]): void {
-    if (lines.length === 0) return;
-    if (this.#held.lines.length === 0) this.#settle?.refresh();
-    this.#held.push(lines);
-    if (this.#held.size > MOST_HELD) this.finish();
+    for (const line of lines) {
+      this.#held.push(line);
+      this.#heldBytes += line.length;
+    }
+    if (this.#heldBytes > MOST_HELD_BYTES) this.finish();
     else this.#check();
   }
 
   oldEnded(): void {
-    if (!this.#onDone) return;
-    clearTimeout(this.#settle);
-    this.#settle = setTimeout(() => this.finish(), this.#timing.settleMs);
+    this.#oldHasEnded = true;
+    this.#finishOnceSettled();
   }
 
   finish(): void {
-    if (!this.#onDone) return;
-    const held = this.#held.lines;
-    const seen = held.findLastIndex((_, index) => this.#isOldEnding(held, index + 1)) + 1;
-    const nothingToMiss = held.length === 0 && this.#oldIsAlive && this.#oldIsQuiet;
-    this.#resolve({ held, seen: seen > 0 || nothingToMiss ? seen : 'unknown' });
+    const held = this.#held.map(hashOf);
+    const old = this.#oldHashes.all;
+    const oldEndsWith = (count: number): boolean =>
+      held[count - 1] === old.at(-1) &&
+      held.slice(0, count).every((hash, index) => old[old.length - count + index] === hash);
+    const seen = held.findLastIndex((_, index) => oldEndsWith(index + 1)) + 1;
+
+    // A line that the new connection has not sent in half of the overlap was written before that one started.
+    const oldIsQuiet = performance.now() - this.#oldLastLineAt >= this.#timing.overlapMs / 2;
+    const nothingToMiss = held.length === 0 && oldIsQuiet && !this.#oldHasEnded;
+    this.#handOver(seen > 0 || nothingToMiss ? seen : 'unknown');
   }
 
-  /** A line that the new connection has not sent in all this time was written before it opened. */
-  get #oldIsQuiet(): boolean {
-    return performance.now() - this.#oldLastLineAt >= this.#timing.stallMs / 2;
+  /** The old connection's place can be searched for once all the lines that it spans have come after the new one's first. */
+  #check(): void {
+    if (this.#held[0] === undefined) return;
+    const old = this.#oldHashes.all;
+    const first = old.lastIndexOf(hashOf(this.#held[0]));
+    const { span } = placeAfter(old);
+    if (first >= 0 && span > 0 && old.length - first >= span) this.#handOver('seek');
+    else this.#finishOnceSettled();
   }
 
-  #resolve(handover: Handover): void {
+  #finishOnceSettled(): void {
+    if (this.#onDone) this.#settle ??= setTimeout(() => this.finish(), this.#timing.settleMs);
+  }
+
+  #handOver(seen: Handover['seen']): void {
     clearTimeout(this.#settle);
     clearTimeout(this.#limit);
     const onDone = this.#onDone;
     this.#onDone = undefined;
-    this.#held = new LineQueue();
-    onDone?.(handover);
-  }
-
-  #isOldEnding(held: string[], count: number): boolean {
-    return this.#hashes.linesSince(held[count - 1]!) === 1 && this.#hashes.endsWith(held.slice(0, count));
-  }
-
-  #check(): void {
-    const held = this.#held.lines;
-    const { span } = this.#hashes.place();
-    if (held[0] !== undefined && span > 0 && this.#hashes.linesSince(held[0]) >= span) {
-      this.#resolve({ held, seen: 'seek' });
-      return;
-    }
-    this.#settle ??= setTimeout(() => {
-      // Lines that only the old one has sent may still be on their way through the new one.
-      if (this.#oldIsQuiet || this.#held.lines.length > 0) this.finish();
-    }, this.#timing.settleMs);
+    onDone?.({ held: this.#held.splice(0), seen });
   }
 }

@@ -1,11 +1,14 @@
-import type { LinesListener, LogConnection, OpenLog } from '../heroku/logs/connection.ts';
+import { ApiError } from '../errors.ts';
+import type { LinesListener, LogConnection, OpenLog } from '../heroku/logs/logSessions.ts';
 
-/** One of the connections that, end to end, make up a phone's stream. */
+/** One connection to Heroku's log. It closes itself if it stalls, and its listener can be changed. */
 export class UpstreamConnection {
   readonly history: boolean;
-  #connection: LogConnection;
-  #closer: AbortController;
-  #stallMs: number;
+  /** Why Heroku would not send the stream, if it said so only after the connection counted as open. */
+  refusal?: ApiError;
+  readonly #connection: LogConnection;
+  readonly #closer: AbortController;
+  readonly #stallMs: number;
   #listener?: LinesListener;
   #ended?: Promise<void>;
 
@@ -16,11 +19,8 @@ export class UpstreamConnection {
     signal: AbortSignal,
   ): Promise<UpstreamConnection> {
     const closer = new AbortController();
-    return new UpstreamConnection(
-      await open(historyLines, AbortSignal.any([signal, closer.signal])),
-      closer,
-      stallMs,
-    );
+    const connection = await open(historyLines, AbortSignal.any([signal, closer.signal]));
+    return new UpstreamConnection(connection, closer, stallMs);
   }
 
   constructor(connection: LogConnection, closer: AbortController, stallMs: number) {
@@ -44,16 +44,26 @@ export class UpstreamConnection {
     this.#closer.abort();
   }
 
+  /** Heroku promises no heartbeats, so silence is a stall only once there has been one, and only if it is unusual. */
   async #read(): Promise<void> {
-    const stall = setTimeout(() => this.close(), this.#stallMs);
+    let stall: NodeJS.Timeout | undefined;
+    let stallMs = this.#stallMs;
+    let heardAt = performance.now();
     try {
       await this.#connection.read((lines) => {
         if (this.isClosed) return undefined;
-        stall.refresh();
+        const silenceMs = performance.now() - heardAt;
+        heardAt += silenceMs;
+        if (lines.length === 0) {
+          clearTimeout(stall);
+          stallMs = Math.max(stallMs, 2 * silenceMs);
+          stall = setTimeout(() => this.close(), stallMs);
+        } else stall?.refresh();
         return this.#listener?.(lines);
       });
-    } catch {
-      // A break is mended in the same way as an end.
+    } catch (error) {
+      // Any other break is mended in the same way as an end.
+      if (error instanceof ApiError && !this.isClosed) this.refusal = error;
     } finally {
       clearTimeout(stall);
       this.close();

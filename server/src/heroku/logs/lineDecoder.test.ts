@@ -9,7 +9,7 @@ const strictUtf8 = new TextDecoder('utf-8', { fatal: true, ignoreBOM: true });
 function decode(contentType, ...chunks) {
   const decoder = createLineDecoder(contentType);
   return chunks
-    .flatMap((chunk) => decoder(Buffer.from(chunk).toString('latin1')))
+    .flatMap((chunk) => decoder(Buffer.from(chunk).toString('latin1')) ?? [])
     .map((line) => strictUtf8.decode(Buffer.from(line, 'latin1')));
 }
 
@@ -68,6 +68,20 @@ test('splits an event of several lines, with either line end, and skips events w
 
 test('takes lines from message events only, as Heroku’s CLI does', () => {
   expect(decode(SSE, 'event: ping\ndata: 17\n\nevent: message\ndata: a\n\ndata: b\n\n')).toEqual(['a', 'b']);
+});
+
+test.each([
+  [PLAIN, '\0'],
+  [SSE, ':\n\n'],
+  [SSE, 'event: ping\ndata:\n\n'],
+])('tells a heartbeat from a greeting and from part of a line (%s, %j)', (contentType, heartbeat) => {
+  const decoder = createLineDecoder(contentType);
+  expect([heartbeat, heartbeat, 'data: on'].map(decoder)).toEqual([undefined, [], undefined]);
+});
+
+test('reads either format under a wrong content type', () => {
+  expect(decode('text/html', 'one\ndata: two\n')).toEqual(['one', 'data: two']);
+  expect(decode('text/html', 'i', 'd: 1\ndata: one\n\n')).toEqual(['one']);
 });
 
 test('refuses an event that never ends', () => {

@@ -1,13 +1,33 @@
-import { Agent } from 'undici';
+import { once } from 'node:events';
+import http, { type IncomingMessage } from 'node:http';
+import https from 'node:https';
+import { setTimeout as sleep } from 'node:timers/promises';
 import * as z from 'zod';
 import { ApiError } from '../../errors.ts';
 import { getAppRuntime } from '../apps.ts';
 import { herokuPath, type HerokuClient } from '../client.ts';
 import { HerokuRefusal } from '../errors.ts';
-import { pacedConnector } from '../pacedConnector.ts';
 import { checkHerokuUrl } from '../urls.ts';
-import type { LogConnection, OpenLog } from './connection.ts';
 import { createLineDecoder } from './lineDecoder.ts';
+
+/** How many lines Heroku keeps, for the apps that have a history. */
+export const HISTORY_LINES = 1500;
+
+/** On a stream with no heartbeats, only TCP's own probes can show that the other end has gone. */
+const KEEP_ALIVE_MS = 15_000;
+
+/** Takes whole lines, or an empty array for a heartbeat. If it returns a promise, reading waits for that. */
+export type LinesListener = (lines: string[]) => Promise<void> | void;
+
+/** One connection to an app's log. It carries the history and then the live lines, with no mark between them. */
+export interface LogConnection {
+  history: boolean;
+  /** Settles when the connection ends or breaks. It rejects with an `ApiError` if Heroku refuses the stream late. */
+  read(listener: LinesListener): Promise<void>;
+}
+
+/** Connects to one app's log, asking for so many lines of history. The signal closes the connection. */
+export type OpenLog = (historyLines: number, signal: AbortSignal) => Promise<LogConnection>;
 
 const WireLogSession = z.object({ logplex_url: z.string() });
 
@@ -15,19 +35,24 @@ const WireLogSession = z.object({ logplex_url: z.string() });
 export class LogSessions {
   readonly #apiUrl: string;
   readonly #deadlineMs: number;
-  readonly #agent: Agent;
+  readonly #firSetupMs: number;
+  /** An app never changes its generation, so that call is made once for each id. A name can pass to another app. */
+  readonly #historyById = new Map<string, boolean>();
 
-  constructor(apiUrl: string, deadlineMs: number) {
+  constructor(apiUrl: string, deadlineMs: number, firSetupMs: number) {
     this.#apiUrl = apiUrl;
     this.#deadlineMs = deadlineMs;
-    this.#agent = new Agent({ connect: pacedConnector(deadlineMs), bodyTimeout: 0 });
+    this.#firSetupMs = firSetupMs;
   }
 
   forApp(heroku: HerokuClient, app: string): OpenLog {
-    let history: boolean | undefined;
+    let history = this.#historyById.get(app);
 
-    const learnHistory = async (client: HerokuClient): Promise<boolean> =>
-      (history ??= (await getAppRuntime(client, app)).generation !== 'fir');
+    const learnHistory = async (client: HerokuClient): Promise<boolean> => {
+      history ??= (await getAppRuntime(client, app)).generation !== 'fir';
+      if (z.guid().safeParse(app).success) this.#historyById.set(app, history);
+      return history;
+    };
 
     return async (lines, signal) => {
       const giveUpAt = Date.now() + this.#deadlineMs;
@@ -38,7 +63,7 @@ export class LogSessions {
           WireLogSession,
         );
 
-      // The generation is asked for alongside, to save a round trip. Should Fir refuse Cedar's options, it is asked again.
+      // Both calls go at once, which saves a round trip. If Fir refuses Cedar's options, it is asked without them.
       const hasHistory = learnHistory(client);
       const session =
         history === false
@@ -49,41 +74,61 @@ export class LogSessions {
               return create({});
             });
       const [{ logplex_url }, keepsHistory] = await Promise.all([session, hasHistory]);
-      return { history: keepsHistory, read: await this.#connect(logplex_url, giveUpAt - Date.now(), signal) };
+      const url = checkHerokuUrl(logplex_url, 'https:', this.#apiUrl);
+      return this.#connect(url, keepsHistory, giveUpAt - Date.now(), signal);
     };
   }
 
-  close(): Promise<void> {
-    return this.#agent.destroy();
-  }
-
-  /** The address is its own secret, and gets no token. No status from it says anything of the session. */
-  async #connect(address: string, limitMs: number, signal: AbortSignal): Promise<LogConnection['read']> {
-    const url = checkHerokuUrl(address, 'https:', this.#apiUrl);
-    const { statusCode, headers, body } = await this.#agent
-      .request({
-        origin: url.origin,
-        path: url.pathname + url.search,
-        method: 'GET',
-        headers: { accept: 'text/event-stream', 'user-agent': 'heroku-management' },
-        headersTimeout: Math.max(1, limitMs),
-        signal,
-      })
-      .catch(({ code }: NodeJS.ErrnoException) => {
-        throw code?.endsWith('_TIMEOUT')
-          ? new ApiError('timeout', 'Heroku’s log stream did not answer in time.')
-          : new ApiError('platform_unavailable', 'The backend cannot connect to Heroku’s log stream.');
+  /** The address is its own secret, so the request carries no token. */
+  async #connect(url: URL, history: boolean, limitMs: number, signal: AbortSignal): Promise<LogConnection> {
+    const request = (url.protocol === 'https:' ? https : http).get(url, {
+      agent: false,
+      headers: { accept: 'text/event-stream', 'user-agent': 'heroku-management' },
+      signal,
+    });
+    request.setSocketKeepAlive(true, KEEP_ALIVE_MS);
+    const answer = new Promise<IncomingMessage>((resolve, reject) => {
+      request.on('error', (error) => reject(error instanceof ApiError ? error : cannotConnect()));
+      request.on('response', (response) => {
+        if (response.statusCode === 200) resolve(response);
+        else request.destroy(refusal(response.statusCode));
       });
-    // Closing a body that nobody reads yet raises an error on it.
-    body.on('error', () => {});
-    const contentType = String(headers['content-type']);
-    if (statusCode !== 200 || contentType.startsWith('text/html')) {
-      body.destroy();
-      throw new ApiError('platform_unavailable', `Heroku did not open the log stream (HTTP ${statusCode}).`);
-    }
-    const decode = createLineDecoder(contentType);
-    return async (listener) => {
-      for await (const chunk of body.setEncoding('latin1')) await listener(decode(chunk));
+    });
+
+    const deadline = setTimeout(
+      () => request.destroy(new ApiError('timeout', 'Heroku’s log stream did not answer in time.')),
+      limitMs,
+    );
+    // Fir may send no headers before its first line, so a quiet stream counts as open once it has had time to start.
+    const startedOnFir = (): Promise<void> =>
+      once(request, 'finish').then(() => sleep(this.#firSetupMs, undefined, { signal }));
+    await Promise.race(history ? [answer] : [answer, startedOnFir().catch(() => answer)]).finally(() =>
+      clearTimeout(deadline),
+    );
+
+    return {
+      history,
+      async read(listener) {
+        const response = await answer;
+        const decode = createLineDecoder(String(response.headers['content-type']));
+        for await (const chunk of response.setEncoding('latin1')) {
+          const lines = decode(chunk);
+          if (lines) await listener(lines);
+        }
+      },
     };
   }
+}
+
+const cannotConnect = (): ApiError =>
+  new ApiError('platform_unavailable', 'The backend cannot connect to Heroku’s log stream.');
+
+/** The log host does not know the user, so no status from it says anything about the user's session or rights. */
+function refusal(status: number | undefined): ApiError {
+  return status === 403
+    ? new ApiError(
+        'refused',
+        'Heroku refused the backend’s IP address. Add it to the trusted IP ranges of this app’s space.',
+      )
+    : new ApiError('platform_unavailable', `Heroku did not open the log stream (HTTP ${status}).`);
 }

@@ -1,9 +1,9 @@
 import { PassThrough } from 'node:stream';
 import { expect, onTestFinished, test } from 'vitest';
-import { LogFollower } from './LogFollower.ts';
+import { followLog } from './followLog.ts';
 import { defaultLogTiming } from './timing.ts';
 
-const timing = { ...defaultLogTiming, batchMs: 1, renewMs: 50, settleMs: 20, stallMs: 1000 };
+const timing = { ...defaultLogTiming, batchMs: 1, renewMs: 50, settleMs: 20, overlapMs: 400 };
 
 /** Follows a log with no history, over connections that each get only what the test writes, and heartbeats. */
 function followFir(onRenewal) {
@@ -20,11 +20,15 @@ function followFir(onRenewal) {
     if (connections.push(batches) === 2) setImmediate(onRenewal, ...connections);
     return { history: false, read: (listener) => batches.forEach(listener) };
   }
-  const send = (frame, sent) => {
-    shown.push(...(frame.type === 'gap' ? ['<gap>'] : (frame.lines ?? [])));
-    if (sent) queueMicrotask(sent);
+  const send = (frame) => shown.push(...(frame.type === 'gap' ? ['<gap>'] : (frame.lines ?? [])));
+  const socket = {
+    send,
+    sendJson: (json) => send(JSON.parse(json)),
+    ping: queueMicrotask,
+    signal: leaving.signal,
+    onClose: (listener) => leaving.signal.addEventListener('abort', listener),
   };
-  void new LogFollower(open, send, timing, leaving.signal).follow(undefined);
+  void followLog(open, socket, timing, {});
   onTestFinished(() => leaving.abort());
   return { connections, shown };
 }

@@ -1,56 +1,58 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { ErrorKind } from '@heroku-management/contract';
+import type { ErrorKind, LogsQuery } from '@heroku-management/contract';
 import { ApiError, errorDetail } from '../errors.ts';
-import { HISTORY_LINES, type LinesListener, type OpenLog } from '../heroku/logs/connection.ts';
-import { UpstreamConnection } from './UpstreamConnection.ts';
-import { Outbox, type SendFrame } from './Outbox.ts';
+import { HISTORY_LINES, type LinesListener, type OpenLog } from '../heroku/logs/logSessions.ts';
+import { ConnectionJoiner, OPENING_LINES } from './ConnectionJoiner.ts';
+import { Outbox, type LogSocket } from './Outbox.ts';
 import { RenewalOverlap } from './RenewalOverlap.ts';
-import { fromCursor } from './cursor.ts';
-import { ConnectionJoiner } from './ConnectionJoiner.ts';
 import type { LogTiming } from './timing.ts';
+import { UpstreamConnection } from './UpstreamConnection.ts';
 
-const OPENING_LINES = 100;
 const MOST_FRUITLESS_TRIES = 6;
 const PASSING_FAULTS: ErrorKind[] = ['platform_unavailable', 'timeout', 'rate_limited', 'store_unavailable'];
 
-/** Follows one app's log for one socket, over as many connections to Heroku as that takes. */
-export class LogFollower {
+const mayPass = (error: unknown): boolean => PASSING_FAULTS.includes(errorDetail(error).kind);
+
+/** Sends an app's log to a socket until the socket closes, or rejects with why it cannot go on. */
+export async function followLog(
+  open: OpenLog,
+  socket: LogSocket,
+  timing: LogTiming,
+  query: LogsQuery,
+): Promise<void> {
+  const historyLines = (query.after ?? query.earlier) === undefined ? OPENING_LINES : HISTORY_LINES;
+  try {
+    const first = await UpstreamConnection.open(open, historyLines, timing.stallMs, socket.signal);
+    const joiner = new ConnectionJoiner(new Outbox(socket, timing, first.history), timing, query);
+    joiner.start(first.history);
+    socket.onClose(() => joiner.suspend());
+    await new LogFollower(open, socket, timing, joiner).follow(first);
+  } catch (error) {
+    if (!socket.signal.aborted) throw error;
+  }
+}
+
+/** Replaces the connection to Heroku whenever it breaks or grows old. */
+class LogFollower {
   readonly #open: OpenLog;
-  readonly #send: SendFrame;
+  readonly #socket: LogSocket;
   readonly #timing: LogTiming;
-  readonly #signal: AbortSignal;
-  readonly #outbox: Outbox;
   readonly #joiner: ConnectionJoiner;
   #overlap?: RenewalOverlap;
-  /** Tries since a connection last held for a while. They set the wait before the next. */
+  /** The tries since a connection last held for a while. They set the wait before the next one. */
   #tries = 0;
-  /** Tries since a connection last held or brought a new line. Too many end the stream. */
+  /** The tries since a connection last held or brought a new line. Too many of them end the stream. */
   #fruitlessTries = 0;
 
-  constructor(open: OpenLog, send: SendFrame, timing: LogTiming, signal: AbortSignal) {
+  constructor(open: OpenLog, socket: LogSocket, timing: LogTiming, joiner: ConnectionJoiner) {
     this.#open = open;
-    this.#send = send;
+    this.#socket = socket;
     this.#timing = timing;
-    this.#signal = signal;
-    this.#outbox = new Outbox(send, timing);
-    this.#joiner = new ConnectionJoiner(this.#outbox, timing.settleMs);
+    this.#joiner = joiner;
   }
 
-  /** Runs until the signal aborts, or rejects with why it cannot go on. */
-  async follow(after: string | undefined): Promise<void> {
-    try {
-      let connection = await this.#openConnection(after === undefined ? OPENING_LINES : HISTORY_LINES);
-      this.#send({ type: 'ready', history: connection.history });
-      if (after !== undefined) this.#joiner.resumeAt(fromCursor(after), connection.history);
-      for (;;) connection = await this.#readUntilReplaced(connection);
-    } catch (error) {
-      if (this.#signal.aborted) return;
-      this.#outbox.flush();
-      throw error;
-    } finally {
-      this.#joiner.suspend();
-      this.#outbox.close();
-    }
+  async follow(connection: UpstreamConnection): Promise<never> {
+    for (;;) connection = await this.#readUntilReplaced(connection);
   }
 
   async #readUntilReplaced(connection: UpstreamConnection): Promise<UpstreamConnection> {
@@ -62,8 +64,9 @@ export class LogFollower {
     const renewal = setTimeout(renewalDue.resolve, this.#timing.renewMs, true);
     const renewing = await Promise.race([renewalDue.promise, ended.then(() => false)]);
     clearTimeout(renewal);
+    if (connection.refusal && !mayPass(connection.refusal)) throw connection.refusal;
 
-    const held = renewing || performance.now() - startedAt >= this.#timing.steadyMs;
+    const held = renewing || (!connection.refusal && performance.now() - startedAt >= this.#timing.steadyMs);
     if (held) this.#tries = 0;
     if (held || this.#joiner.delivered > deliveredBefore) this.#fruitlessTries = 0;
     if (!renewing) this.#joiner.suspend();
@@ -103,6 +106,7 @@ export class LogFollower {
     return wait;
   };
 
+  /** Tells the phone if the log is down for long while it does so. */
   async #reconnect(oldEnded: Promise<void>): Promise<UpstreamConnection> {
     const outage = new AbortController();
     let saidDown = false;
@@ -110,12 +114,12 @@ export class LogFollower {
       .then(() => sleep(this.#timing.outageMs, undefined, { signal: outage.signal }))
       .then(() => {
         saidDown = true;
-        this.#send({ type: 'link', up: false });
+        this.#socket.send({ type: 'link', up: false });
       }, ignoreAbort);
 
     try {
       const connection = await this.#openWithRetries();
-      if (saidDown) this.#send({ type: 'link', up: true });
+      if (saidDown) this.#socket.send({ type: 'link', up: true });
       return connection;
     } finally {
       outage.abort();
@@ -123,24 +127,21 @@ export class LogFollower {
   }
 
   async #openWithRetries(): Promise<UpstreamConnection> {
+    const { signal } = this.#socket;
     let failure: unknown = new ApiError('platform_unavailable', 'Heroku keeps closing the log stream.');
     while (this.#fruitlessTries++ < MOST_FRUITLESS_TRIES) {
       // Each try spends one of the account's calls, and writes a line in the app's log.
       const waitMs = this.#tries === 0 ? 0 : this.#timing.retryMs * 2 ** Math.min(this.#tries - 1, 4);
       this.#tries++;
-      await sleep(waitMs, undefined, { signal: this.#signal });
+      await sleep(waitMs, undefined, { signal });
       try {
-        return await this.#openConnection(HISTORY_LINES);
+        return await UpstreamConnection.open(this.#open, HISTORY_LINES, this.#timing.stallMs, signal);
       } catch (error) {
-        if (!PASSING_FAULTS.includes(errorDetail(error).kind)) throw error;
+        if (!mayPass(error)) throw error;
         failure = error;
       }
     }
     throw failure;
-  }
-
-  #openConnection(historyLines: number): Promise<UpstreamConnection> {
-    return UpstreamConnection.open(this.#open, historyLines, this.#timing.stallMs, this.#signal);
   }
 }
 
