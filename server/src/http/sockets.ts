@@ -5,6 +5,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type * as z from 'zod';
 import { ApiError, parseInput, sessionExpired } from '../errors.ts';
 import type { Services } from '../services.ts';
+import { deviceName } from '../session/deviceName.ts';
 import type { ActiveSession, Sessions } from '../session/sessions.ts';
 import { settleWithin } from '../waiting.ts';
 import { FrameSocket, MAX_FRAME_BYTES } from './frameSocket.ts';
@@ -71,7 +72,9 @@ export async function createSockets(
     }
     countBySession.set(session.id, count + 1);
     socket.onClose(session.onEnd(() => socket.end(sessionExpired())));
+    const inUse = setInterval(session.noteUse, services.tuning.sessionCheckMs);
     socket.onClose(() => {
+      clearInterval(inUse);
       const left = countBySession.get(session.id)! - 1;
       if (left > 0) countBySession.set(session.id, left);
       else countBySession.delete(session.id);
@@ -88,7 +91,9 @@ export async function createSockets(
         link.pause();
         const session = await limits
           .calls(request)
-          .then(() => sessions.authenticate(bearerToken(request) ?? offeredToken(request)))
+          .then(() =>
+            sessions.authenticate(bearerToken(request) ?? offeredToken(request), deviceName(request)),
+          )
           .finally(() => link.resume());
         tieToSession(socket, session);
         const call = { session, app: appInPath(request), query: parseInput(query, request.query), request };
