@@ -52,6 +52,14 @@ describe('the list of devices', () => {
     ]);
   });
 
+  test('counts an open socket as use', async () => {
+    const { signIn } = await testStack({ tuning: { lastUsedMs: 0, sessionCheckMs: 20 } });
+    const [watcher, caller] = [await signIn(), await signIn()];
+    await (await watcher.socket(ECHO)).frame('ready');
+    const lastUse = async () => Date.parse((await devicesOf(caller))[1].lastUsedAt);
+    await expect.poll(lastUse).toBeGreaterThan((await lastUse()) + 100);
+  });
+
   test('drops a device that signed out or idled out', async () => {
     const { signIn } = await testStack();
     const [caller, leaving] = [await signIn(), await signIn(), await signIn()];
