@@ -34,6 +34,9 @@ const { metafile } = await build({
   format: 'esm',
   target: 'node24',
   metafile: true,
+  // ssh2 falls back to JavaScript when its native parts are missing, and reads __dirname as it loads.
+  external: ['cpu-features', '*.node'],
+  define: { __dirname: 'import.meta.dirname' },
   // The CommonJS libraries in the bundle require Node's own modules.
   banner: { js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);" },
 });

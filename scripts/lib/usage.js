@@ -8,12 +8,15 @@ const SETTINGS = `Settings are environment variables:
   ALLOWED_ACCOUNTS       Who may sign in: emails, @domain or *, with commas.
                          Required unless HOST and PUBLIC_URL are both loopback
   TRUST_PROXY            on, the number of proxies in front, or their addresses (off)
+  HEROKU_ROUTER          on where the backend runs on Heroku; the Procfile sets it (off)
   DATA_DIR               Where sessions are kept (your user's data folder)
   REDIS_URL              Keep sessions in Redis or Valkey instead
+  REDIS_VERIFY_CERTIFICATE
+                         off accepts a Redis with a self-signed certificate (on)
   HEROKU_OAUTH_ID, HEROKU_OAUTH_SECRET
                          Turn on sign-in through the browser
-  CONSOLE_GRACE_SECONDS  How long a console waits at a prompt with no phone (300)
-  CONSOLE_MAX_SECONDS    How long a console may run (14400)
+  CONSOLE_GRACE_SECONDS  How long a console waits at a prompt with no phone (3300)
+  CONSOLE_MAX_SECONDS    How long a console may run (86400)
   HEROKU_API_URL, HEROKU_ID_URL
                          Heroku's addresses
   CORS_ORIGINS           Other web origins that may call the API

@@ -9,7 +9,9 @@ test('with no settings it listens on loopback and talks to Heroku', () => {
     publicUrl: undefined,
     allowedAccounts: ['*'],
     trustProxy: 0,
+    herokuRouter: false,
     redisUrl: undefined,
+    redisVerifiesCertificate: true,
     herokuApiUrl: 'https://api.heroku.com',
     herokuIdUrl: 'https://id.heroku.com',
     oauth: undefined,
@@ -40,6 +42,12 @@ test.each([
   [{ DATA_DIR: '~sessions/~' }, { dataDir: '~sessions/~' }],
   [{ TRUST_PROXY: 'True' }, { trustProxy: 1 }],
   [{ TRUST_PROXY: 'off' }, { trustProxy: 0 }],
+  [
+    { HEROKU_ROUTER: 'on', ALLOWED_ACCOUNTS: '*' },
+    { host: '0.0.0.0', trustProxy: 1 },
+  ],
+  [{ HEROKU_ROUTER: 'on', ALLOWED_ACCOUNTS: '*', TRUST_PROXY: '2' }, { trustProxy: 2 }],
+  [{ REDIS_VERIFY_CERTIFICATE: 'Off' }, { redisVerifiesCertificate: false }],
   [{ TRUST_PROXY: '2' }, { trustProxy: 2 }],
   [{ TRUST_PROXY: '10.0.0.0/8, ::1' }, { trustProxy: ['10.0.0.0/8', '::1'] }],
   [{ HEROKU_API_URL: 'http://[::1]:5000/' }, { herokuApiUrl: 'http://[::1]:5000' }],
@@ -60,6 +68,8 @@ test.each([
   ['ALLOWED_ACCOUNTS', 'on*@planted.example.com'],
   ['TRUST_PROXY', 'planted'],
   ['TRUST_PROXY', '10.0.0.0/33'],
+  ['HEROKU_ROUTER', 'planted'],
+  ['REDIS_VERIFY_CERTIFICATE', 'planted'],
   ['REDIS_URL', 'postgres://:planted@example.com'],
   ['HEROKU_API_URL', 'http://planted.example.com'],
   ['HEROKU_API_URL', 'http://127.0.0.1.planted.example.com'],
@@ -80,11 +90,12 @@ test('a public address in front of the real Heroku must be HTTPS', () => {
   );
 });
 
-test.each([{ HOST: '0.0.0.0' }, { PUBLIC_URL: 'https://ops.example.com' }])(
-  '%j needs ALLOWED_ACCOUNTS',
-  (env) => {
-    expect(() => readConfig(env)).toThrow('ALLOWED_ACCOUNTS is required');
-    expect(() => readConfig({ ...env, ALLOWED_ACCOUNTS: ',' })).toThrow('ALLOWED_ACCOUNTS is required');
-    expect(readConfig({ ...env, ALLOWED_ACCOUNTS: '*' }).allowedAccounts).toEqual(['*']);
-  },
-);
+test.each([
+  { HOST: '0.0.0.0' },
+  { HEROKU_ROUTER: 'on', HOST: '127.0.0.1' },
+  { PUBLIC_URL: 'https://ops.example.com' },
+])('%j needs ALLOWED_ACCOUNTS', (env) => {
+  expect(() => readConfig(env)).toThrow('ALLOWED_ACCOUNTS is required');
+  expect(() => readConfig({ ...env, ALLOWED_ACCOUNTS: ',' })).toThrow('ALLOWED_ACCOUNTS is required');
+  expect(readConfig({ ...env, ALLOWED_ACCOUNTS: '*' }).allowedAccounts).toEqual(['*']);
+});

@@ -10,14 +10,17 @@ export class ConfigError extends Error {}
 export interface Config {
   host: string;
   port: number;
-  /** An origin. Unset, the backend is reached at its loopback address. */
+  /** The origin that phones use. Without it, the backend answers under its loopback or Heroku name only. */
   publicUrl?: string;
+  /** Whether every request comes through Heroku's router. */
+  herokuRouter: boolean;
   /** Lower-case emails, `@domain` or `*`. */
   allowedAccounts: string[];
   /** How many proxies stand in front, or their addresses. */
   trustProxy: number | string[];
   dataDir: string;
   redisUrl?: string;
+  redisVerifiesCertificate: boolean;
   herokuApiUrl: string;
   herokuIdUrl: string;
   oauth?: { id: string; secret: string };
@@ -62,7 +65,7 @@ const herokuOrigin = bareUrl
   )
   .transform((url) => url.origin);
 
-const proxyHops: Record<string, number> = { off: 0, false: 0, no: 0, on: 1, true: 1, yes: 1 };
+const onOrOff = z.stringbool({ error: 'must be on or off' });
 
 function isAddressRange(entry: string): boolean {
   const [, address = '', bits = '1'] = /^([^/]*)(?:\/([1-9]\d*))?$/.exec(entry) ?? [];
@@ -73,7 +76,8 @@ function isAddressRange(entry: string): boolean {
 const trustProxy = commaList
   .transform((entries) => {
     const word = entries.join();
-    return /^\d$/.test(word) ? Number(word) : Object.hasOwn(proxyHops, word) ? proxyHops[word]! : entries;
+    const count = /^\d$/.test(word) ? word : onOrOff.safeParse(word).data;
+    return count === undefined ? entries : Number(count);
   })
   .refine(
     (trust) => typeof trust === 'number' || trust.every(isAddressRange),
@@ -85,7 +89,7 @@ const logLevels = ['debug', 'info', 'warn', 'error', 'silent'];
 const Settings = z.object({
   HOST: z
     .union([z.ipv6(), z.hostname()], 'must be an address to listen on, such as 127.0.0.1 or 0.0.0.0')
-    .default('127.0.0.1'),
+    .optional(),
   PORT: wholeNumber(0, 65_535).default(8787),
   PUBLIC_URL: origin.optional(),
   ALLOWED_ACCOUNTS: commaList
@@ -95,13 +99,15 @@ const Settings = z.object({
       'must be emails, @domain or *, with commas. Write a whole domain with its @, as in @example.com',
     )
     .default([]),
-  TRUST_PROXY: trustProxy.default(0),
+  TRUST_PROXY: trustProxy.optional(),
+  HEROKU_ROUTER: onOrOff.default(false),
   // An environment file has no shell to expand the ~.
   DATA_DIR: z
     .string()
     .overwrite((folder) => folder.replace(/^~(?=$|[/\\])/, homedir))
     .default(() => envPaths('heroku-management', { suffix: '' }).data),
   REDIS_URL: z.url({ protocol: /^rediss?$/, error: 'must start with redis:// or rediss://' }).optional(),
+  REDIS_VERIFY_CERTIFICATE: onOrOff.default(true),
   HEROKU_API_URL: herokuOrigin.default('https://api.heroku.com'),
   HEROKU_ID_URL: herokuOrigin.default('https://id.heroku.com'),
   HEROKU_OAUTH_ID: z.string().optional(),
@@ -130,7 +136,7 @@ export function readConfig(env: Record<string, string | undefined>): Config {
   const { HEROKU_OAUTH_ID: id, HEROKU_OAUTH_SECRET: secret } = settings;
   if (!id !== !secret) throw new ConfigError('HEROKU_OAUTH_ID and HEROKU_OAUTH_SECRET must be set together.');
 
-  // Development on a local network has only a sandbox's passwords to lose.
+  // Plain HTTP is allowed in front of a sandbox on loopback, so that a phone can reach a development backend.
   if (
     isPublic(settings.PUBLIC_URL) &&
     isPublic(settings.HEROKU_API_URL) &&
@@ -141,22 +147,25 @@ export function readConfig(env: Record<string, string | undefined>): Config {
     );
   }
 
-  const othersCanReach = !isLoopback(settings.HOST) || isPublic(settings.PUBLIC_URL);
+  const host = settings.HOST ?? (settings.HEROKU_ROUTER ? '0.0.0.0' : '127.0.0.1');
+  const othersCanReach = settings.HEROKU_ROUTER || !isLoopback(host) || isPublic(settings.PUBLIC_URL);
   if (othersCanReach && settings.ALLOWED_ACCOUNTS.length === 0) {
     throw new ConfigError(
-      'ALLOWED_ACCOUNTS is required, because HOST or PUBLIC_URL lets others reach this backend. ' +
+      'ALLOWED_ACCOUNTS is required, because HOST, PUBLIC_URL or HEROKU_ROUTER lets others reach this backend. ' +
         'Give emails, @domain or *, with commas.',
     );
   }
 
   return {
-    host: settings.HOST,
+    host,
     port: settings.PORT,
     publicUrl: settings.PUBLIC_URL,
     allowedAccounts: settings.ALLOWED_ACCOUNTS.length > 0 ? settings.ALLOWED_ACCOUNTS : ['*'],
-    trustProxy: settings.TRUST_PROXY,
+    herokuRouter: settings.HEROKU_ROUTER,
+    trustProxy: settings.TRUST_PROXY ?? (settings.HEROKU_ROUTER ? 1 : 0),
     dataDir: settings.DATA_DIR,
     redisUrl: settings.REDIS_URL,
+    redisVerifiesCertificate: settings.REDIS_VERIFY_CERTIFICATE,
     herokuApiUrl: settings.HEROKU_API_URL,
     herokuIdUrl: settings.HEROKU_ID_URL,
     oauth: id && secret ? { id, secret } : undefined,

@@ -10,6 +10,8 @@ import { ApiError } from './errors.ts';
 import { HerokuTransport } from './heroku/transport.ts';
 import { sendAnswer } from './http/answers.ts';
 import { registerGuards } from './http/guards.ts';
+import { registerInstallPage } from './http/installPage.ts';
+import { warnOfUntrustedProxy } from './http/ownAddress.ts';
 import { createRateLimits } from './http/rateLimits.ts';
 import { createRoutes } from './http/routes.ts';
 import { createHttpServer } from './http/server.ts';
@@ -64,7 +66,7 @@ export async function startBackend(config: Config, options: StartOptions = {}): 
   const tuning = { ...defaultTuning, ...options.tuning };
   const log = createLog(config.logLevel, options.logTo);
   const store = config.redisUrl
-    ? await openRedisStore(config.redisUrl, log)
+    ? await openRedisStore(config.redisUrl, log, config.redisVerifiesCertificate)
     : openSqliteStore(config.dataDir, log);
   const transport = new HerokuTransport(config.herokuApiUrl, tuning.herokuDeadlineMs);
   const services: Services = { config, tuning, log, store, transport };
@@ -75,7 +77,11 @@ export async function startBackend(config: Config, options: StartOptions = {}): 
   const sockets = await createSockets(http, services, sessions, limits);
   const calls = createRoutes(http, services, sessions, limits);
   await registerGuards(http, config);
-  if (config.webRoot) await registerWebApp(http, config.webRoot);
+  warnOfUntrustedProxy(http, config, log);
+  if (config.webRoot) {
+    await registerWebApp(http, config.webRoot);
+    registerInstallPage(http, config);
+  }
 
   let closing: Promise<void> | undefined;
   http.addHook('onRequest', async () => {

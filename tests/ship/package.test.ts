@@ -17,10 +17,8 @@ import { drawQrCode } from '../../server/src/qrCode.ts';
 import { Client } from '../support/client.ts';
 import { scratchFolder } from '../support/scratch.ts';
 import { sandboxSettings } from '../support/stack.ts';
+import { copySources, expectWholeProduct, INSTALL_MS, LISTENING } from './installed.ts';
 import { run, startUntil, userEnv } from './processes.ts';
-
-const INSTALL_MS = 600_000;
-const LISTENING = /(http:\S+:\d+)\)?\n/;
 
 const scratch = scratchFolder();
 const sandbox = await startSandbox();
@@ -47,21 +45,7 @@ async function expectToRunProduct(command) {
     found: url,
     closed,
   } = await startUntil(LISTENING, command, { cwd: scratch.path, env: settings });
-  const client = await new Client(url).signIn({ apiKey: sandbox.accounts.twoFactor.apiKey });
-  expect((await client.get('/apps')).body.map(({ name }) => name)).toContain(sandbox.apps.main);
-  const logs = await client.socket(`/apps/${sandbox.apps.main}/logs`);
-  expect((await logs.frame('lines')).lines).not.toEqual([]);
-
-  const page = (await client.get('/app/storefront/logs')).body;
-  const scripts = [...page.matchAll(/<script src="(.+?)"/g)].map(([, file]) => file);
-  expect(scripts).not.toEqual([]);
-  const worker = (await client.get('/sw.js')).body;
-  const offlineFiles = [...worker.matchAll(/url:"(\/.+?)"/g)].map(([, file]) => file);
-  expect(offlineFiles).toEqual(expect.arrayContaining(scripts));
-  for (const file of [...offlineFiles, '/terminal.html', '/icons/icon-512.png']) {
-    expect((await fetch(url + file, { method: 'HEAD' })).status, file).toBe(200);
-  }
-
+  await expectWholeProduct(new Client(url), sandbox);
   child.kill('SIGTERM');
   expect(await closed).toEqual([0, null]);
 }
@@ -157,9 +141,7 @@ async function commitAll(cwd) {
 
 test('installed from a git URL, it runs the product', { timeout: INSTALL_MS }, async () => {
   const repository = path.join(scratch.path, 'repository');
-  const { stdout } = await run('git', ['ls-files', '-zco', '--exclude-standard'], { cwd: root });
-  const files = stdout.split('\0').filter((file) => file && existsSync(path.join(root, file)));
-  for (const file of files) cpSync(path.join(root, file), path.join(repository, file));
+  await copySources(repository);
   await commitAll(repository);
   await expectToRunProduct([await install('from-git', `git+file://${repository}`)]);
 });

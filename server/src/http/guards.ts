@@ -2,9 +2,8 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import { CALLS_LEFT_HEADER } from '@heroku-management/contract';
 import type { FastifyInstance } from 'fastify';
-import { isPublic, type Config } from '../config.ts';
-import { ApiError } from '../errors.ts';
-import { isLoopback } from '../loopback.ts';
+import type { Config } from '../config.ts';
+import { requireOwnAddress } from './ownAddress.ts';
 
 function contentSecurityPolicy({ publicUrl, sentryDsn }: Config): Record<string, string[]> {
   const [self, none] = ["'self'", "'none'"];
@@ -28,23 +27,15 @@ function contentSecurityPolicy({ publicUrl, sentryDsn }: Config): Record<string,
   };
 }
 
-/** What keeps other web sites away from this backend. */
+/** Keeps other web sites from calling this backend, framing it, or running scripts in it. */
 export async function registerGuards(http: FastifyInstance, config: Config): Promise<void> {
+  const isHttps = config.herokuRouter || config.publicUrl?.startsWith('https:');
   await http.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: contentSecurityPolicy(config) },
-    strictTransportSecurity: config.publicUrl?.startsWith('https:') ? { includeSubDomains: false } : false,
+    strictTransportSecurity: isHttps ? { includeSubDomains: false } : false,
   });
 
-  // Any site can point a name of its own at 127.0.0.1, and would then count as this backend's origin.
-  if (!isPublic(config.publicUrl)) {
-    http.addHook('onRequest', async ({ headers }) => {
-      if (isLoopback((headers.host ?? '').replace(/:\d*$/, ''))) return;
-      throw new ApiError(
-        'forbidden',
-        'This backend answers on localhost only. Set PUBLIC_URL to change that.',
-      );
-    });
-  }
+  requireOwnAddress(http, config);
 
   if (config.corsOrigins.length > 0) {
     await http.register(cors, {

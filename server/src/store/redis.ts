@@ -34,11 +34,12 @@ function describeFailure({ message }: Error): string {
     : 'a Redis command failed';
 }
 
-async function connect(url: string, log: Log): Promise<Redis> {
+async function connect(url: string, log: Log, verifiesCertificate: boolean): Promise<Redis> {
   // Loaded here, since most backends use SQLite and need not pay for it at each start.
   const { Redis } = await import('ioredis');
   const redis = new Redis(url, {
     lazyConnect: true,
+    ...(url.startsWith('rediss:') && { tls: { rejectUnauthorized: verifiesCertificate } }),
     keyPrefix: PREFIX,
     // While the server is away, a command fails at once, and none is kept or sent again later.
     enableOfflineQueue: false,
@@ -60,14 +61,18 @@ async function connect(url: string, log: Log): Promise<Redis> {
   });
   await redis.connect().catch(() => {
     redis.disconnect();
-    throw new ConfigError(`REDIS_URL: cannot connect: ${fault?.code ?? fault?.message ?? 'no answer'}.`);
+    const reason = fault?.code ?? fault?.message ?? 'no answer';
+    const advice = reason.includes('SELF_SIGNED')
+      ? ' Its certificate is self-signed. To accept it without a check, set REDIS_VERIFY_CERTIFICATE=off.'
+      : '';
+    throw new ConfigError(`REDIS_URL: cannot connect: ${reason}.${advice}`);
   });
   return redis;
 }
 
-export async function openRedisStore(url: string, log: Log): Promise<Store> {
-  const redis = await connect(url, log);
-  const subscriber = await connect(url, log);
+export async function openRedisStore(url: string, log: Log, verifiesCertificate = true): Promise<Store> {
+  const redis = await connect(url, log, verifiesCertificate);
+  const subscriber = await connect(url, log, verifiesCertificate);
   await subscriber.subscribe(CHANNEL);
 
   async function run<T>(command: Promise<T>): Promise<NonNullable<T> | undefined> {

@@ -1,0 +1,1 @@
+web: HEROKU_ROUTER=on node scripts/cli.js
