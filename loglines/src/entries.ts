@@ -68,6 +68,8 @@ export interface LogEvent {
   /** Events of one finding share this hash. It holds no log text, so it may appear in a URL. */
   key: string;
   title: string;
+  /** How well the title says what went wrong, from 0 to 6. */
+  clarity: number;
   /** The line that the title comes from. */
   cause: LogLine;
   /** A very long event keeps only its first lines here. */
@@ -77,6 +79,10 @@ export interface LogEvent {
   requestId: string | undefined;
   /** The dyno exited because of it. */
   crashed: boolean;
+  /** A warning is no failure of the app: a code such as H27, an unknown route, or a complaint while stopping. */
+  severity: 'error' | 'warning';
+  /** The event turned out to be part of this other one, and is not counted. */
+  mergedInto: LogEvent | undefined;
 }
 
 export const timeOf = (line: LogLine): number => line.at ?? line.receivedAt;

@@ -1,8 +1,8 @@
 import { allClearOf, type AllClear } from './allClear.ts';
-import { marksGap, timeOf, type LogEntry, type LogEvent } from './entries.ts';
-import { EventGrouper } from './EventGrouper.ts';
+import { marksGap, timeOf, type LogEntry, type LogEvent } from '../entries.ts';
+import { EventGrouper } from '../events/EventGrouper.ts';
 import { findingOf, rankFindings, type Finding, type FindingContext } from './findings.ts';
-import { MINUTE, SECOND } from './numbers.ts';
+import { MINUTE, SECOND } from '../numbers.ts';
 import {
   countEvent,
   newestSamples,
@@ -171,8 +171,7 @@ export class LogAnalysis {
   }
 }
 
-/** An event that turned out to be part of another has given its lines to that one. */
-const isWhole = (event: LogEvent): boolean => event.cause.event === event;
+const isWhole = (event: LogEvent): boolean => !event.mergedInto;
 
 /** Each dyno logs a restart for itself, and a release or an action brings restarts with it. These are one mark. */
 function mergeMarks(logged: readonly Mark[], given: readonly Mark[]): Mark[] {

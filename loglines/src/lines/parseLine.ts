@@ -1,6 +1,7 @@
-import { appLevel } from './appLevel.ts';
-import type { LogLine, LogSource } from './entries.ts';
+import { levelOf, readAppLine } from './appLine.ts';
+import type { LogLine, LogSource } from '../entries.ts';
 import { removeEscapes } from './escapes.ts';
+import { withoutQuoted } from './patterns.ts';
 
 const HEADER =
   /^((\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d)(?:\.\d+)?(Z|[+-]\d\d:\d\d)) ([\w.-]+)\[([!-\\^-~]{1,80})\]:(?: |$)/;
@@ -33,7 +34,7 @@ export function parseLine(raw: string, id: number, receivedAt: number): LogLine 
   };
   if (line.source === 'router') readRouterLine(line);
   else if (line.source === 'platform') readPlatformLine(line);
-  else line.level = appLevel(line.text);
+  else line.level = levelOf(readAppLine(line.text));
   return line;
 }
 
@@ -51,11 +52,8 @@ function sourceOf(origin: string, process: string): LogSource {
   return origin.startsWith('heroku') || PLATFORM_PROCESS.test(process) ? 'platform' : 'app';
 }
 
-const QUOTED = /"(?:[^"\\]|\\.)*"?/g;
-
 function readRouterLine(line: LogLine): void {
-  // The quoted values are the visitor's own words, and could pose as fields.
-  const fields = ` ${line.text.replace(QUOTED, '')}`;
+  const fields = ` ${withoutQuoted(line.text)}`;
   const code = / code=([HRL]\d\d)\b/.exec(fields)?.[1];
   const status = Number(/ status=(\d{3})\b/.exec(fields)?.[1]);
   const failed = fields.includes(' at=error') || (!code && status >= 500);

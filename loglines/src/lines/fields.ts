@@ -1,4 +1,4 @@
-import type { LogLine } from './entries.ts';
+import type { LogLine } from '../entries.ts';
 
 export type Field = [name: string, value: string];
 

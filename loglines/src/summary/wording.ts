@@ -1,7 +1,7 @@
 import type { AllClear } from './allClear.ts';
 import type { Finding } from './findings.ts';
 import type { Summary } from './LogAnalysis.ts';
-import { describeDuration, describeMinute, describeShare, describeTime } from './numbers.ts';
+import { describeDuration, describeMinute, describeShare, describeTime } from '../numbers.ts';
 
 /** Such as "web.1 and web.2", or "web.2 and 3 more". It is empty if the finding is on no dyno. */
 export function describeDynos({ dynos }: Finding): string {

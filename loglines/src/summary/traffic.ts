@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from './numbers.ts';
+import { MINUTE, SECOND } from '../numbers.ts';
 import { increase, TALLY_MS, type Minute, type PathTally, type Period } from './Tallies.ts';
 
 export interface PathFigures {

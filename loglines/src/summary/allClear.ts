@@ -1,6 +1,6 @@
-import { isOneOff, processType } from './entries.ts';
+import { isOneOff, processType } from '../entries.ts';
 import { countOf, meanPause, rankFindings, type Finding, type FindingContext } from './findings.ts';
-import { MINUTE, SECOND } from './numbers.ts';
+import { MINUTE, SECOND } from '../numbers.ts';
 import { TALLY_MS, type Mark, type Minute } from './Tallies.ts';
 import { countRequests } from './traffic.ts';
 
@@ -52,7 +52,7 @@ export function allClearOf(findings: readonly Finding[], context: AllClearContex
 
   // Silence is no proof: the process that failed must have done work since.
   const types = finding?.dynos.map(processType) ?? [];
-  if (types.length === 0 || types.includes('web') || types.includes('postgres')) {
+  if (types.length === 0 || types.includes('web')) {
     const during =
       finding && countRequests(minutes, 'requests', { from: finding.firstAt, to: finding.lastAt });
     const needed = run && during && !finding.crashed ? (USUAL_PAUSES * during) / countOf(run) : 1;

@@ -1,5 +1,5 @@
-import { isOneOff, processType, type EventKind, type LogEvent } from './entries.ts';
-import { MINUTE, SECOND } from './numbers.ts';
+import { isOneOff, processType, type EventKind, type LogEvent } from '../entries.ts';
+import { MINUTE, SECOND } from '../numbers.ts';
 import { increase, TALLY_MS, type EventTally, type Mark, type Period } from './Tallies.ts';
 
 /** One kind of failure, with how often, when and where it happened. */
@@ -51,6 +51,7 @@ const EXIT_AFTER_EVENT_MS = 2 * MINUTE;
 
 export function findingOf(samples: LogEvent[], tallies: EventTally[], context: FindingContext): Finding {
   const { key, kind, title, cause } = samples.at(-1)!;
+  const severity = samples.some((event) => event.severity === 'error') ? 'error' : 'warning';
   const crashed = tallies.some(({ crashes }) => crashes > 0);
   const runStart = tallies.findLastIndex(
     ({ from }, index) => index === 0 || (!crashed && from - tallies[index - 1]!.to > TALLY_MS),
@@ -78,7 +79,7 @@ export function findingOf(samples: LogEvent[], tallies: EventTally[], context: F
     calmMs > Math.max(SHORTEST_CALM_MS, 2 * meanPause(run));
 
   return {
-    ...{ key, kind, title, code: cause.code, severity: cause.level === 'warning' ? 'warning' : 'error' },
+    ...{ key, kind, title, code: cause.code, severity },
     ...{
       count: countOf(tallies),
       firstAt,
@@ -115,14 +116,19 @@ const CRASH_WEIGHT = 20;
  * failures and those that it explains, so one exception at boot comes before the 600 H10s that follow from it.
  */
 export function rankFindings(findings: readonly Finding[], at: number): Finding[] {
-  const ownWeights = findings.map(({ tallies, dynos }) => {
+  const ownWeights = findings.map(({ tallies, dynos, samples }) => {
+    // Of two findings that came together, the one that says more is the likelier cause.
+    const clarityWeight = Math.min(samples.at(-1)!.clarity + 1, 6) / 6;
     const crashWeight = dynos.every(isOneOff) ? 0 : CRASH_WEIGHT;
-    return tallies.reduce(
-      (sum, { from, to, count, crashes }) =>
-        from > at
-          ? sum
-          : sum + (count + crashes * crashWeight) * 0.5 ** (Math.max(0, at - to) / HALF_LIFE_MS),
-      0,
+    return (
+      clarityWeight *
+      tallies.reduce(
+        (sum, { from, to, count, crashes }) =>
+          from > at
+            ? sum
+            : sum + (count + crashes * crashWeight) * 0.5 ** (Math.max(0, at - to) / HALF_LIFE_MS),
+        0,
+      )
     );
   });
   const symptoms = findings.flatMap((finding, index) =>
@@ -138,7 +144,7 @@ export function rankFindings(findings: readonly Finding[], at: number): Finding[
       Number(finding.isStillDown) + 2 * Number(finding.severity === 'error') + 4 * Number(finding.isRecent),
   }));
   return ranked
-    .sort((a, b) => b.tier - a.tier || b.weight - a.weight || b.finding.lastAt - a.finding.lastAt)
+    .sort((a, b) => b.tier - a.tier || b.weight - a.weight || a.finding.firstAt - b.finding.firstAt)
     .map(({ finding }) => finding);
 }
 
@@ -149,7 +155,8 @@ const NEAR_MS = 2 * MINUTE;
 
 function explains(cause: Finding, symptom: Finding): boolean {
   if (cause === symptom || cause.kind === 'request' || cause.code?.startsWith('H')) return false;
-  const isOnWeb = cause.dynos.some((dyno) => ['web', 'postgres'].includes(processType(dyno)));
+  if (symptom.code === 'R10') return cause.crashed && cause.kind !== 'code';
+  const isOnWeb = cause.dynos.length === 0 || cause.dynos.some((dyno) => processType(dyno) === 'web');
   const overlaps = cause.isStillDown || cause.lastAt >= symptom.lastAt - NEAR_MS;
   if (!isOnWeb || !overlaps) return false;
   if (cause.crashed && NO_DYNO_CODES.includes(symptom.code ?? '')) return true;

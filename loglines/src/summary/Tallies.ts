@@ -1,5 +1,6 @@
-import { processType, timeOf, type LogEvent, type LogLine, type RoutedRequest } from './entries.ts';
-import { MINUTE, SECOND } from './numbers.ts';
+import { processType, timeOf, type LogEvent, type LogLine, type RoutedRequest } from '../entries.ts';
+import { MINUTE, SECOND } from '../numbers.ts';
+import { routeOf } from '../lines/routes.ts';
 
 /** Tallies cover this long, and on a quiet app also as many lines as the list holds. */
 export const TALLY_MS = 30 * MINUTE;
@@ -203,11 +204,8 @@ const trafficIn = (minute: Minute): TrafficTally =>
     paths: new Map(),
   });
 
-/** A segment that is a number, or is long and holds a digit, names a record and not a route. */
-const RECORD_SEGMENT = /\/(?:\d+|(?=[^/\d]*\d)[\w-]{12,})(?=[/.]|$)/g;
-
 function addRequest(minute: Minute, at: number, request: RoutedRequest, code: string | undefined): void {
-  const { method, path, status, serviceMs, dyno } = request;
+  const { status, serviceMs, dyno } = request;
   const traffic = trafficIn(minute);
   const second = secondIn(minute, at);
   // The maintenance page has status 503, but it is what the user asked for.
@@ -220,7 +218,7 @@ function addRequest(minute: Minute, at: number, request: RoutedRequest, code: st
   // A WebSocket's service time is how long it stayed open.
   if (status === 101) return;
   increase(traffic.serviceTimes, serviceMs < 100 ? serviceMs : Number(serviceMs.toPrecision(2)), 1);
-  const route = `${method} ${path.replace(RECORD_SEGMENT, '/:id')}`;
+  const route = routeOf(request);
   let tally = traffic.paths.get(route);
   if (!tally) {
     // A crawler's many paths must not take the places of those that fail.

@@ -1,4 +1,4 @@
-import type { LogLine } from './entries.ts';
+import type { LogLine } from '../entries.ts';
 
 /** Metrics and a database's routine lines come from the platform too, but they are not events. */
 const ROUTINE = /\bsample#|\bLOG: /;
