@@ -1,6 +1,13 @@
 import path from 'node:path';
 import { root } from './lib/bootstrap.js';
-import { ensureChromium, ensureHerokuCli, ensureOldRuby, ensureRedis, ensureRuby } from './lib/programs.ts';
+import {
+  ensureChromium,
+  ensureHerokuCli,
+  ensureOldRuby,
+  ensureRedis,
+  ensureRuby,
+  ensureWebKit,
+} from './lib/programs.ts';
 import { runTool } from './lib/run.ts';
 import { buildTerminalPage } from './lib/terminalBuild.ts';
 import { ensureWebBuild, exportApp } from './lib/webBuild.ts';
@@ -40,6 +47,7 @@ const steps: Record<string, (extra: string[]) => Promise<unknown>> = {
   async browser(extra) {
     ensureRuby();
     ensureOldRuby();
+    ensureWebKit();
     await ensureChromium();
     await ensureWebBuild();
     await runTool('playwright', ['test', ...extra]);

@@ -13,6 +13,8 @@ export const offlineEnv = {
   EXPO_NO_DEPENDENCY_VALIDATION: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
   SENTRYCLI_SKIP_DOWNLOAD: '1',
+  SE_OFFLINE: 'true',
+  SE_AVOID_STATS: 'true',
 };
 
 /**
