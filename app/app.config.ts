@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from '../package.json';
 import { palettes } from './src/theme/palette.ts';
+import { withReleaseBuilds } from './withReleaseBuilds.ts';
 
 /** Stores want an identifier of your own, and a higher build number for each upload. */
 const APP_ID = process.env.APP_ID || 'app.herokumanagement.mobile';
@@ -69,4 +70,4 @@ const config: ExpoConfig = {
   extra: { backendUrl: process.env.BACKEND_URL },
 };
 
-export default config;
+export default withReleaseBuilds(config);

@@ -18,6 +18,7 @@ beforeAll(async () => {
     'package.json',
     'app/package.json',
     'app/app.config.ts',
+    'app/withReleaseBuilds.ts',
     'app/assets',
     'app/src/theme',
   ]) {
@@ -71,6 +72,21 @@ test('a release build allows no clear text, and fetches no updates', () => {
   expect(application['meta-data']).toContainEqual({
     $: { 'android:name': 'expo.modules.updates.ENABLED', 'android:value': 'false' },
   });
+});
+
+test("Android's release build takes its key from the environment, and not from the template", () => {
+  const gradle = read('android/app/build.gradle');
+  const assignments = [...gradle.matchAll(/signingConfig (?:= )?([\w.]+)/g)].map(([, key]) => key);
+  expect(assignments.at(-1)).toBe('releaseKey');
+  expect(gradle).toMatch(/!hasReleaseKey.*packageRelease.*\n.*throw new GradleException/);
+});
+
+test('the iOS release build keeps a source map', () => {
+  const configurations = read('ios/HerokuManagement.xcodeproj/project.pbxproj').split(
+    'isa = XCBuildConfiguration',
+  );
+  const keeping = configurations.filter((text) => text.includes('SOURCEMAP_FILE'));
+  expect(new Set(keeping.map((text) => /name = (\w+);/.exec(text)[1]))).toEqual(new Set(['Release']));
 });
 
 test('the token and the cache are left out of backups and transfers', () => {
