@@ -40,10 +40,15 @@ test('a dyno gets its size, a clean environment, and a folder that goes with it'
   ).toBe('COLUMNS DYNO HOME LANG LINES PATH PWD SHLVL TERM TMPDIR _');
 });
 
-test('on cnb the app is only found through launcher', async ({ run }) => {
-  const command = "rails runner 'print 1 + 1'";
-  expect(await outputOf(run(command, { app: 'search-api' }))).toContain('command not found');
-  expect(await outputOf(run(`launcher ${command}`, { app: 'search-api' }))).toBe('2');
+test('on cnb the app is only found through launcher, which takes a script only as one argument', async ({
+  sandbox,
+  run,
+}) => {
+  const app = sandbox.addApp({ name: 'buildpacks', stack: 'cnb' }).name;
+  const command = 'N=2 rails runner "print ENV[%q(N)]"';
+  expect(await outputOf(run(command, { app }))).toContain('command not found');
+  expect(await outputOf(run(`launcher ${command}`, { app }))).toContain('not found');
+  expect(await outputOf(run(`launcher '${command}'`, { app }))).toBe('2');
 });
 
 test('the rendezvous line waits for the boot, and a secret works once', async ({ sandbox, run }) => {

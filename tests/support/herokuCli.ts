@@ -1,14 +1,17 @@
 import { spawn, type ChildProcessWithoutNullStreams } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
+import { findOnPath } from '../../scripts/lib/bootstrap.js';
 
 export interface CliTarget {
   apiUrl: string;
   caFile: string;
   apiKey: string;
+  /** The only key that the CLI's `ssh` may offer. */
+  sshKeyFile?: string;
 }
 
 /** The CLI's whole environment. Given a host that it does not like, it only warns and calls the real Heroku. */
@@ -17,7 +20,7 @@ export function cliEnvironment({ apiUrl, caFile, apiKey }: CliTarget, home: stri
     throw new Error(`The Heroku CLI may only be run against http://127.0.0.1:<port>, not ${apiUrl}`);
   }
   return {
-    PATH: process.env.PATH,
+    PATH: home + path.delimiter + process.env.PATH,
     HOME: home,
     HEROKU_HOST: apiUrl,
     HEROKU_LOGIN_HOST: apiUrl,
@@ -34,6 +37,14 @@ export function cliEnvironment({ apiUrl, caFile, apiKey }: CliTarget, home: stri
   };
 }
 
+/** OpenSSH finds its settings and keys through the password file, not HOME, so a wrapper keeps it off the real ones. */
+function wrapSsh(home: string, keyFile = '/dev/null'): void {
+  const options = `-F /dev/null -o IdentitiesOnly=yes -o IdentityAgent=none -o BatchMode=yes -i '${keyFile}'`;
+  writeFileSync(path.join(home, 'ssh'), `#!/bin/sh\nexec '${findOnPath('ssh')}' ${options} "$@"\n`, {
+    mode: 0o755,
+  });
+}
+
 /** Starts the official CLI against a sandbox. `env` adds settings, and cannot replace the safe ones. */
 export function spawnHerokuCli(
   target: CliTarget,
@@ -46,6 +57,7 @@ export function spawnHerokuCli(
   const home = mkdtempSync(path.join(tmpdir(), 'heroku-cli-'));
   const removeHome = (): void => rmSync(home, { recursive: true, force: true, maxRetries: 3 });
   try {
+    wrapSsh(home, target.sshKeyFile);
     const options = { cwd: home, env: { ...env, ...cliEnvironment(target, home) } };
     return spawn(process.execPath, [cli, ...cliArguments], options).once('close', removeHome);
   } catch (error) {

@@ -4,6 +4,7 @@ import { LOOPBACK } from '../http/server.ts';
 
 export interface Certificate {
   pem: string;
+  key: string;
   context: SecureContext;
 }
 
@@ -28,7 +29,7 @@ async function make(name: string): Promise<Certificate> {
       ],
     },
   );
-  return { pem: cert, context: createSecureContext({ cert, key }) };
+  return { pem: cert, key, context: createSecureContext({ cert, key }) };
 }
 
 /** A self-signed certificate for loopback, made once in a process. Its key never reaches the disk. */

@@ -1,6 +1,6 @@
 import { constants } from 'node:os';
 import { StringDecoder } from 'node:string_decoder';
-import type { Program, ProgramEvents } from './program.ts';
+import type { Program, ProgramEvents } from './oneOffDyno.ts';
 
 const PROMPT = 'irb(main):001> ';
 

@@ -1,6 +1,6 @@
 import { readSync, writeSync } from 'node:fs';
 import type { IPty } from '@lydell/node-pty';
-import type { Program } from './program.ts';
+import type { Program } from './oneOffDyno.ts';
 
 /** What node-pty has on Unix and leaves out of its types. */
 type UnixPty = IPty & { fd: number; on: (event: 'end' | 'close', listener: () => void) => void };

@@ -1,6 +1,35 @@
-import type { TLSSocket } from 'node:tls';
+import type { Duplex } from 'node:stream';
 import { Schedule } from '../timings.ts';
-import type { Program, ProgramEvents } from './program.ts';
+
+/** What runs inside a one-off dyno. */
+export interface Program {
+  write: (input: Buffer) => void;
+  signal: (signal: 'SIGHUP' | 'SIGTERM' | 'SIGKILL') => void;
+  pause: () => void;
+  resume: () => void;
+}
+
+export interface ProgramEvents {
+  onOutput: (output: Buffer | string) => void;
+  onExit: (status: number) => void;
+}
+
+/** Whoever is attached to a dyno, over either transport. */
+export interface DynoClient {
+  stream: Duplex;
+  /** Sent when the dyno is up, before any output. */
+  greeting?: string;
+  onHangUp: (listener: () => void) => void;
+  /** Closes the connection once the output has left. There is no status if the program never ran. */
+  finish: (exitStatus?: number) => void;
+  drop: () => void;
+}
+
+/** A server that clients attach through. */
+export interface Listener {
+  port: number;
+  close: () => void;
+}
 
 export interface DynoLimits {
   /** How long a booted dyno waits for its client (R13). */
@@ -25,7 +54,7 @@ export interface OneOffRecord {
   attached: boolean;
   /** The last 64 KiB that its client sent. */
   input: string;
-  /** The first thing that told it to end. It may still be running. */
+  /** The first thing that told it to end. The dyno may still be running. */
   ending: Ending | null;
   running: boolean;
 }
@@ -49,7 +78,8 @@ export class OneOffDyno {
   readonly #timers = new Schedule();
   #booted = false;
   #claimed = false;
-  #client: TLSSocket | undefined;
+  #client: DynoClient | undefined;
+  #idleTimer: NodeJS.Timeout | undefined;
   #program: Program | undefined;
 
   constructor(record: OneOffRecord, host: DynoHost) {
@@ -72,17 +102,18 @@ export class OneOffDyno {
   }
 
   /** A dyno takes one client in its life. */
-  attach(client: TLSSocket): void {
-    if (this.#claimed || !this.record.running) return void client.destroy();
+  attach(client: DynoClient): void {
+    if (this.#claimed || !this.record.running) return client.drop();
     this.#claimed = true;
     this.#client = client;
     this.record.attached = true;
 
     const decoder = new TextDecoder();
-    client.setTimeout(this.#host.limits.idleTimeoutMs, () => client.destroy());
-    client.on('drain', () => this.#program?.resume());
-    client.on('end', () => client.destroy()).on('close', () => this.#hangUp());
-    client.on('data', (input: Buffer) => {
+    this.#idleTimer = setTimeout(client.drop, this.#host.limits.idleTimeoutMs);
+    client.onHangUp(() => this.#hangUp());
+    client.stream.on('drain', () => this.#program?.resume());
+    client.stream.pause().on('data', (input: Buffer) => {
+      this.#idleTimer?.refresh();
       this.record.input += decoder.decode(input, { stream: true });
       if (this.record.input.length > 2 * INPUT_KEPT) this.record.input = this.record.input.slice(-INPUT_KEPT);
       if (this.record.running) this.#program?.write(input);
@@ -92,11 +123,14 @@ export class OneOffDyno {
   }
 
   print(output: Buffer | string): void {
-    if (this.#client?.writable && !this.#client.write(output)) this.#program?.pause();
+    const stream = this.#client?.stream;
+    if (!stream?.writable) return;
+    this.#idleTimer?.refresh();
+    if (!stream.write(output)) this.#program?.pause();
   }
 
   dropConnection(): void {
-    this.#client?.destroy();
+    this.#client?.drop();
   }
 
   stop(ending: Ending, signal: 'SIGTERM' | 'SIGKILL' = 'SIGTERM'): void {
@@ -110,20 +144,21 @@ export class OneOffDyno {
   }
 
   #run(): void {
-    this.#client?.write('rendezvous\r\n');
+    if (this.#client?.greeting) this.print(this.#client.greeting);
     this.#host.log(`Starting process with command \`${this.record.command}\``);
     this.#host.onUp();
     this.#program = this.#host.startProgram({
       onOutput: (output) => this.print(output),
       onExit: (status) => {
         this.#host.log(`Process exited with status ${status}`);
-        this.#finish();
+        this.#finish(status);
       },
     });
-    this.#client?.resume();
+    this.#client?.stream.resume();
   }
 
   #hangUp(): void {
+    clearTimeout(this.#idleTimer);
     this.#client = undefined;
     this.record.attached = false;
     if (!this.record.running) return;
@@ -139,11 +174,11 @@ export class OneOffDyno {
     );
   }
 
-  #finish(): void {
+  #finish(exitStatus?: number): void {
     this.record.ending ??= 'exit';
     this.record.running = false;
     this.#timers.clear();
-    this.#client?.end().resume();
+    this.#client?.finish(exitStatus);
     this.#host.onComplete();
     this.#complete();
   }

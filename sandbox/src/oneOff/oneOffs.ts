@@ -6,23 +6,40 @@ import { addDyno, dynoName, isoTime, removeDyno, type App, type Dyno } from '../
 import type { Runtime, WriteLog } from '../platform/runtime.ts';
 import { findSize, tooManyDynos } from '../platform/sizes.ts';
 import type { Schedule, Timings } from '../timings.ts';
+import { AccountKeys } from './accountKeys.ts';
 import { startEchoProgram } from './echoProgram.ts';
-import { OneOffDyno, type DynoLimits, type OneOffRecord } from './oneOffDyno.ts';
-import { startPtyProgram } from './ptyProgram.ts';
-import { startRendezvous, type Rendezvous, type RendezvousFault } from './rendezvous.ts';
+import {
+  OneOffDyno,
+  type DynoLimits,
+  type Listener,
+  type OneOffRecord,
+  type Program,
+  type ProgramEvents,
+} from './oneOffDyno.ts';
+import { startDetachedProgram, startPtyProgram } from './programs.ts';
+import { startRendezvous, type RendezvousFault } from './rendezvous.ts';
+import { startSshHost, type SshSettings, type SshTarget } from './ssh.ts';
 
-export interface OneOffSettings extends DynoLimits {
+export interface OneOffSettings extends DynoLimits, SshSettings {
   /** `echo` runs a scripted irb in this process, whatever the command. */
   program: 'pty' | 'echo';
   /** The path of the irb to run. The first on PATH unless told. */
   irb: string;
   rendezvousFault: RendezvousFault | null;
+  /** For this long a new dyno is not listed, and calls about it answer 404. */
+  notFoundMs: number;
+  /** For this long a new SSH key is refused. */
+  keyDelayMs: number;
 }
 
 const defaults: OneOffSettings = {
   program: 'pty',
   irb: 'irb',
   rendezvousFault: null,
+  sshFault: null,
+  sshSendsExitStatus: true,
+  notFoundMs: 0,
+  keyDelayMs: 0,
   attachTimeoutMs: 30_000,
   exitTimeoutMs: 1000,
   idleTimeoutMs: 60 * 60_000,
@@ -57,11 +74,14 @@ function defaultSize(app: App): string {
 
 /** Every one-off dyno. `dyno` is a name such as `run.1001`, which no two apps share. */
 export class OneOffs {
+  readonly keys = new AccountKeys();
   readonly #byName = new Map<string, OneOffDyno>();
   readonly #bySecret = new Map<string, OneOffDyno>();
+  readonly #sshTargets = new Map<string, SshTarget>();
   readonly #around: Surroundings;
   #settings: OneOffSettings;
-  #rendezvous: Rendezvous | undefined;
+  #rendezvous: Listener | undefined;
+  #sshHost: Listener | undefined;
 
   constructor(surroundings: Surroundings, settings: Partial<OneOffSettings> = {}) {
     this.#around = surroundings;
@@ -100,7 +120,7 @@ export class OneOffs {
     this.#get(dyno).print(Buffer.from(output));
   }
 
-  /** Breaks the rendezvous connection from Heroku's side. */
+  /** Breaks the client's connection from Heroku's side. */
   dropConnection(dyno: string): void {
     this.#get(dyno).dropConnection();
   }
@@ -119,10 +139,13 @@ export class OneOffs {
     const settings = this.#settings;
     const name = dynoName(app, 'run', 1001 + this.#byName.size);
     const secret = randomBytes(32).toString('hex');
-    const scheme = app.consoleTransport === 'ssh' ? 'https' : 'rendezvous';
-    const attachUrl = attach ? `${scheme}://${LOOPBACK}:${this.#rendezvous?.port}/${secret}` : null;
+    const usesSsh = app.consoleTransport === 'ssh';
+    const origin = usesSsh
+      ? `https://${LOOPBACK}:${this.#sshHost?.port}`
+      : `rendezvous://${LOOPBACK}:${this.#rendezvous?.port}`;
+    const attachUrl = attach ? `${origin}/${secret}` : null;
     const dyno = addDyno(app, { name, type: 'run', command, size, attachUrl });
-    const ptyRequest = {
+    const programRequest = {
       command,
       env: { DYNO: name, ...env },
       needsLauncher: app.stack === 'cnb',
@@ -130,15 +153,19 @@ export class OneOffs {
       scratchRoot,
     };
 
+    function startProgram(events: ProgramEvents): Program {
+      if (inert || settings.program === 'echo') return startEchoProgram(events);
+      if (attach) return startPtyProgram(programRequest, events);
+      const onOutput = (line: Buffer | string): void => log(app, `app[${name}]`, String(line));
+      return startDetachedProgram(programRequest, { ...events, onOutput });
+    }
+
     const state = { attached: false, input: '', ending: null, running: true };
     const oneOff = new OneOffDyno(
       { app: app.name, name, command, env, timeToLive, size, userEmail, ...state },
       {
         limits: settings,
-        startProgram: (events) =>
-          inert || settings.program === 'echo'
-            ? startEchoProgram(events)
-            : startPtyProgram(ptyRequest, events),
+        startProgram,
         log: (text) => log(app, `heroku[${name}]`, text),
         onUp: () => runtime.setState(app, dyno, 'up'),
         onComplete: () => {
@@ -148,7 +175,24 @@ export class OneOffs {
       },
     );
     this.#byName.set(name, oneOff);
-    if (scheme === 'rendezvous') this.#bySecret.set(secret, oneOff);
+    if (usesSsh) {
+      const isInForce = ({ createdAt }: { createdAt: number }): boolean =>
+        Date.now() - createdAt >= this.#settings.keyDelayMs;
+      this.#sshTargets.set(secret, {
+        keys: () =>
+          this.keys
+            .of(userEmail)
+            .filter(isInForce)
+            .map(({ parsed }) => parsed),
+        attach: (client) => oneOff.attach(client),
+      });
+    } else {
+      this.#bySecret.set(secret, oneOff);
+    }
+    if (settings.notFoundMs > 0) {
+      removeDyno(app, dyno);
+      transitions.after(settings.notFoundMs, () => oneOff.record.running && app.dynos.push(dyno));
+    }
     log(app, 'app[api]', `Starting process with command \`${command}\` by user ${userEmail}`);
 
     const boot = (): void => oneOff.boot({ awaitClient: attach });
@@ -163,8 +207,12 @@ export class OneOffs {
       (secret, client) => {
         const oneOff = this.#bySecret.get(secret);
         if (oneOff) oneOff.attach(client);
-        else client.destroy();
+        else client.drop();
       },
+    );
+    this.#sshHost = await startSshHost(
+      () => this.#settings,
+      (secret) => this.#sshTargets.get(secret),
     );
   }
 
@@ -172,6 +220,7 @@ export class OneOffs {
     const all = [...this.#byName.values()];
     for (const oneOff of all) oneOff.stop('stop', 'SIGKILL');
     this.#rendezvous?.close();
+    this.#sshHost?.close();
     await Promise.all(all.map(({ completed }) => completed));
   }
 

@@ -3,22 +3,18 @@ import { createServer, type AddressInfo, type Socket } from 'node:net';
 import { TLSSocket } from 'node:tls';
 import { LOOPBACK } from '../http/server.ts';
 import { certificate } from './certificate.ts';
+import type { DynoClient, Listener } from './oneOffDyno.ts';
 
 /** `silent` is a firewall that drops packets: the connection gets no answer at all. */
 export type RendezvousFault = 'reset' | 'silent' | 'untrustedCertificate';
 
 const MAX_SECRET_BYTES = 1024;
 
-export interface Rendezvous {
-  port: number;
-  close: () => void;
-}
-
 /** Listens for TLS clients, and hands each over, paused, with the secret that its first line holds. */
 export async function startRendezvous(
   currentFault: () => RendezvousFault | null,
-  onClient: (secret: string, client: TLSSocket) => void,
-): Promise<Rendezvous> {
+  onClient: (secret: string, client: DynoClient) => void,
+): Promise<Listener> {
   const connections = new Set<Socket>();
 
   const server = createServer({ noDelay: true, pauseOnConnect: true }, async (connection) => {
@@ -37,7 +33,14 @@ export async function startRendezvous(
       if (lineEnd < 0) return void (received.length > MAX_SECRET_BYTES && client.destroy());
       client.off('data', readSecret).pause();
       client.unshift(received.subarray(lineEnd + 1));
-      onClient(received.toString('utf8', 0, lineEnd).replace(/\r$/, ''), client);
+      client.on('end', () => client.destroy());
+      onClient(received.toString('utf8', 0, lineEnd).replace(/\r$/, ''), {
+        stream: client,
+        greeting: 'rendezvous\r\n',
+        onHangUp: (listener) => client.once('close', listener),
+        finish: () => client.end().resume(),
+        drop: () => client.destroy(),
+      });
     };
     return client.on('data', readSecret).on('error', () => client.destroy());
   });

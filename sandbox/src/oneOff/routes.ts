@@ -17,6 +17,8 @@ interface CreateRequest {
 }
 
 export function oneOffRoutes(api: FastifyInstance, apps: Apps, runtime: Runtime, oneOffs: OneOffs): void {
+  oneOffs.keys.registerRoutes(api);
+
   api.post<{ Body: CreateRequest }>('/apps/:app/dynos', (request, reply) => {
     const app = apps.of(request);
     const { command, attach, env, size, time_to_live: timeToLive = MAX_TIME_TO_LIVE } = request.body;

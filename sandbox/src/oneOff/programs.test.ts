@@ -1,6 +1,6 @@
 import { tmpdir } from 'node:os';
 import { expect, onTestFinished, test } from 'vitest';
-import { startPtyProgram } from './ptyProgram.ts';
+import { startPtyProgram } from './programs.ts';
 
 function start(command) {
   const { promise: exited, resolve: onExit } = Promise.withResolvers();
