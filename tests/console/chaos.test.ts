@@ -1,15 +1,16 @@
+import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import type { Client } from '../support/client.ts';
 import type { FrameClient } from '../support/frameClient.ts';
-import { offsetOf, outputOf, request, setUp, STOP } from './support.ts';
+import { consolesOn, offsetOf, outputOf, request, setUp, STOP } from './support.ts';
 
 const SEEDS = process.env.SEED ? [Number(process.env.SEED)] : [1, 2, 3];
-const STEPS = 250;
+const STEPS = 300;
 
 const steps = fc.record({
   device: fc.nat(3),
-  app: fc.nat(1),
+  app: fc.nat(2),
   action: fc.constantFrom(
     ...([
       'start',
@@ -26,25 +27,33 @@ const steps = fc.record({
       'drop',
     ] as const),
     ...(['end', 'exit', 'signOut', 'herokuDrops', 'badAttach', 'stopFails'] as const),
+    ...(['answerLost', 'settledEarly', 'listedLate', 'stoppedOutside', 'dismiss'] as const),
   ),
   /** Otherwise the next step races it. */
   awaited: fc.boolean(),
 });
 
 test.for(SEEDS)(
-  'random drops, takeovers and endings leave no dyno and repeat nothing (seed %i)',
+  'random drops, takeovers and endings leave no dyno or key, repeat nothing, and are all explained (seed %i)',
   async (seed) => {
     const { stack, sandbox, oneOffs } = await setUp({
       env: { CONSOLE_GRACE_SECONDS: '1' },
-      tuning: { consoleStopRetryMs: 1 },
+      tuning: { consoleRetryMs: 1 },
     });
     const { twoFactor, colleague } = sandbox.accounts;
     const accounts = [twoFactor, twoFactor, colleague, colleague];
     const devices: Client[] = await Promise.all(accounts.map((account) => stack.signIn(account)));
-    const apps = [sandbox.apps.main, sandbox.apps.eco];
+    const access = { [twoFactor.email]: 'write', [colleague.email]: 'write' } as const;
+    sandbox.updateApp(sandbox.apps.fir, { access, consoleTransport: 'ssh' });
+    const apps = [sandbox.apps.main, sandbox.apps.eco, sandbox.apps.fir];
+    // Heroku ends a dyno that nothing attaches to, which a start whose answer was lost may need.
+    oneOffs.configure({ attachTimeoutMs: 3000 });
+    const raced: { answer: number; outcome: string }[] = [];
     const sockets: { url: string; from: number; socket: FrameClient }[] = [];
     const newest = new Map<string, FrameClient>();
     let serial = 0;
+    // Fewer than the backend's tries, so that every stop gets through in the end.
+    let stopsLeftToFail = 4;
 
     async function attach(device: number, app: number): Promise<void> {
       const { attachUrl: url } = (await devices[device]!.get(`/apps/${apps[app]}/console`)).body;
@@ -81,9 +90,34 @@ test.for(SEEDS)(
           await client.get(path);
           oneOffs.configure({ rendezvousFault: null });
         },
-        stopFails() {
-          sandbox.faults.clear();
-          sandbox.faults.add({ ...STOP, kind: 'reset' });
+        stopFails: () => sandbox.faults.add({ ...STOP, kind: 'reset', times: stopsLeftToFail-- > 0 ? 1 : 0 }),
+        async answerLost() {
+          sandbox.faults.add({
+            method: 'POST',
+            path: `/apps/${apps[app]}/dynos`,
+            kind: 'reset',
+            afterApplying: true,
+          });
+          await client.post(path, request());
+        },
+        async settledEarly() {
+          const id = randomUUID();
+          const [start, settle] = await Promise.all([
+            client.post(path, { ...request(), id }),
+            client.post(`${path}/${id}/settle`),
+          ]);
+          raced.push({ answer: start.status, outcome: settle.body.outcome });
+        },
+        async listedLate() {
+          oneOffs.configure({ notFoundMs: 10 });
+          await client.post(path, request());
+          oneOffs.configure({ notFoundMs: 0 });
+          await client.delete(path);
+        },
+        stoppedOutside: () => oneOffs.running(apps[app]).forEach(({ name }) => oneOffs.stop(name)),
+        async dismiss() {
+          const oldest = (await consolesOn(client, path)).at?.(-1);
+          if (oldest) await client.delete(oldest.attachUrl);
         },
       }[action]();
       work.push(done);
@@ -92,7 +126,7 @@ test.for(SEEDS)(
     await Promise.all(work);
 
     // Every job ends and every phone goes away. Only the grace period is left to stop what still runs.
-    for (const device of [0, 2]) for (const app of [0, 1]) await attach(device, app);
+    for (const device of [0, 2]) for (const app of [0, 1, 2]) await attach(device, app);
     for (const socket of newest.values()) {
       await socket
         .until(() => socket.ofType('activity').length + socket.ofType('end').length > 0)
@@ -102,9 +136,26 @@ test.for(SEEDS)(
     }
     await expect.poll(() => oneOffs.running()).toEqual([]);
     expect(oneOffs.list().length).toBeGreaterThan(10);
-    expect(oneOffs.list().filter(({ ending }) => ending === 'noClient' || ending === 'timeToLive')).toEqual(
-      [],
+    const lostAnswers = sandbox.journal
+      .list({ method: 'POST', path: '/apps/*/dynos' })
+      .filter(({ status }) => !status);
+    expect(oneOffs.list().filter(({ ending }) => ending === 'noClient').length).toBeLessThanOrEqual(
+      lostAnswers.length,
     );
+    await expect.poll(() => accounts.flatMap(({ email }) => oneOffs.keys.of(email)).length).toBe(0);
+    expect(raced).not.toContainEqual({ answer: 200, outcome: 'not_started' });
+
+    const results = async () =>
+      (
+        await Promise.all(
+          [0, 2].flatMap((device) => apps.map((app) => consolesOn(devices[device]!, `/apps/${app}/console`))),
+        )
+      ).flat();
+    await expect.poll(async () => (await results()).filter(({ ending }) => !ending?.final)).toEqual([]);
+    const messages = (await results()).map(({ ending }) => ending.message);
+    expect(new Set(messages).size).toBeGreaterThan(4);
+    expect(messages.join()).not.toMatch(/unexpected fault|The console closed\./);
+    expect(stack.backend.output()).not.toContain('unexpected fault');
 
     const typed = oneOffs.list().flatMap(({ input }) => input.match(/line-\d+;/g) ?? []);
     expect(typed.length).toBeGreaterThan(0);

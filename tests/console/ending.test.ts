@@ -1,6 +1,9 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { startRedis } from '../support/redis.ts';
 import {
+  consolesOn,
   CREATE,
+  ended,
   lastDyno,
   openAtPrompt,
   openConsole,
@@ -9,11 +12,9 @@ import {
   seen,
   setUp,
   STOP,
+  STUBBORN,
   type,
 } from './support.ts';
-
-/** Outlives a hang-up, so only a call to Heroku ends it. */
-const STUBBORN = 'trap "" HUP; printf "irb(main):001> "; while :; do sleep 0.1; done';
 
 test('an ordinary exit is an end with no error', async () => {
   const { client } = await setUp();
@@ -60,8 +61,39 @@ test('a console that is ended while Heroku is still asked for its dyno leaves no
   expect(lastDyno(stack)).toMatchObject({ running: false, ending: 'stop' });
 });
 
+test('while Heroku refuses the stop, the dyno is said to be possibly running, and can be stopped later', async () => {
+  const { sandbox, oneOffs, client } = await setUp({ program: 'pty', tuning: { consoleRetryMs: 1 } });
+  const { session } = await openAtPrompt(client, STUBBORN);
+  const body = { id: 'forbidden', message: 'No.' };
+  sandbox.faults.add({ ...STOP, kind: 'error', status: 403, body, times: Infinity });
+  const stop = async () => (await client.post(`${session.attachUrl}/stop`)).body.ending;
+  expect(await stop()).toMatchObject({ message: 'You ended the session.', dynoState: 'may_be_running' });
+  expect((await ended(client)).ending.dynoState).toBe('may_be_running');
+  expect(oneOffs.running()).toHaveLength(1);
+
+  sandbox.faults.clear();
+  expect((await stop()).dynoState).toBe('stopped');
+  await expect.poll(() => oneOffs.running()).toEqual([]);
+});
+
+test('a 404 from the stop is final only for a dyno that was attached', async () => {
+  const { stack, sandbox, oneOffs, client } = await setUp({ tuning: { consoleRetryMs: 100 } });
+  oneOffs.configure({ notFoundMs: Infinity });
+  await openAtPrompt(client);
+  await client.delete(PATH);
+  expect([(await ended(client)).ending.dynoState, sandbox.journal.count(STOP)]).toEqual(['stopped', 1]);
+
+  oneOffs.configure({ rendezvousFault: 'reset' });
+  await openConsole(client);
+  await expect.poll(() => sandbox.journal.count(STOP)).toBeGreaterThan(1);
+  expect((await consolesOn(client))[0].ending).toMatchObject({ dynoState: 'stopping', final: false });
+  sandbox.finishTransitions();
+  expect((await ended(client)).ending.dynoState).toBe('stopped');
+  expect(lastDyno(stack)).toMatchObject({ running: false, ending: 'stop' });
+});
+
 test('a stop that Heroku fails is tried again', async () => {
-  const { sandbox, oneOffs, client } = await setUp({ program: 'pty', tuning: { consoleStopRetryMs: 5 } });
+  const { sandbox, oneOffs, client } = await setUp({ program: 'pty' });
   await openAtPrompt(client, STUBBORN);
   sandbox.faults.add({ ...STOP, kind: 'reset', times: 2 });
   expect((await client.delete(PATH)).status).toBe(204);
@@ -102,22 +134,16 @@ test('the time limit ends a watched console, and says so', async () => {
   await expect.poll(() => oneOffs.running()).toEqual([]);
 });
 
-test('grace stops a console left at a prompt, but not a watched one, and the cause is kept as long again', async () => {
+test('grace stops a console left at a prompt, but not a watched one', async () => {
   const { stack, sandbox, oneOffs, client } = await setUp({ env: { CONSOLE_GRACE_SECONDS: '1' } });
   await openAtPrompt(await stack.signIn(sandbox.accounts.colleague));
   const { session, socket } = await openAtPrompt(client);
   await socket.close();
   await expect.poll(() => oneOffs.list().map(({ running }) => running)).toEqual([true, false]);
 
-  const causes: string[] = [];
-  await expect
-    .poll(async () => {
-      const { error } = await (await client.socket(session.attachUrl)).frame('end');
-      causes.push(error.message);
-      return error.kind;
-    })
-    .toBe('not_found');
-  expect(causes[0]).toContain('no one attached');
+  expect((await (await client.socket(session.attachUrl)).frame('end')).error.message).toContain(
+    'no one attached',
+  );
 });
 
 test('an expired session only detaches, and the next one reattaches and can stop the dyno', async () => {
@@ -156,4 +182,43 @@ test('signing out on one device leaves alone a console that another has taken ov
   await client.delete('/session');
   type(tablet, '1+1\r');
   await seen(tablet, '=> 2');
+});
+
+test.for(['/apps', '/session'])(
+  'after the backend is killed, the device’s next call, to %s, stops the leftover dyno',
+  async (path) => {
+    const { stack, sandbox, oneOffs, client } = await setUp({ program: 'pty' });
+    const colleagues = oneOffs.addRunning('storefront', { command: STUBBORN });
+    const killed = await stack.spawnBackend();
+    const { session } = await openAtPrompt(client.at(killed.url), STUBBORN);
+    await killed.kill();
+    expect(sandbox.journal.count(STOP)).toBe(0);
+
+    await client.call(path === '/session' ? 'DELETE' : 'GET', path);
+    await expect.poll(() => oneOffs.running()).toMatchObject([{ name: colleagues }]);
+    if (path === '/session') return;
+    expect(await ended(client)).toMatchObject({
+      id: session.id,
+      command: '',
+      dyno: session.dyno,
+      ending: {
+        message: expect.stringMatching(/stopped without warning.*output was lost/),
+        dynoState: 'stopped',
+      },
+    });
+  },
+);
+
+test('with Redis, another instance leaves a live console alone, and stops it once it is asked for consoles', async () => {
+  const redis = await startRedis();
+  onTestFinished(() => redis.close());
+  const { stack, sandbox, oneOffs, client } = await setUp({ program: 'pty', env: { REDIS_URL: redis.url } });
+  const killed = await stack.spawnBackend();
+  await openAtPrompt(client.at(killed.url), STUBBORN);
+  await client.get('/apps/storefront');
+  await killed.kill();
+  expect(sandbox.journal.count(STOP)).toBe(0);
+
+  expect((await ended(client)).ending.dynoState).toBe('stopped');
+  await expect.poll(() => oneOffs.running()).toEqual([]);
 });

@@ -1,12 +1,12 @@
 import { test } from 'vitest';
 import { startStack } from '../support/stack.ts';
-import { openConsole, outputOf, PATH, seen, type } from './support.ts';
+import { answerCursorQueries, consolesOn, openConsole, outputOf, PATH, seen, type } from './support.ts';
 import type { Client } from '../support/client.ts';
 
 const jobs = {
   silent: 'sleep 3',
   noisy: '60.times { 500.times { puts "x" * 70 }; sleep 0.05 }',
-  'prompt-like': '60.times { print "#"; sleep 0.05 }',
+  'prompt-like': 'print "Backfilling orders => "; sleep 3',
 };
 
 const irbs = [
@@ -14,17 +14,10 @@ const irbs = [
   ['irb 1.4', process.env.OLD_IRB],
 ] as const;
 
-/** Answers cursor queries as a terminal would, since irb waits for that. */
 async function openIrb(client: Client) {
   const opened = await openConsole(client);
   const { socket } = opened;
-  let answered = 0;
-  const answer = (): void => {
-    for (const asked = outputOf(socket).split('\x1b[6n').length - 1; answered < asked; answered++)
-      type(socket, '\x1b[1;1R');
-  };
-  socket.ws.on('message', answer);
-  answer();
+  answerCursorQueries(socket);
   await seen(socket, 'irb(main):001');
   return opened;
 }
@@ -38,21 +31,21 @@ for (const [name, irb] of irbs) {
       onTestFinished(() => stack.close());
       const client = await stack.signIn();
       const { socket } = await openIrb(client);
-      // A job's end is read from Heroku's log, which needs no socket.
       type(socket, `puts 6 * 7; ${job}; exit! 99\r`);
       await seen(socket, '42\r\n');
       socket.ws.terminate();
 
       await expect.poll(async () => (await client.get(PATH)).status, { timeout: 20_000 }).toBe(404);
-      expect(stack.sandbox.logs.history('storefront').at(-2)).toContain('Process exited with status 99');
+      await expect.poll(async () => (await consolesOn(client))[0].ending.exitStatus).toBe(99);
     },
   );
 }
 
-test.concurrent(
-  'the current irb is stopped once its unwatched job has returned to the prompt',
-  async ({ expect, onTestFinished }) => {
-    const stack = await startStack({ env: { CONSOLE_GRACE_SECONDS: '1' } });
+test.concurrent.for(irbs)(
+  '%s is stopped once its unwatched job has returned to the prompt, and its result waits',
+  async ([, irb], { expect, skip, onTestFinished }) => {
+    skip(!irb, 'OLD_IRB does not name an irb 1.4');
+    const stack = await startStack({ sandbox: { oneOffs: { irb } }, env: { CONSOLE_GRACE_SECONDS: '1' } });
     onTestFinished(() => stack.close());
     const client = await stack.signIn();
     const { session, socket } = await openIrb(client);

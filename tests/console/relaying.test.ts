@@ -1,6 +1,7 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { BACKLOG_LIMIT } from '../../server/src/console/Backlog.ts';
 import { WINDOW } from '../../server/src/console/Viewer.ts';
+import { startProxy } from '../support/proxy.ts';
 import { lastDyno, offsetOf, openAtPrompt, outputOf, PATH, seen, setUp, type } from './support.ts';
 
 const numbered = (length: number): string =>
@@ -56,15 +57,14 @@ test('with no socket the dyno is read at full speed, and output older than 1 Mi 
   type(socket, 'sleep\r');
   await seen(socket, 'sleep');
   await socket.close();
-  const output = `${numbered(3 * BACKLOG_LIMIT)}done> `;
+  const output = `${numbered(3 * BACKLOG_LIMIT)}irb(main):002> `;
   oneOffs.print(lastDyno(stack).name, output);
   await expect.poll(async () => (await client.get(PATH)).body.busy).toBe(false);
 
   const next = await client.socket(`${session.attachUrl}?from=${offsetOf(socket)}`);
-  await next.frame('activity');
+  await next.until(() => offsetOf(next) === offsetOf(socket) + output.length);
   expect(next.frames.slice(0, 3).map((frame) => frame.type)).toEqual(['status', 'gap', 'output']);
   expect(outputOf(next) === output.slice(-BACKLOG_LIMIT)).toBe(true);
-  expect(offsetOf(next)).toBe(offsetOf(socket) + output.length);
 });
 
 test('a socket that keeps up loses nothing, and is never sent much more than the window ahead', async () => {
@@ -90,13 +90,13 @@ test('a socket that draws nothing is dropped, whatever it claims, and the dyno g
   socket.send({ type: 'ack', offset: 1e12 });
   type(socket, 'sleep\r');
   await seen(socket, 'sleep');
-  oneOffs.print(lastDyno(stack).name, `${numbered(BACKLOG_LIMIT / 2)}done> `);
+  oneOffs.print(lastDyno(stack).name, `${numbered(BACKLOG_LIMIT / 2)}irb(main):002> `);
   await socket.closed;
   expect(socket.ofType('end')).toEqual([]);
   expect(offsetOf(socket)).toBeLessThan(2 * WINDOW);
 
   await expect.poll(async () => (await client.get(PATH)).body.busy).toBe(false);
-  await seen(await client.socket(`${session.attachUrl}?from=${offsetOf(socket)}`), 'done>');
+  await seen(await client.socket(`${session.attachUrl}?from=${offsetOf(socket)}`), 'irb(main):002>');
 });
 
 test('Ctrl-C skips a flood that a slow terminal has not drawn, says so, and keeps its end', async () => {
@@ -113,6 +113,39 @@ test('Ctrl-C skips a flood that a slow terminal has not drawn, says so, and keep
   const afterGap = socket.frames.slice(socket.frames.findIndex((frame) => frame.type === 'gap'));
   expect(afterGap.find((frame) => frame.type === 'output')!.data).toMatch(/^\d{7}\n/);
   expect(offsetOf(socket)).toBe(flood.length + 'irb(main):001> ^C\r\nirb(main):001> '.length);
+});
+
+test('on a slow link little is left in the network when Ctrl-C comes, and little is sent after it', async () => {
+  const { stack, oneOffs, client } = await setUp();
+  const link = await startProxy(stack.url);
+  onTestFinished(() => link.close());
+  const { socket } = await openAtPrompt(client.at(link.url));
+  socket.ws.on('message', () => socket.send({ type: 'ack', offset: offsetOf(socket) }));
+  link.limit(800);
+  oneOffs.print(lastDyno(stack).name, numbered(BACKLOG_LIMIT));
+  await socket.until(() => offsetOf(socket) > 80_000);
+  const before = outputOf(socket).length;
+  type(socket, '\x03');
+  await seen(socket, '^C\r\nirb(main):001> ');
+  expect(outputOf(socket).length - before).toBeLessThan(WINDOW / 2);
+});
+
+test('input with an id is confirmed, and a later socket learns which was the last to arrive', async () => {
+  const { client } = await setUp();
+  const { session, socket } = await openAtPrompt(client);
+  socket.send({ type: 'input', data: '1+1\r', id: 'first' });
+  expect(await socket.frame('received')).toEqual({ type: 'received', id: 'first' });
+
+  socket.ws.pause();
+  const next = await client.socket(session.attachUrl);
+  expect((await next.frame('status')).lastInput).toBe('first');
+  // What the old link delivers late must not run, because the user has been told that it did not arrive.
+  socket.send({ type: 'input', data: '20+20\r', id: 'late' });
+  socket.ws.resume();
+  await socket.closed;
+  type(next, '2+2\r');
+  await seen(next, '=> 4');
+  expect(outputOf(next)).not.toContain('20+20');
 });
 
 test('a new socket takes over, and the old one is ended', async () => {

@@ -1,6 +1,7 @@
 import { ConsoleSession } from '@heroku-management/contract';
 import { expect, test } from 'vitest';
 import {
+  consolesOn,
   CREATE,
   lastDyno,
   openAtPrompt,
@@ -115,10 +116,26 @@ test('a release that is still arriving is waited for twice, and no other failure
   expect((await client.post(PATH, request())).status).toBe(200);
 });
 
-test.each(['irb', 'launcher irb'])('a cnb app runs `%s` through its launcher, once', async (command) => {
-  const { stack, sandbox, client } = await setUp();
-  const { session } = await openAtPrompt(client, command, `/apps/${sandbox.apps.fir}/console`);
-  expect([session.command, lastDyno(stack).command]).toEqual([command, 'launcher irb']);
+test.each([
+  [`POOL=2 rails runner 'print "pool " + ENV["POOL"]'`, 'pool 2'],
+  [`rails runner 'print 1' && rails runner "print '\\$HOME'" # it's a comment`, '1$HOME'],
+  ["launcher rails runner 'print 3'", '3'],
+])('`%s` prints the same behind the launcher as on Cedar', async (command, printed) => {
+  const { sandbox, client } = await setUp({ program: 'pty' });
+  sandbox.addApp({ name: 'buildpacks', stack: 'cnb' });
+  const { session, socket } = await openConsole(client, command, '/apps/buildpacks/console');
+  await socket.frame('end');
+  expect([session.command, outputOf(socket)]).toEqual([command, printed]);
+});
+
+test('the dyno gets the size that was asked for, and Heroku’s refusal of one is told', async () => {
+  const { stack, client } = await setUp();
+  expect((await client.post(PATH, { ...request(), size: 'Huge' })).body.error.message).toContain(
+    'No such size',
+  );
+  expect(await consolesOn(client)).toEqual([]);
+  await client.post(PATH, { ...request(), size: 'Performance-M' });
+  expect(lastDyno(stack).size).toBe('Performance-M');
 });
 
 test.each([
@@ -139,22 +156,20 @@ test.each([
   },
 );
 
-test('an app whose consoles need SSH says so, and the dyno is stopped', async () => {
-  const { stack, sandbox, client } = await setUp();
-  const { socket } = await openConsole(client, 'irb', `/apps/${sandbox.apps.sshConsole}/console`);
-  expect((await socket.frame('end')).error).toMatchObject({
-    kind: 'refused',
-    message: expect.stringContaining('SSH'),
-  });
-  await expect.poll(() => lastDyno(stack)).toMatchObject({ running: false, ending: 'stop' });
-});
-
 test('a dyno that never boots is given up', async () => {
   const { sandbox, oneOffs, client } = await setUp({ tuning: { consoleBootMs: 50 } });
   sandbox.setTimings({ oneOffBootMs: Infinity });
   const { socket } = await openConsole(client);
   expect((await socket.frame('end')).error.message).toContain('did not start');
   await expect.poll(() => oneOffs.running()).toEqual([]);
+});
+
+test('a dyno in a Private Space gets longer to boot', async () => {
+  const { sandbox, client } = await setUp({ tuning: { consoleBootMs: 1 } });
+  sandbox.addApp({ name: 'in-a-space', space: { name: 'space', shield: false } });
+  sandbox.setTimings({ oneOffBootMs: 200 });
+  const { socket } = await openAtPrompt(client, 'irb', '/apps/in-a-space/console');
+  expect(socket.ofType('end')).toEqual([]);
 });
 
 test('a command that exits at once keeps its output for a late socket, and blocks no new console', async () => {

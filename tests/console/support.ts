@@ -1,5 +1,5 @@
 import { stripVTControlCharacters } from 'node:util';
-import { onTestFinished } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import type { Client } from '../support/client.ts';
 import type { FrameClient } from '../support/frameClient.ts';
 import { startStack, type Stack, type StackOptions } from '../support/stack.ts';
@@ -8,13 +8,14 @@ export const PATH = '/apps/storefront/console';
 export const STOP = { method: 'POST', path: '/apps/*/dynos/*/actions/stop' } as const;
 export const CREATE = { method: 'POST', path: '/apps/storefront/dynos' } as const;
 
-export const request = (command = 'irb') => ({ command, cols: 80, rows: 24 });
+export const request = (command = 'irb') => ({ command, cols: 80, rows: 24, allowSshKey: true });
 
 /** A stack that ends with the test. Its dynos are scripted unless `program` says `pty`. */
 export async function setUp(options: StackOptions & { program?: 'pty' } = {}) {
   const stack = await startStack({
     sandbox: { oneOffs: { program: options.program ?? 'echo' } },
     ...options,
+    tuning: { consoleRetryMs: 10, ...options.tuning },
   });
   onTestFinished(() => stack.close());
   return { stack, sandbox: stack.sandbox, oneOffs: stack.sandbox.oneOffs, client: await stack.signIn() };
@@ -46,3 +47,25 @@ export async function openAtPrompt(client: Client, command?: string, path = PATH
   await seen(opened.socket, 'irb(main):001');
   return opened;
 }
+
+/** Answers cursor queries as a terminal would, since irb waits for that. */
+export function answerCursorQueries(socket: FrameClient, row = 1): void {
+  let answered = 0;
+  const answer = (): void => {
+    for (const asked = outputOf(socket).split('\x1b[6n').length - 1; answered < asked; answered++)
+      type(socket, `\x1b[${row};1R`);
+  };
+  socket.ws.on('message', answer);
+  answer();
+}
+
+export const consolesOn = async (client: Client, path = PATH) => (await client.get(`${path}/all`)).body;
+
+/** Waits until the app's newest console has a final ending, and gives that console. */
+export async function ended(client: Client, path = PATH) {
+  await expect.poll(async () => (await consolesOn(client, path))[0]?.ending?.final).toBe(true);
+  return (await consolesOn(client, path))[0];
+}
+
+/** Outlives a hang-up, so only a call to Heroku ends it. */
+export const STUBBORN = 'trap "" HUP; printf "irb(main):001> "; while :; do sleep 0.1; done';

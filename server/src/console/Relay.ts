@@ -11,11 +11,16 @@ const MAX_UNREAD_INPUT = 2 * 1024 * 1024;
 const TAKEN_OVER = new ApiError('conflict', 'This console was opened on another device or tab.');
 const INPUT_UNREAD = new ApiError('too_large', 'The dyno is not reading its input, so no more was sent.');
 
+/** A terminal takes XON as "go on with the output" and hands it to no program, unless that program is in raw mode. */
+const XON = '\x11';
+
 export interface RelayTimes {
   /** How long a console waits at a prompt with no socket. */
   graceMs: number;
   /** How long a socket that draws nothing may hold the dyno up. */
   stallMs: number;
+  /** How long a job may be silent before a byte is sent to keep Heroku's connection open. */
+  keepActiveMs: number;
 }
 
 /** What a socket may do once it is attached. All of it is ignored after another socket has taken over. */
@@ -29,18 +34,21 @@ export class Relay {
   readonly #times: RelayTimes;
   readonly #onAbandoned: () => void;
   readonly #backlog = new Backlog();
-  readonly #prompt = new PromptWatcher();
+  readonly #prompt: PromptWatcher;
   #status: ConsoleStatus = 'connecting';
   #error: unknown;
   #dyno: Duplex | undefined;
   #viewer: Viewer | undefined;
   #replayEnd = 0;
   #reportedBusy: boolean | undefined;
+  #lastInputId: string | undefined;
   #lastTrafficAt = Date.now();
   #graceTimer: NodeJS.Timeout | undefined;
   #stallTimer: NodeJS.Timeout | undefined;
+  #keepActiveTimer: NodeJS.Timeout | undefined;
 
-  constructor(times: RelayTimes, onAbandoned: () => void) {
+  constructor(command: string, times: RelayTimes, onAbandoned: () => void) {
+    this.#prompt = new PromptWatcher(command);
     this.#times = times;
     this.#onAbandoned = onAbandoned;
   }
@@ -54,7 +62,7 @@ export class Relay {
   }
 
   get busy(): boolean {
-    return this.isOpen && this.#prompt.busy;
+    return this.isOpen && !this.#prompt.atPrompt;
   }
 
   get silentMs(): number {
@@ -64,8 +72,10 @@ export class Relay {
   connect(dyno: Duplex): void {
     this.#dyno = dyno;
     this.#status = 'connected';
+    this.#lastTrafficAt = Date.now();
+    this.#keepActiveTimer = setInterval(() => this.#keepActive(), this.#times.keepActiveMs);
     this.#sendStatus();
-    dyno.setEncoding('utf8').on('data', (text: string) => this.#output(text));
+    dyno.setEncoding('utf8').on('readable', () => this.#read());
     this.#settle();
   }
 
@@ -76,14 +86,14 @@ export class Relay {
     this.#reportedBusy = undefined;
     this.#sendStatus();
     if (from < this.#backlog.start) socket.send({ type: 'gap' });
-    viewer.flush();
-    if (this.isOpen) this.#settle();
-    else this.#dismiss(() => socket.end(this.#error));
+    if (this.isOpen) viewer.flush();
+    else viewer.finish(() => this.#viewer === viewer && this.#dismiss(() => socket.end(this.#error)));
+    this.#settle();
 
     return {
       receive: (frame) => {
         if (this.#viewer !== viewer) return;
-        if (frame.type === 'input') this.#input(frame.data);
+        if (frame.type === 'input') this.#input(frame.data, frame.id);
         else if (viewer.acknowledge(frame.offset)) this.#stallTimer?.refresh();
         this.#settle();
       },
@@ -99,30 +109,58 @@ export class Relay {
     this.#error = error;
     this.#dyno?.destroy();
     this.#dyno = undefined;
-    this.#viewer?.flush();
-    this.#sendStatus();
-    this.#dismiss((socket) => socket.end(error));
-  }
-
-  #output(text: string): void {
-    if (!this.isOpen) return;
-    this.#lastTrafficAt = Date.now();
-    this.#backlog.append(text);
-    this.#prompt.sawOutput(text);
-    this.#viewer?.outputArrived();
-    // A job that draws its progress in # or > looks like a prompt, so only a quiet one counts.
-    this.#graceTimer?.refresh();
+    clearInterval(this.#keepActiveTimer);
+    const viewer = this.#viewer;
+    viewer?.finish(() => {
+      if (this.#viewer !== viewer) return;
+      this.#sendStatus();
+      this.#dismiss((socket) => socket.end(error));
+    });
     this.#settle();
   }
 
-  #input(text: string): void {
+  /** Takes all that has arrived at once. A flood of short lines would otherwise be handled line by line. */
+  #read(): void {
+    while (this.#dyno && !this.#viewer?.holdsUpDyno) {
+      const text = this.#dyno.read() as string | null;
+      if (text === null) break;
+      this.#output(text);
+    }
+    this.#settle();
+  }
+
+  #output(text: string): void {
+    this.#noteTraffic();
+    this.#backlog.append(text);
+    this.#prompt.sawOutput(text);
+    this.#viewer?.outputArrived();
+    // A background thread can print while the prompt shows, so only a quiet prompt counts.
+    this.#graceTimer?.refresh();
+  }
+
+  #input(text: string, id: string | undefined): void {
     if (!this.#dyno || text === '') return;
     if (this.#dyno.writableLength > MAX_UNREAD_INPUT)
       return this.#dismiss((socket) => socket.end(INPUT_UNREAD));
     this.#dyno.write(text);
-    this.#lastTrafficAt = Date.now();
+    this.#noteTraffic();
     this.#prompt.sawInput(text);
     this.#viewer?.typed(text);
+    if (id === undefined) return;
+    this.#lastInputId = id;
+    this.#viewer?.socket.send({ type: 'received', id });
+  }
+
+  #noteTraffic(): void {
+    this.#lastTrafficAt = Date.now();
+    this.#keepActiveTimer?.refresh();
+  }
+
+  /** A program that waits for any key would take the byte as its user's answer, which is worse than being closed. */
+  #keepActive(): void {
+    if (!this.busy || this.#prompt.readsEveryKey) return;
+    this.#dyno?.write(XON);
+    this.#lastTrafficAt = Date.now();
   }
 
   #sendStatus(): void {
@@ -132,6 +170,7 @@ export class Relay {
       status: this.#status,
       replayEnd: this.#replayEnd,
       ...(awaitsCursor && { awaitsCursor }),
+      lastInput: this.#lastInputId,
     });
   }
 
@@ -143,11 +182,10 @@ export class Relay {
     this.#settle();
   }
 
-  /** Brings the dyno's flow, both timers and the socket's idea of `busy` into line with the present state. */
+  /** Brings the reading, both timers and the socket's idea of `busy` into line with the present state. */
   #settle(): void {
-    const behind = this.#viewer?.holdsUpDyno ?? false;
-    if (behind) this.#dyno?.pause();
-    else this.#dyno?.resume();
+    const behind = this.isOpen && (this.#viewer?.holdsUpDyno ?? false);
+    if (this.#stallTimer && !behind) queueMicrotask(() => this.#read());
     this.#stallTimer = keepTimer(this.#stallTimer, behind, this.#times.stallMs, () =>
       this.#dismiss((socket) => socket.drop()),
     );

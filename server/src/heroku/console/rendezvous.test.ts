@@ -2,7 +2,7 @@ import { PassThrough } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { connect } from 'node:tls';
 import { expect, test, vi } from 'vitest';
-import { attachToDyno } from './rendezvous.ts';
+import { attachByRendezvous } from './rendezvous.ts';
 
 vi.mock('node:tls');
 
@@ -21,7 +21,7 @@ function attach(packets: string[]) {
     setKeepAlive: vi.fn(() => socket),
   });
   vi.mocked(connect).mockReturnValue(socket as never);
-  const attached = attachToDyno('rendezvous://127.0.0.1:5000/secret?x=1', options);
+  const attached = attachByRendezvous('rendezvous://127.0.0.1:5000/secret?x=1', options);
   socket.emit('secureConnect');
   for (const packet of [...packets, null]) socket.push(packet);
   socket.on('end', () => socket.destroy());
@@ -30,7 +30,7 @@ function attach(packets: string[]) {
 
 test('the secret goes with its query, and output that shares a packet with the greeting is kept', async () => {
   const { attached, socket } = attach(['rendez', 'vous\r\nfirst\r\n', 'second']);
-  expect(await text(await attached)).toBe('first\r\nsecond');
+  expect(await text((await attached).stream)).toBe('first\r\nsecond');
   expect(socket.write).toHaveBeenCalledExactlyOnceWith('secret?x=1\r\n');
   expect(connect).toHaveBeenCalledWith(expect.objectContaining({ port: 5000, rejectUnauthorized: true }));
 });
