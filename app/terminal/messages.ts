@@ -25,7 +25,8 @@ export interface TerminalModes {
 
 export type ToPage =
   | { type: 'look'; look: TerminalLook }
-  | { type: 'open'; size: TerminalSize }
+  /** `fontSize` is the type size that the columns were counted for, where this device knows it. */
+  | { type: 'open'; size: TerminalSize; fontSize?: number }
   /** With `replay`, the terminal does not answer the queries in `data`. */
   | { type: 'write'; data: string; offset?: number; replay: boolean }
   | { type: 'follow' }

@@ -10,6 +10,7 @@ body {
   height: 100%;
   margin: 0;
   overflow: hidden;
+  background: var(--background);
   font-family: 'Terminal Mono', monospace;
   -webkit-text-size-adjust: none;
   text-size-adjust: none;
@@ -35,7 +36,8 @@ body {
   position: absolute;
 }
 
-#screen .xterm-viewport {
+#screen .xterm-viewport,
+#screen .scrollbar {
   display: none;
 }
 
@@ -60,6 +62,16 @@ body {
 #text ::selection {
   color: transparent;
   background: color-mix(in srgb, var(--selection) 35%, transparent);
+}
+
+/* It covers the oldest row that is left. */
+#missing {
+  position: absolute;
+  width: 100%;
+  color: var(--background);
+  background: var(--foreground);
+  line-height: var(--row-height);
+  text-align: center;
 }
 
 #ruler {

@@ -14,6 +14,7 @@
         <!-- Inert, so that xterm.js never takes the focus, a touch or a click on a link. -->
         <div id="screen" inert></div>
         <div id="text"></div>
+        <div id="missing" hidden>Earlier output is missing here</div>
       </div>
     </div>
     <span id="ruler" aria-hidden="true">WWWWWWWWWWWWWWWWWWWWWWWWWWWWWWWW</span>

@@ -1,16 +1,15 @@
-// First, so that its listener is ahead of xterm.js's.
+// This import comes first, so that its listener is ahead of xterm.js's.
 import { listen, post } from './bridge';
 import { Unicode11Addon } from '@xterm/addon-unicode11';
 import { Terminal, type ITheme } from '@xterm/xterm';
 import { transcript } from './bufferText';
-import { slowFramesInFloods } from './floodFrames';
 import type { TerminalLook, TerminalSize, ToPage } from './messages';
-import { removeOwnScrolling } from './ownScrolling';
 import { FONT_FAMILY, LINE_HEIGHT, scaleToFit, sizeFor, type Cell } from './sizing';
 import { TextLayer } from './TextLayer';
 import { PADDING, Viewport } from './Viewport';
 
-const SCROLLBACK_ROWS = 5000;
+/** Rows of ordinary length fill about half of their cells, so this holds what the backend keeps. */
+const SCROLLBACK_CELLS = 2 * 1024 * 1024;
 const ANSI_NAMES = ['Black', 'Red', 'Green', 'Yellow', 'Blue', 'Magenta', 'Cyan', 'White'];
 
 /** A full reset, then a visit to the alternate screen: xterm.js otherwise draws no cursor until it is focused. */
@@ -18,7 +17,7 @@ const RESET = '\x1bc\x1b[?1047h\x1b[?1047l';
 
 const element = (id: string): HTMLElement => document.getElementById(id)!;
 const scroller = element('scroller');
-const countOutput = slowFramesInFloods();
+const missingNote = element('missing');
 
 const terminal = new Terminal({
   allowProposedApi: true,
@@ -27,8 +26,10 @@ const terminal = new Terminal({
   lineHeight: LINE_HEIGHT,
   linkHandler: { activate: () => {} },
   minimumContrastRatio: 4.5,
-  scrollback: SCROLLBACK_ROWS,
+  scrollOnEraseInDisplay: true,
 });
+// A program may clear the screen, but not the scrollback, which may hold the only copy of a result.
+terminal.parser.registerCsiHandler({ final: 'J' }, ([what]) => what === 3);
 // Ruby's line editor counts an emoji as two columns, and xterm.js's default tables as one.
 terminal.loadAddon(new Unicode11Addon());
 terminal.unicode.activeVersion = '11';
@@ -66,7 +67,7 @@ function fit(): void {
 
   const fontSize = Math.floor(chosenFontSize * scaleToFit(width, openedWidth) * 10) / 10;
   terminal.options.fontSize = fontSize;
-  element('text').style.fontSize = `${fontSize}px`;
+  element('content').style.fontSize = `${fontSize}px`;
   viewport.update();
 }
 
@@ -78,31 +79,30 @@ function applyLook({ fontSize, colors }: TerminalLook): void {
   ]);
   const theme: ITheme = { background, foreground, cursor, cursorAccent: background };
   terminal.options.theme = { ...theme, ...Object.fromEntries(named) };
-  document.documentElement.style.background = background;
-  document.documentElement.style.setProperty('--selection', selection);
+  for (const [name, color] of Object.entries({ background, foreground, selection }))
+    document.documentElement.style.setProperty(`--${name}`, color);
   chosenFontSize = fontSize;
   fit();
 }
 
 function write(data: string, replay: boolean, written?: () => void): void {
-  const parsed = countOutput(data.length);
   // Writes are parsed later and in order, so the switch has to wait in the same queue.
   terminal.write('', () => (answersQueries = !replay));
-  terminal.write(data, () => {
-    parsed();
-    written?.();
-  });
+  terminal.write(data, written);
 }
 
-function open({ cols, rows }: TerminalSize): void {
+function open({ cols, rows }: TerminalSize, fontSize: number | undefined): void {
   write(RESET, true, () => {
+    terminal.options.scrollback = Math.floor(SCROLLBACK_CELLS / cols);
     terminal.resize(cols, rows);
-    openedWidth = cols * cellAt(chosenFontSize ?? 0).width;
+    openedWidth = cols * cellAt(fontSize ?? chosenFontSize ?? 0).width;
     textLayer.clear();
     viewport.follow();
     fit();
   });
 }
+
+const hasDroppedRows = (): boolean => terminal.buffer.normal.baseY >= terminal.options.scrollback!;
 
 function reportModes(): void {
   const modes = {
@@ -119,7 +119,7 @@ function handle(message: ToPage): void {
     case 'look':
       return applyLook(message.look);
     case 'open':
-      return open(message.size);
+      return open(message.size, message.fontSize);
     case 'write': {
       const { data, replay, offset } = message;
       return write(data, replay, () => offset !== undefined && post({ type: 'drawn', offset }));
@@ -127,17 +127,21 @@ function handle(message: ToPage): void {
     case 'follow':
       return viewport.follow();
     case 'transcript':
-      return post({ type: 'transcript', text: transcript(terminal.buffer.normal) });
+      // Output that has arrived may not have been parsed yet.
+      return terminal.write('', () => {
+        const note = hasDroppedRows() ? `[${missingNote.textContent}]\n` : '';
+        post({ type: 'transcript', text: note + transcript(terminal.buffer.normal) });
+      });
   }
 }
 
 // xterm.js measures its cell once, so the font has to be there first.
 void document.fonts.load(`12px ${FONT_FAMILY}`).then(() => {
   terminal.open(element('screen'));
-  removeOwnScrolling(terminal);
   terminal.textarea?.remove();
   terminal.onData((data) => answersQueries && post({ type: 'reply', data }));
   terminal.onWriteParsed(reportModes);
+  terminal.onWriteParsed(() => (missingNote.hidden = !hasDroppedRows()));
   new ResizeObserver(fit).observe(scroller);
   listen(handle);
   post({ type: 'loaded' });

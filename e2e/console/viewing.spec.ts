@@ -17,6 +17,14 @@ async function swipe(page: Page, x: number, y: number, xDistance: number, yDista
   await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
+async function sharedText(terminal: ConsolePage): Promise<string> {
+  const download = terminal.page.waitForEvent('download');
+  await terminal.tap('Console options');
+  await expect(button(terminal.page, 'Share')).toBeInViewport({ ratio: 1 });
+  await terminal.tap('Share');
+  return readFile(await (await download).path(), 'utf8');
+}
+
 /** The text that xterm.js draws at a height in the view. */
 const drawnAt = ({ screen }: ConsolePage, y: number): Promise<string | undefined> =>
   screen.evaluate(
@@ -62,8 +70,8 @@ test.describe('with scripted dynos', () => {
     terminal,
   }) => {
     await terminal.start();
-    sandbox.oneOffs.print(terminal.dyno.name, rows(0, 6000));
-    await terminal.expectText('row 5999 ');
+    sandbox.oneOffs.print(terminal.dyno.name, rows(0, 50_000));
+    await terminal.expectText('row 49999 ');
     const atEnd = await drawnAt(terminal, 200);
     await swipe(page, 60, 150, 0, 400);
     await expect(button(page, 'Jump to the prompt')).toBeVisible();
@@ -73,11 +81,28 @@ test.describe('with scripted dynos', () => {
     const reading = await drawnAt(terminal, 200);
     const scrollTop = () => terminal.scroller.evaluate((view) => view.scrollTop);
     const top = await scrollTop();
-    sandbox.oneOffs.print(terminal.dyno.name, rows(6000, 6500));
+    sandbox.oneOffs.print(terminal.dyno.name, rows(50_000, 50_500));
     await expect.poll(scrollTop).toBeLessThan(top - 500 * 15);
     await expect.poll(() => drawnAt(terminal, 200)).toBe(reading);
     await terminal.tap('Jump to the prompt');
-    await expect(terminal.screen).toContainText('row 6499 ');
+    await expect(terminal.screen).toContainText('row 50499 ');
+
+    expect(await sharedText(terminal)).toMatch(/^\[Earlier output is missing here]\nrow \d+ /);
+    await terminal.scroller.evaluate((view) => view.scrollTo(0, 0));
+    await expect(terminal.frame.getByText('Earlier output is missing here')).toBeInViewport();
+  });
+
+  test('all the output that the backend holds can be shared after a reload and a `clear`', async ({
+    page,
+    sandbox,
+    terminal,
+  }) => {
+    await terminal.start();
+    const lines = Array.from({ length: 10_000 }, (_, index) => `${index} `.padEnd(100, 'x'));
+    sandbox.oneOffs.print(terminal.dyno.name, `\r\n${lines.join('\r\n')}\x1b[H\x1b[2J\x1b[3Jcleared`);
+    await page.reload();
+    await terminal.expectText('cleared');
+    expect((await sharedText(terminal)) === `irb(main):001>\n${lines.join('\n')}\ncleared\n`).toBe(true);
   });
 
   test('output can be selected and copied, and the transcript shared, with wrapped lines whole', async ({
@@ -102,11 +127,7 @@ test.describe('with scripted dynos', () => {
     await page.keyboard.press('Control+c');
     await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(`${long}\nsecond`);
 
-    const download = page.waitForEvent('download');
-    await terminal.tap('Console options');
-    await expect(button(page, 'Share')).toBeInViewport({ ratio: 1 });
-    await terminal.tap('Share');
-    expect(await readFile(await (await download).path(), 'utf8')).toBe(`irb(main):001>\n${long}\nsecond\n`);
+    expect(await sharedText(terminal)).toBe(`irb(main):001>\n${long}\nsecond\n`);
   });
 
   test('output stays text: it runs nothing, opens nothing, loads nothing and leaves the clipboard alone', async ({
