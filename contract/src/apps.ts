@@ -75,6 +75,10 @@ export const AppDetail = App.extend({
   formation: z.array(FormationEntry),
   dynos: z.array(Dyno),
   currentRelease: Release.nullable(),
+  /** Up to 15, newest first. */
+  recentReleases: z.array(Release).default([]),
+  /** Heroku does not show this credential the app's releases, so the two fields above say nothing. */
+  releasesRefused: z.boolean().optional(),
 });
 export type AppDetail = z.infer<typeof AppDetail>;
 

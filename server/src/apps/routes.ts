@@ -8,8 +8,9 @@ import type { Backend } from '../backend.ts';
 import { ApiError } from '../errors.ts';
 import { getApp, listApps, listDynos, restartDynos, setMaintenance } from '../heroku/apps.ts';
 import type { HerokuClient } from '../heroku/client.ts';
+import { ifRefused } from '../heroku/errors.ts';
 import { getFormation, listSizes, updateFormation } from '../heroku/formation.ts';
-import { findCurrentRelease, listReleases, rollBack } from '../heroku/releases.ts';
+import { listReleases, readRecentReleases, rollBack } from '../heroku/releases.ts';
 
 const byName = new Intl.Collator('en', { numeric: true }).compare;
 
@@ -18,13 +19,16 @@ function sortByName<T extends { name: string }>(rows: T[]): T[] {
 }
 
 async function getDetail(heroku: HerokuClient, app: string): Promise<AppDetail> {
-  const [fields, formation, dynos, currentRelease] = await Promise.all([
+  const [fields, formation, dynos, releases] = await Promise.all([
     getApp(heroku, app),
     getFormation(heroku, app),
     listDynos(heroku, app),
-    findCurrentRelease(heroku, app),
+    // A key with a narrow scope may read an app and not its releases.
+    readRecentReleases(heroku, app).catch(
+      ifRefused([403], { currentRelease: null, recentReleases: [], releasesRefused: true }),
+    ),
   ]);
-  return { ...fields, formation, dynos: sortByName(dynos), currentRelease };
+  return { ...fields, formation, dynos: sortByName(dynos), ...releases };
 }
 
 async function scale(

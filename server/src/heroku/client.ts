@@ -21,6 +21,8 @@ export interface HerokuCredential {
    * that there is a new one, and the call is made again, once. It may throw an error of its own.
    */
   onUnauthorized?(authorization: string | undefined, isLastTry: boolean): Promise<void>;
+  /** Says why this kind of credential may have met the refusal, and what to do about it. */
+  hintFor?(refusal: HerokuRefusal, call: HerokuCall): string | undefined;
 }
 
 function read<T>(schema: z.ZodType<T>, body: unknown, call: HerokuCall): T {
@@ -107,9 +109,10 @@ export class HerokuClient {
           (count) => (usage.callsLeft = count),
         );
       } catch (error) {
-        if (isWrite(call) && error instanceof HerokuRefusal) usage.writesSent--;
-        if (!(error instanceof HerokuRefusal && error.unauthorized)) throw error;
-        if (!this.#credential.onUnauthorized) throw error;
+        if (!(error instanceof HerokuRefusal)) throw error;
+        if (isWrite(call)) usage.writesSent--;
+        error.detail.hint = this.#credential.hintFor?.(error, call);
+        if (!error.unauthorized || !this.#credential.onUnauthorized) throw error;
         // A refresh outlasts this call's deadline if it must, so that a new token is never lost.
         await untilAborted(deadline, this.#credential.onUnauthorized(authorization, isLastTry)).catch(
           (fault: unknown) => {

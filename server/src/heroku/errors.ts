@@ -20,6 +20,8 @@ export class HerokuRefusal extends ApiError {
   readonly status: number;
   /** Such as `cannot_run_above_limit`. Steadier than the status. */
   readonly id: string;
+  /** The headers of Heroku's answer, with lower-case names. */
+  headers: Record<string, string | string[] | undefined> = {};
 
   constructor(status: number, id: string, message: string) {
     super(kindById.get(id) ?? kindByStatus[status] ?? 'refused', message);
@@ -50,3 +52,11 @@ export function errorFromAnswer(status: number, body: unknown, isWrite: boolean)
     return new HerokuRefusal(status, 'rate_limit', 'Heroku is limiting this account’s calls.');
   return unanswered('platform_unavailable', `Heroku answered with an error (HTTP ${status}).`, isWrite);
 }
+
+/** For a `catch` that has an answer of its own when Heroku refuses with one of these statuses. */
+export const ifRefused =
+  <Answer>(statuses: number[], answer: Answer) =>
+  (error: unknown): Answer => {
+    if (error instanceof HerokuRefusal && statuses.includes(error.status)) return answer;
+    throw error;
+  };

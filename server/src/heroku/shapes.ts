@@ -104,7 +104,8 @@ export const WireRelease = z
     user: z.object({ email: shownText }).catch({ email: '' }),
     status: z.string().catch('unknown'),
     current: z.boolean().catch(false),
-    eligible_for_rollback: z.boolean().catch(false),
+    // Where Heroku does not say, it decides when it is asked.
+    eligible_for_rollback: z.boolean().catch(true),
     created_at: shownText,
   })
   .transform(({ app, user, eligible_for_rollback, created_at, ...release }): Release => ({

@@ -1,7 +1,7 @@
 import { Agent } from 'undici';
 import { ApiError } from '../errors.ts';
 import { parseJson } from '../json.ts';
-import { errorFromAnswer, unanswered } from './errors.ts';
+import { errorFromAnswer, HerokuRefusal, unanswered } from './errors.ts';
 
 const MAX_ANSWER_BYTES = 32 * 1024 * 1024;
 
@@ -81,7 +81,11 @@ export class HerokuTransport {
       const callsLeft = Number.parseInt(String(response.headers['ratelimit-remaining']));
       if (callsLeft >= 0) onCallsLeft?.(callsLeft);
       const body = parseJson(await response.body.text());
-      if (response.statusCode >= 300) throw errorFromAnswer(response.statusCode, body, isWrite(call));
+      if (response.statusCode >= 300) {
+        const error = errorFromAnswer(response.statusCode, body, isWrite(call));
+        if (error instanceof HerokuRefusal) error.headers = response.headers;
+        throw error;
+      }
       const nextRange = response.statusCode === 206 ? response.headers['next-range']?.toString() : undefined;
       return { body, nextRange };
     } catch (error) {
