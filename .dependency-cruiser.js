@@ -26,7 +26,7 @@ export default {
       name: 'shared-parts-know-no-feature',
       severity: 'error',
       from: { path: '^app/src/(components|services|theme)/', pathNot: '\\.test\\.tsx?$' },
-      to: { path: '^app/src/(features|navigation|screens|store)/' },
+      to: { path: '^app/src/(account|features|navigation|screens|session)/' },
     },
   ],
   options: {

@@ -104,7 +104,7 @@ test('acceptance 5: a restart takes the dynos through starting to up', async ({
 
   await expect(page.getByTestId('dyno-web.1')).toContainText('starting');
   sandbox.finishTransitions();
-  await expect(page.getByText('All up')).toBeVisible();
+  await expect(page.getByText('Dynos up')).toBeVisible();
   expect(writes(sandbox)).toHaveLength(1);
 
   await page.clock.install();

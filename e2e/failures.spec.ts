@@ -35,7 +35,7 @@ test('a 429 disables the action for ten seconds', async ({ page, sandbox, openSi
 
 test('a write whose answer is cut off reaches Heroku once', async ({ page, sandbox, link, openSignedIn }) => {
   await openSignedIn('/app/storefront');
-  await expect(page.getByText('All up')).toBeVisible();
+  await expect(page.getByText('Dynos up')).toBeVisible();
   sandbox.faults.add({ ...restartCall, kind: 'hold', afterApplying: true });
   await restart(page);
   await expect.poll(() => sandbox.faults.held()).toBe(1);
@@ -43,7 +43,7 @@ test('a write whose answer is cut off reaches Heroku once', async ({ page, sandb
   sandbox.faults.release();
 
   // The browser may resend by itself. Either way the state is read again.
-  await expect(page.getByText('All starting')).toBeVisible();
+  await expect(page.getByText('Starting')).toBeVisible();
   expect(sandbox.journal.count(restartCall)).toBe(1);
 });
 
@@ -59,7 +59,7 @@ test('a write with no answer gives up, says that it may have happened, and reads
   await expect(toast(page)).toContainText('No answer came in time. The change may have gone through', {
     timeout: 25_000,
   });
-  await expect(page.getByText('All starting')).toBeVisible();
+  await expect(page.getByText('Starting')).toBeVisible();
   expect(sandbox.journal.count(restartCall)).toBe(1);
 });
 
@@ -88,7 +88,7 @@ test('acceptance 10: offline, cached screens are dated and actions are disabled'
   await openSignedIn('/app/storefront/releases');
   await expect(page.getByTestId('release-v9')).toBeVisible();
   await button(page, 'Back').click();
-  await expect(page.getByText('All up')).toBeVisible();
+  await expect(page.getByText('Dynos up')).toBeVisible();
   await button(page, 'Back').click();
 
   await context.setOffline(true);
@@ -117,7 +117,7 @@ test('with a network but no backend, it says that, and dates yesterday in full',
 }) => {
   await page.clock.setSystemTime(new Date(2027, 2, 14, 3, 7));
   await openSignedIn('/app/storefront');
-  await expect(page.getByText('All up')).toBeVisible();
+  await expect(page.getByText('Dynos up')).toBeVisible();
 
   await page.clock.setSystemTime(new Date(2027, 2, 15, 9, 0));
   link.refuse();
@@ -145,12 +145,12 @@ test('a false "offline" blocks nothing, and nothing but the backend is called', 
 
 test('a damaged cache is dropped', async ({ page, openSignedIn }) => {
   await openSignedIn('/app/storefront');
-  await expect(page.getByText('All up')).toBeVisible();
+  await expect(page.getByText('Dynos up')).toBeVisible();
   await page.evaluate(() =>
     Object.keys(localStorage).forEach((key) => (localStorage[key] = localStorage[key].slice(0, 40))),
   );
   await page.reload();
-  await expect(page.getByText('All up')).toBeVisible();
+  await expect(page.getByText('Dynos up')).toBeVisible();
 });
 
 test('a screen that fails to load leaves a way out', async ({ page, openSignedIn }) => {
@@ -159,5 +159,5 @@ test('a screen that fails to load leaves a way out', async ({ page, openSignedIn
   await page.goto('/app/storefront/console');
   await expect(page.getByText("This screen couldn't be shown")).toBeVisible();
   await button(page, 'Back').click();
-  await expect(page.getByText('All up')).toBeVisible();
+  await expect(page.getByText('Dynos up')).toBeVisible();
 });

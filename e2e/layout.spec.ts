@@ -68,7 +68,7 @@ test('a link opens its screen after sign-in and starts nothing, and Back walks d
   await openSignedIn('/app/StoreFront/console?command=rails+db:drop&start=1');
   await expect(page).toHaveURL('/app/storefront/console');
   await button(page, 'Back').click();
-  await expect(page.getByText('All up')).toBeVisible();
+  await expect(page.getByText('Dynos up')).toBeVisible();
   expect(sandbox.oneOffs.list()).toEqual([]);
 
   await button(page, 'Releases').click();
@@ -116,7 +116,7 @@ test('each plain screen passes axe in both themes, and fits the smallest phone',
   await openSignedIn();
   await check(appCard(page, name));
   await appCard(page, name).click();
-  await check(page.getByText('All up'));
+  await check(page.getByText('Dynos up'));
   await button(page, 'Restart').click();
   await expect(button(page, 'Confirm restart')).toBeEnabled();
   await check(page.getByRole('dialog'));

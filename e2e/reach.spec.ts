@@ -45,7 +45,7 @@ test('the list tells which apps were released in the last day', async ({ page, o
 
 test('an old App Detail claims no health until it is read again', async ({ page, sandbox, openSignedIn }) => {
   await openSignedIn('/app/storefront');
-  await expect(page.getByText('All up')).toBeVisible();
+  await expect(page.getByText('Dynos up')).toBeVisible();
   await button(page, 'Back').click();
 
   await page.clock.setSystemTime(Date.now() + 10 * 60_000);
@@ -54,7 +54,7 @@ test('an old App Detail claims no health until it is read again', async ({ page,
   await expect(page.getByTestId('app-summary')).toContainText('Checking dynos');
   await expect(page.getByText(/^Last updated/)).toBeVisible();
   sandbox.faults.clear();
-  await expect(page.getByText('All up')).toBeVisible();
+  await expect(page.getByText('Dynos up')).toBeVisible();
 });
 
 test('a large app with long names keeps its controls in view on the smallest phone', async ({
@@ -72,7 +72,7 @@ test('a large app with long names keeps its controls in view on the smallest pho
   await appCard(page, name).click();
   const restartWhileLoading = await button(page, 'Restart').boundingBox();
   sandbox.faults.clear();
-  await expect(page.getByText('All up')).toBeVisible();
+  await expect(page.getByText('Dynos up')).toBeVisible();
   expect(await button(page, 'Restart').boundingBox()).toEqual(restartWhileLoading);
   await expect(page.getByRole('switch', { name: 'Maintenance mode' })).toBeInViewport({ ratio: 1 });
 

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { InMemoryPlatformApi } from '../testing/inMemoryPlatformApi';
+import { InMemoryBackend } from '../testing/inMemoryBackend';
 import { press, renderApp } from '../testing/renderApp';
 
 test('a restart is asked about by name and sent once, however often it is tapped', async () => {
@@ -15,15 +15,15 @@ test('a restart is asked about by name and sent once, however often it is tapped
   await press('Confirm restart');
   await userEvent.press(screen.getByRole('button', { name: 'Restart' }));
   await act(async () => release());
-  expect(await screen.findByText('All starting')).toBeTruthy();
-  expect(await screen.findByText('All up')).toBeTruthy();
+  expect(await screen.findByText('Starting')).toBeTruthy();
+  expect(await screen.findByText('Dynos up')).toBeTruthy();
   expect(api.calls.filter((call) => call === 'restart')).toHaveLength(1);
 });
 
 test('a pull refreshes the list', async () => {
   const { api } = await renderApp();
   await screen.findByText('blog');
-  api.apps.pop();
+  api.apps.records.pop();
   await act(async () => screen.getByTestId('app-list').props.refreshControl.props.onRefresh());
   await waitFor(() => expect(screen.queryByText('blog')).toBeNull());
 });
@@ -58,7 +58,7 @@ describe('the cache', () => {
 
   test('in format 1 is shown before the backend answers, and is fetched again when a day old', async () => {
     await store(owner, Date.now() - 25 * 3_600_000);
-    const api = new InMemoryPlatformApi();
+    const api = new InMemoryBackend();
     const release = api.holdNext('listApps');
     await renderApp({ api });
     expect(await screen.findByText('cached-app')).toBeTruthy();
@@ -75,11 +75,11 @@ describe('the cache', () => {
     ['of the wrong shape', () => AsyncStorage.setItem('appList', '{"version":1,"value":{"data":7}}')],
   ])('%s is dropped', async (_, plant) => {
     await plant();
-    const api = new InMemoryPlatformApi();
+    const api = new InMemoryBackend();
     api.holdNext('listApps');
     await renderApp({ api });
     expect(await screen.findByText('Loading your apps')).toBeTruthy();
-    expect(await AsyncStorage.getItem('appList')).toBeNull();
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
   });
 });
 

@@ -3,66 +3,74 @@ import { useEffect, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { AccountScope } from './account/AccountScope';
 import { ConfirmProvider } from './components/Confirm';
 import { KeyboardProvider } from './components/keyboard';
 import { SheetHost } from './components/Sheet';
 import { Toasts } from './components/Toasts';
 import { Shell } from './navigation/Shell';
 import { SignInStack } from './navigation/SignInStack';
-import { PlatformApiContext } from './services/api/context';
-import type { PlatformApi } from './services/api/PlatformApi';
+import type { Backends } from './services/api/PlatformApi';
 import { useFontsReady } from './services/useFontsReady';
 import { useWindowChrome } from './services/useWindowChrome';
-import type { AppStore } from './store/createStore';
-import { useAppSelector } from './store/hooks';
-import { startApp } from './store/startApp';
+import { currentSession } from './session/sessionThunks';
+import { startApp } from './session/startApp';
+import { DeviceContext, useDeviceSelector, useOfflineLabel, type DeviceStore } from './session/store';
 import { palettes, SchemeContext } from './theme';
 
-export function App({ api, store }: { api: PlatformApi; store: AppStore }): ReactNode {
-  useEffect(() => startApp(store, api), [store, api]);
+export function App({ backends, store }: { backends: Backends; store: DeviceStore }): ReactNode {
+  useEffect(() => startApp(store, backends), [store, backends]);
   return (
-    <Provider store={store}>
-      <PlatformApiContext value={api}>
-        <SafeAreaProvider>
-          <KeyboardProvider>
-            <Window />
-          </KeyboardProvider>
-        </SafeAreaProvider>
-      </PlatformApiContext>
+    <Provider store={store} context={DeviceContext}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <Window backends={backends} />
+        </KeyboardProvider>
+      </SafeAreaProvider>
     </Provider>
   );
 }
 
-function Window(): ReactNode {
+function Window({ backends }: { backends: Backends }): ReactNode {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const scheme = useAppSelector((state) => state.preferences.colorScheme) ?? systemScheme;
-  const status = useAppSelector((state) => state.session.status);
+  const scheme = useDeviceSelector((state) => state.preferences.colorScheme) ?? systemScheme;
+  const status = useDeviceSelector((state) => state.session.status);
+  const owner = useDeviceSelector((state) => state.session.owner);
   const isReady = useFontsReady() && status !== 'restoring';
   useWindowChrome(scheme, isReady);
-  const { top, left, right } = useSafeAreaInsets();
+  const session = status === 'signedIn' && currentSession();
 
   return (
     <SchemeContext value={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <SheetHost>
-        <View
-          style={{
-            flex: 1,
-            paddingTop: top,
-            paddingLeft: left,
-            paddingRight: right,
-            backgroundColor: palettes[scheme].page,
-          }}
-        >
-          {isReady && (
-            // Keyed, so that a question does not outlive the session that it was asked in.
-            <ConfirmProvider key={status}>
-              {status === 'signedIn' ? <Shell /> : <SignInStack />}
-            </ConfirmProvider>
-          )}
-        </View>
-      </SheetHost>
+      <View style={{ flex: 1, backgroundColor: palettes[scheme].page }}>
+        {isReady &&
+          (session && owner ? (
+            <AccountScope backends={backends} session={session} owner={owner}>
+              <Frame>
+                <Shell />
+              </Frame>
+            </AccountScope>
+          ) : (
+            <Frame>
+              <SignInStack />
+            </Frame>
+          ))}
+      </View>
       <Toasts />
     </SchemeContext>
+  );
+}
+
+/** Keeps screens clear of the notch, and hosts their sheets and questions, which go when the session does. */
+function Frame({ children }: { children: ReactNode }): ReactNode {
+  const { top, left, right } = useSafeAreaInsets();
+  const offlineLabel = useOfflineLabel();
+  return (
+    <SheetHost>
+      <View style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right }}>
+        <ConfirmProvider offlineLabel={offlineLabel}>{children}</ConfirmProvider>
+      </View>
+    </SheetHost>
   );
 }

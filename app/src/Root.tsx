@@ -2,13 +2,13 @@ import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { App } from './App';
 import { watchForUpdates } from './features/updates/watchForUpdates';
-import { createHttpPlatformApi } from './services/api/httpPlatformApi';
-import { createStore } from './store/createStore';
+import { createHttpBackends } from './services/api/httpBackends';
+import { createDeviceStore } from './session/store';
 
-const api = createHttpPlatformApi(randomUUID);
-const store = createStore(api);
-watchForUpdates(store);
+const backends = createHttpBackends(randomUUID);
+const store = createDeviceStore(backends);
+watchForUpdates(store, backends);
 
 export function Root(): ReactNode {
-  return <App api={api} store={store} />;
+  return <App backends={backends} store={store} />;
 }

@@ -5,7 +5,7 @@ import { press, renderApp } from '../testing/renderApp';
 import { forgetListeners, leaveAndComeBack, seeApps } from '../testing/signInHelpers';
 import { App } from './App';
 import { shellNavigation } from './navigation/goTo';
-import { ApiError, failureOfKind } from './services/api/ApiError';
+import { ApiError, failureOfKind } from './services/api/failure';
 
 jest.mock('expo-linking', () => ({ getLinkingURL: jest.fn(() => null), clearInitialURL: jest.fn() }));
 
@@ -14,7 +14,7 @@ beforeEach(forgetListeners);
 /** Keeps the next such call waiting. The returned function then fails it. */
 function hang(api, name) {
   const { promise, reject } = Promise.withResolvers();
-  jest.spyOn(api, name).mockReturnValueOnce(promise);
+  api.scriptNext(name, () => promise);
   return (kind) => act(async () => reject(new ApiError(failureOfKind(kind))));
 }
 
@@ -24,7 +24,7 @@ describe('when Android makes the activity anew and JavaScript lives on', () => {
     await screen.findByText('Deploy 1a2b3c9');
     await view.unmount();
     getLinkingURL.mockReturnValueOnce(link);
-    await render(<App api={api} store={store} />);
+    await render(<App backends={api} store={store} />);
     await screen.findByText('Deploy 1a2b3c9');
     return shellNavigation.getCurrentRoute();
   }
@@ -49,7 +49,7 @@ describe('a read that an older one is in the way of', () => {
     await act(async () => shellNavigation.goBack());
     await press(/^shop,/);
     await fail('timeout');
-    await screen.findByText('All up');
+    await screen.findByText('Dynos up');
   });
 
   test('is made after a spell in the background has broken that one', async () => {
@@ -59,16 +59,16 @@ describe('a read that an older one is in the way of', () => {
     await press(/^shop,/);
     await leaveAndComeBack();
     await fail('unreachable');
-    await screen.findByText('All up');
+    await screen.findByText('Dynos up');
   });
 });
 
 test.each([
-  ['the backend has answered another call', (api) => act(() => api.listApps())],
+  ['the backend has answered another call', (api) => act(() => api.client.listApps())],
   ['the app has been in the background', leaveAndComeBack],
 ])('a probe that fails blocks nothing when %s since it began', async (_, meanwhile) => {
   const { api, store } = await renderApp({ path: '/app/shop' });
-  await screen.findByText('All up');
+  await screen.findByText('Dynos up');
   const reaches = new Set();
   store.subscribe(() => reaches.add(store.getState().connectivity.reach));
 

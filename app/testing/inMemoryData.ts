@@ -1,4 +1,6 @@
 import type { AppDetail, DynoSize, Release } from '@heroku-management/contract';
+import { ApiError, type Failure, type FailureKind } from '../src/services/api/failure';
+import type { Answer, Input, RouteName } from '../src/services/api/PlatformApi';
 
 const moment = '2026-03-14T03:00:00Z';
 const uuid = (serial: number): string => `00000000-0000-4000-8000-${String(serial).padStart(12, '0')}`;
@@ -15,8 +17,17 @@ export const sizes: DynoSize[] = [
   { name: 'Standard-2X', memoryGb: 1 },
 ];
 
-export interface AppRecord extends Omit<AppDetail, 'currentRelease'> {
+export interface AppRecord extends Omit<AppDetail, 'currentRelease' | 'recentReleases'> {
   releases: Release[];
+}
+
+/** How a part of the in-memory backend answers its routes. `app` is there for a route whose path names one. */
+export type Handlers = {
+  [Name in RouteName]?: (input: Input<Name>, call: { token: string; app: AppRecord }) => Answer<Name>;
+};
+
+export function refuse(kind: FailureKind, message: string, more?: Partial<Failure>): never {
+  throw new ApiError({ kind, message, ...more });
 }
 
 export function makeRelease(appId: string, version: number, description: string, current: boolean): Release {

@@ -8,22 +8,29 @@ import {
   type Session,
   type TwoFactorChallenge,
 } from '@heroku-management/contract';
-import { ApiError, type Failure, type FailureKind } from '../src/services/api/ApiError';
-import { account } from './inMemoryData';
+import { account, refuse, type Handlers } from './inMemoryData';
 import { sha256 } from './sha256';
-
-export function refuse(kind: FailureKind, message: string, more?: Partial<Failure>): never {
-  throw new ApiError({ kind, message, ...more });
-}
 
 /** The sign-in half of the in-memory backend. */
 export class InMemorySignIns {
   browserSignIn = false;
   readonly tokens = new Set<string>();
 
+  newestToken = '';
+
   private issued = 0;
   private triesLeft = 0;
   private started: BrowserStart | undefined;
+
+  readonly handlers: Handlers = {
+    health: () => this.health(),
+    signIn: ({ body }) => this.begin(body),
+    submitCode: ({ body }) => this.submitCode(body.code),
+    startBrowserSignIn: ({ body }) => this.startInBrowser(body),
+    finishBrowserSignIn: ({ body }) => this.finishInBrowser(body),
+    signOut: (_, { token }) => void this.tokens.delete(token),
+    signOutLate: ({ body }) => this.endByHash(body.tokenHash),
+  };
 
   health(): Health {
     return { ok: true, version: '0.1.0', browserSignIn: this.browserSignIn };
@@ -72,7 +79,7 @@ export class InMemorySignIns {
   }
 
   private issue(tokenKind: Session['tokenKind']): Session {
-    const token = `token-${++this.issued}`;
+    const token = (this.newestToken = `token-${++this.issued}`);
     this.tokens.add(token);
     return { token, accountEmail: account.email, tokenKind, expiresAt: null };
   }

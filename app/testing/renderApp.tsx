@@ -2,9 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { App } from '../src/App';
 import { linkOpened } from '../src/navigation/placeSlice';
-import { createStore } from '../src/store/createStore';
+import { createDeviceStore } from '../src/session/store';
 import { account } from './inMemoryData';
-import { InMemoryPlatformApi } from './inMemoryPlatformApi';
+import { InMemoryBackend } from './inMemoryBackend';
 import { keychain } from './secureStoreMock';
 
 beforeEach(async () => {
@@ -13,9 +13,9 @@ beforeEach(async () => {
 });
 
 /** Draws the whole app on the in-memory backend, signed in unless told otherwise. */
-export async function renderApp({ path = '/', signedIn = true, api = new InMemoryPlatformApi() } = {}) {
+export async function renderApp({ path = '/', signedIn = true, api = new InMemoryBackend() } = {}) {
   if (signedIn) {
-    const session = await api.signIn({ apiKey: account.apiKey });
+    const session = api.signIns.begin({ apiKey: account.apiKey });
     const saved = {
       ...session,
       version: 1,
@@ -24,9 +24,9 @@ export async function renderApp({ path = '/', signedIn = true, api = new InMemor
     };
     keychain.set('session', JSON.stringify(saved));
   }
-  const store = createStore(api);
+  const store = createDeviceStore(api);
   store.dispatch(linkOpened(path));
-  return { api, store, view: await render(<App api={api} store={store} />) };
+  return { api, store, view: await render(<App backends={api} store={store} />) };
 }
 
 /** Presses a button once it is there and enabled. */

@@ -1,9 +1,9 @@
 import { hash, randomUUID } from 'node:crypto';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { failureOf } from '../../app/src/services/api/ApiError.ts';
-import { createHttpPlatformApi } from '../../app/src/services/api/httpPlatformApi.ts';
+import { failureOf } from '../../app/src/services/api/failure.ts';
+import { createHttpBackends } from '../../app/src/services/api/httpBackends.ts';
 import { account } from '../../app/testing/inMemoryData.ts';
-import { InMemoryPlatformApi } from '../../app/testing/inMemoryPlatformApi.ts';
+import { InMemoryBackend } from '../../app/testing/inMemoryBackend.ts';
 import { turnOnOAuth } from '../support/oauth.ts';
 import { startStack } from '../support/stack.ts';
 
@@ -13,10 +13,10 @@ async function real() {
   onTestFinished(close);
   sandbox.logs.setRate(sandbox.apps.main, 20);
   const { currentCode, wrongCode, ...credentials } = sandbox.accounts.twoFactor;
-  const api = createHttpPlatformApi(randomUUID);
-  api.connect({ backendUrl: url });
+  const backends = createHttpBackends(randomUUID);
   return {
-    api,
+    backends,
+    api: backends.connect({ backendUrl: url }),
     backendUrl: url,
     app: sandbox.apps.main,
     ...credentials,
@@ -31,15 +31,16 @@ async function real() {
 }
 
 async function inMemory() {
-  const api = new InMemoryPlatformApi();
+  const backends = new InMemoryBackend();
   return {
-    api,
+    backends,
+    api: backends.connect({ backendUrl: 'https://backend.example.com' }),
     backendUrl: 'https://backend.example.com',
     app: 'shop',
     ...account,
     wrongCode: '000000',
-    setUpOAuth: () => (api.signIns.browserSignIn = true),
-    logIn: () => api.signIns.returnUrl,
+    setUpOAuth: () => (backends.signIns.browserSignIn = true),
+    logIn: () => backends.signIns.returnUrl,
   };
 }
 
@@ -59,23 +60,22 @@ describe.each([
 ])('%s', (_, start) => {
   async function signedIn() {
     const world = await start();
-    const { token } = await world.api.signIn({ apiKey: world.apiKey });
-    world.api.connect({ backendUrl: world.backendUrl, token });
-    return world;
+    const { token } = await world.api.signIn({ body: { apiKey: world.apiKey } });
+    return { ...world, api: world.backends.connect({ backendUrl: world.backendUrl, token }) };
   }
 
   test('signs in by password and code, counting wrong codes', async () => {
     const { api, email, password, code, wrongCode } = await start();
-    expect(await api.signIn({ email, password: 'wrong' }).catch(failureOf)).toMatchObject({
+    expect(await api.signIn({ body: { email, password: 'wrong' } }).catch(failureOf)).toMatchObject({
       kind: 'wrong_credentials',
     });
 
-    const { challenge } = await api.signIn({ email, password });
-    expect(await api.submitCode({ challenge, code: wrongCode }).catch(failureOf)).toMatchObject({
+    const { challenge } = await api.signIn({ body: { email, password } });
+    expect(await api.submitCode({ body: { challenge, code: wrongCode } }).catch(failureOf)).toMatchObject({
       kind: 'wrong_code',
       triesLeft: 4,
     });
-    expect(await api.submitCode({ challenge, code })).toMatchObject({
+    expect(await api.submitCode({ body: { challenge, code } })).toMatchObject({
       accountEmail: email,
       tokenKind: 'oauth',
     });
@@ -83,38 +83,42 @@ describe.each([
 
   test('takes no code after five wrong ones', async () => {
     const { api, email, password, code, wrongCode } = await start();
-    const { challenge } = await api.signIn({ email, password });
+    const { challenge } = await api.signIn({ body: { email, password } });
     for (let tries = 0; tries < 5; tries++)
-      await api.submitCode({ challenge, code: wrongCode }).catch(failureOf);
-    expect(await api.submitCode({ challenge, code }).catch(failureOf)).toMatchObject({
+      await api.submitCode({ body: { challenge, code: wrongCode } }).catch(failureOf);
+    expect(await api.submitCode({ body: { challenge, code } }).catch(failureOf)).toMatchObject({
       kind: 'too_many_attempts',
     });
   });
 
   test('signs in through the browser with the right verifier, and signs out by the token’s hash', async () => {
-    const { api, backendUrl, setUpOAuth, logIn } = await start();
+    const { api, backends, backendUrl, setUpOAuth, logIn } = await start();
     await setUpOAuth();
-    expect(await api.healthAt(backendUrl)).toMatchObject({ browserSignIn: true });
+    expect(await api.health()).toMatchObject({ browserSignIn: true });
     const verifier = randomUUID();
     const returnTo = 'heroku-management://sign-in';
-    const { url } = await api.startBrowserSignIn({ verifierHash: hash('sha256', verifier), returnTo });
+    const { url } = await api.startBrowserSignIn({
+      body: { verifierHash: hash('sha256', verifier), returnTo },
+    });
     const ticket = (await logIn(url)).replace(`${returnTo}?ticket=`, '');
-    expect(await api.finishBrowserSignIn({ ticket, verifier: randomUUID() }).catch(failureOf)).toMatchObject({
+    expect(
+      await api.finishBrowserSignIn({ body: { ticket, verifier: randomUUID() } }).catch(failureOf),
+    ).toMatchObject({
       kind: 'too_many_attempts',
     });
 
-    const { token } = await api.finishBrowserSignIn({ ticket, verifier });
-    api.connect({ backendUrl, token });
-    expect(await api.listApps()).not.toEqual([]);
-    await api.signOutLate(backendUrl, hash('sha256', token));
-    expect(await api.listApps().catch(failureOf)).toMatchObject({ kind: 'session_expired' });
+    const { token } = await api.finishBrowserSignIn({ body: { ticket, verifier } });
+    const client = backends.connect({ backendUrl, token });
+    expect(await client.listApps()).not.toEqual([]);
+    await api.signOutLate({ body: { tokenHash: hash('sha256', token) } });
+    expect(await client.listApps().catch(failureOf)).toMatchObject({ kind: 'session_expired' });
   });
 
   test('reports an ended session to its listeners', async () => {
-    const { api } = await signedIn();
+    const { api, backends } = await signedIn();
     await api.signOut();
     const outcomes = [];
-    api.onOutcome((failure) => outcomes.push(failure?.kind));
+    backends.onOutcome(({ failure }) => outcomes.push(failure?.kind));
     await expect(api.listApps()).rejects.toMatchObject({ failure: { kind: 'session_expired' } });
     expect(outcomes).toEqual(['session_expired']);
   });
@@ -122,39 +126,51 @@ describe.each([
   test('finds an app by name or id, and no other', async () => {
     const { api, app } = await signedIn();
     const { id } = (await api.listApps()).find(({ name }) => name === app);
-    expect(await api.getApp(app)).toMatchObject({ id, maintenance: false, currentRelease: { version: 10 } });
-    expect(await api.getApp(id)).toMatchObject({ name: app });
-    expect(await api.getApp('no-such-app').catch(failureOf)).toMatchObject({ kind: 'not_found' });
+    expect(await api.getApp({ app })).toMatchObject({
+      id,
+      maintenance: false,
+      currentRelease: { version: 10 },
+    });
+    expect(await api.getApp({ app: id })).toMatchObject({ name: app });
+    expect(await api.getApp({ app: 'no-such-app' }).catch(failureOf)).toMatchObject({ kind: 'not_found' });
   });
 
   test('scales, restarts and switches maintenance', async () => {
     const { api, app } = await signedIn();
-    await api.restart(app);
-    expect(await api.listDynos(app)).toContainEqual(
+    await api.restart({ app });
+    expect((await api.getApp({ app })).dynos).toContainEqual(
       expect.objectContaining({ name: 'web.1', state: 'starting' }),
     );
 
-    expect(await api.listSizes(app)).toContainEqual({ name: 'Standard-2X', memoryGb: 1 });
-    await api.updateFormation(app, [{ type: 'web', quantity: 3 }]);
-    expect(await api.getFormation(app)).toContainEqual(
+    expect(await api.listSizes({ app })).toContainEqual({ name: 'Standard-2X', memoryGb: 1 });
+    await api.updateFormation({ app, body: { updates: [{ type: 'web', quantity: 3 }] } });
+    expect((await api.getApp({ app })).formation).toContainEqual(
       expect.objectContaining({ type: 'web', quantity: 3, size: 'Standard-1X' }),
     );
 
-    expect(await api.setMaintenance(app, true)).toMatchObject({ name: app, maintenance: true });
+    expect(await api.setMaintenance({ app, body: { maintenance: true } })).toMatchObject({
+      name: app,
+      maintenance: true,
+    });
   });
 
   test('rolls back by making a release', async () => {
     const { api, app } = await signedIn();
-    const [ninth] = await api.listReleases(app, 10);
-    expect(await api.rollback(app, ninth.id)).toMatchObject({ version: 11, description: 'Rollback to v9' });
-    expect((await api.listReleases(app)).filter(({ current }) => current)).toMatchObject([{ version: 11 }]);
+    const [ninth] = await api.listReleases({ app, query: { before: 10 } });
+    expect(await api.rollback({ app, body: { releaseId: ninth.id } })).toMatchObject({
+      version: 11,
+      description: 'Rollback to v9',
+    });
+    expect((await api.listReleases({ app })).filter(({ current }) => current)).toMatchObject([
+      { version: 11 },
+    ]);
   });
 
   test('streams logs after a ready frame, and ends a stream that it cannot open', async () => {
     const { api, app } = await signedIn();
     const [heard, refused] = [recorder(), recorder()];
-    const socket = api.openLogs(app, undefined, heard);
-    api.openLogs('no-such-app', undefined, refused);
+    const socket = api.openLogs(app, {}, heard);
+    api.openLogs('no-such-app', {}, refused);
 
     await expect
       .poll(() => heard.frames.slice(0, 3).map(({ type }) => type))
@@ -167,9 +183,11 @@ describe.each([
   test('runs one console at a time, which adds 1 and 1', async () => {
     const { api, app } = await signedIn();
     const request = { command: 'irb --nomultiline --nocolorize', cols: 80, rows: 24 };
-    const session = await api.startConsole(app, request);
-    expect(await api.startConsole(app, request).catch(failureOf)).toMatchObject({ kind: 'conflict' });
-    expect(await api.getConsole(app)).toMatchObject({ id: session.id });
+    const session = await api.startConsole({ app, body: request });
+    expect(await api.startConsole({ app, body: request }).catch(failureOf)).toMatchObject({
+      kind: 'conflict',
+    });
+    expect(await api.getConsole({ app })).toMatchObject({ id: session.id });
 
     const heard = recorder();
     const output = () => heard.frames.map(({ data }) => data ?? '').join('');
@@ -178,8 +196,8 @@ describe.each([
     socket.send({ type: 'input', data: '1+1\r' });
     await expect.poll(output).toContain('=> 2');
 
-    await api.endConsole(app);
+    await api.endConsole({ app });
     await expect.poll(() => heard.ends).toEqual([undefined]);
-    expect(await api.getConsole(app).catch(failureOf)).toMatchObject({ kind: 'not_found' });
+    expect(await api.getConsole({ app }).catch(failureOf)).toMatchObject({ kind: 'not_found' });
   });
 });

@@ -5,7 +5,9 @@ import { ArmedButton } from './ArmedButton';
 import { Banner } from './Banner';
 import { Button, type ButtonLook } from './Button';
 import { EvenRow } from './EvenRow';
+import { Row } from './Row';
 import { Sheet } from './Sheet';
+import { ShownAppContext, StagePill, type Stage } from './StagePill';
 import { Text } from './Text';
 
 export interface Question {
@@ -13,6 +15,10 @@ export interface Question {
   message: string;
   /** A consequence that must not be missed. */
   warning?: string | undefined;
+  /** More about the consequences, which may load while the question is open. */
+  details?: ReactNode;
+  /** The answer yes sends something, so it is disabled while there is no link. */
+  needsBackend?: boolean;
   confirmLabel: string;
   cancelLabel?: string;
   look?: ButtonLook;
@@ -20,8 +26,10 @@ export interface Question {
 
 type Ask = (question: Question) => Promise<boolean>;
 
+type OpenQuestion = Question & { stage?: Stage | undefined };
+
 interface Questions {
-  ask: Ask;
+  ask(question: OpenQuestion): Promise<boolean>;
   /** Answers no, if this question is the one that is open. */
   withdraw(question: Question): void;
 }
@@ -30,10 +38,11 @@ const ConfirmContext = createContext<Questions>({ ask: () => Promise.resolve(fal
 
 /**
  * `if (await confirm({…}))`. A question is answered no when another is open, as after a double tap,
- * and when its screen is left, so that it never stands over another app.
+ * and when its screen is left or its app is renamed, so that it never stands over another app.
  */
 export function useConfirm(): Ask {
   const { ask, withdraw } = use(ConfirmContext);
+  const { name, stage } = use(ShownAppContext) ?? {};
   const askedInView = useRef<Question[]>(undefined);
   useFocusEffect(
     useCallback(() => {
@@ -42,18 +51,26 @@ export function useConfirm(): Ask {
         askedInView.current?.forEach(withdraw);
         askedInView.current = undefined;
       };
-    }, [withdraw]),
+      // eslint-disable-next-line react-hooks/exhaustive-deps -- A new name must withdraw what was asked under the old one.
+    }, [withdraw, name]),
   );
 
   return async (question) => {
     if (!askedInView.current) return false;
-    askedInView.current.push(question);
-    return ask(question);
+    const asked = { ...question, stage };
+    askedInView.current.push(asked);
+    return ask(asked);
   };
 }
 
-export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
-  const [question, setQuestion] = useState<Question>();
+export function ConfirmProvider({
+  offlineLabel,
+  children,
+}: {
+  offlineLabel: string | undefined;
+  children: ReactNode;
+}): ReactNode {
+  const [question, setQuestion] = useState<OpenQuestion>();
   const open = useRef<{ asked: Question; settle: (confirmed: boolean) => void }>(undefined);
 
   const answer = useCallback((confirmed: boolean) => {
@@ -80,27 +97,43 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
   return (
     <ConfirmContext value={questions}>
       {children}
-      {question && <QuestionSheet key={question.title} question={question} onAnswer={answer} />}
+      {question && (
+        <QuestionSheet
+          key={question.title}
+          question={question}
+          offlineLabel={offlineLabel}
+          onAnswer={answer}
+        />
+      )}
     </ConfirmContext>
   );
 }
 
 function QuestionSheet({
   question,
+  offlineLabel,
   onAnswer,
 }: {
-  question: Question;
+  question: OpenQuestion;
+  offlineLabel: string | undefined;
   onAnswer: (confirmed: boolean) => void;
 }): ReactNode {
   return (
     <Sheet title={question.title} onClose={() => onAnswer(false)}>
+      {question.stage && (
+        <Row>
+          <StagePill stage={question.stage} />
+        </Row>
+      )}
       <Text>{question.message}</Text>
+      {question.details}
       {question.warning !== undefined && <Banner tone="caution" message={question.warning} />}
       <EvenRow>
         <Button label={question.cancelLabel ?? 'Cancel'} look="plain" onPress={() => onAnswer(false)} />
         <ArmedButton
           label={question.confirmLabel}
           look={question.look ?? 'danger'}
+          blockedBy={question.needsBackend ? offlineLabel : undefined}
           onPress={() => onAnswer(true)}
         />
       </EvenRow>

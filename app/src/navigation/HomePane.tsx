@@ -1,10 +1,12 @@
+import type { App } from '@heroku-management/contract';
 import type { ReactNode } from 'react';
 import { AppList } from '../features/apps/AppList';
 import { BrandHeader } from './BrandHeader';
 import { goTo } from './goTo';
 import { TabBar, type TabName } from './TabBar';
 
-const openApp = (appName: string): void => goTo({ name: 'AppDetail', params: { appName } });
+const openApp = ({ id, name }: App): void =>
+  goTo({ name: 'AppDetail', params: { appName: name, appId: id } });
 
 /** The app list between the header and the tabs: the first screen when compact, the side pane when regular. */
 export function HomePane({

@@ -4,6 +4,8 @@ import { lazy, Suspense, useEffect, useState, type ReactElement, type ReactNode 
 import { View } from 'react-native';
 import { CrashBoundary } from '../components/CrashBoundary';
 import { EmptyState } from '../components/EmptyState';
+import { OpenApp } from '../features/apps/OpenApp';
+import { UnsettledChanges } from '../features/changes/UnsettledChanges';
 import { AppDetailScreen } from '../screens/AppDetailScreen';
 import { AppsScreen } from '../screens/AppsScreen';
 import { LogsScreen } from '../screens/LogsScreen';
@@ -11,7 +13,7 @@ import { ReleasesScreen } from '../screens/ReleasesScreen';
 import { ScaleScreen } from '../screens/ScaleScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { onLinkOpened } from '../services/links';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { useDeviceDispatch, useDeviceSelector } from '../session/store';
 import { makeStyles, useLayout } from '../theme';
 import { goTo, shellNavigation } from './goTo';
 import { HomePane } from './HomePane';
@@ -30,6 +32,7 @@ const linking: LinkingOptions<ShellRoutes> = {
   prefixes: [],
   config: linkConfig,
   getStateFromPath: stateForPath,
+  getPathFromState: pathOfState,
   getActionFromState: () => undefined,
   getInitialURL: () => null,
   subscribe: () => undefined,
@@ -37,20 +40,18 @@ const linking: LinkingOptions<ShellRoutes> = {
 
 const APP_NAME = 'Heroku Management';
 
-function guardScreen({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <CrashBoundary>
-      <Suspense fallback={<EmptyState title="Loading" />}>{children}</Suspense>
-    </CrashBoundary>
-  );
+function guardScreen({ route, children }: { route: object; children: ReactNode }): ReactElement {
+  const { params } = route as Place;
+  const screen = <Suspense fallback={<EmptyState title="Loading" />}>{children}</Suspense>;
+  return <CrashBoundary>{params ? <OpenApp {...params}>{screen}</OpenApp> : screen}</CrashBoundary>;
 }
 
 /** The signed-in app: one stack, mounted once, with the app list beside it where there is room. */
 export function Shell(): ReactNode {
   const styles = useStyles();
-  const dispatch = useAppDispatch();
+  const dispatch = useDeviceDispatch();
   const { regular, short } = useLayout();
-  const path = useAppSelector((state) => state.place.path);
+  const path = useDeviceSelector((state) => state.place.path);
   const [initialState] = useState(() => stateForPath(path));
   const [place, setPlace] = useState(() => placeAt(path));
   const takesWholeWindow = short && (place?.name === 'Logs' || place?.name === 'Console');
@@ -77,12 +78,13 @@ export function Shell(): ReactNode {
         dispatch(screenShown(pathOfState(state)));
       }}
     >
+      <UnsettledChanges />
       <View role="main" style={styles.panes}>
         {regular && (
           <View style={[styles.listPane, takesWholeWindow && styles.hidden]}>
             <HomePane
               activeTab={place?.name === 'Settings' ? 'Settings' : 'Apps'}
-              chosenApp={place?.params?.appName}
+              chosenApp={place?.params?.appId}
             />
           </View>
         )}

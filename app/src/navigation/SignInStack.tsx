@@ -3,14 +3,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { SignInScreen } from '../screens/SignInScreen';
 import { TwoFactorScreen } from '../screens/TwoFactorScreen';
-import { useAppSelector } from '../store/hooks';
+import { useDeviceSelector } from '../session/store';
 import type { SignInRoutes } from './routes';
 import { useNavigationTheme } from './useNavigationTheme';
 
 const Stack = createNativeStackNavigator<SignInRoutes>();
 
 export function SignInStack(): ReactNode {
-  const challenged = useAppSelector((state) => state.session.challenge !== undefined);
+  const challenged = useDeviceSelector((state) => state.session.challenge !== undefined);
   return (
     <NavigationContainer
       theme={useNavigationTheme()}

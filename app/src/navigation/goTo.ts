@@ -1,6 +1,6 @@
 import { CommonActions, createNavigationContainerRef } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
-import { stackFor, type Place, type ShellRoutes } from './routes';
+import { stackFor, type OfApp, type Place, type ShellRoutes } from './routes';
 
 export const shellNavigation = createNavigationContainerRef<ShellRoutes>();
 
@@ -12,8 +12,9 @@ export function goTo(place: Place): void {
   shellNavigation.dispatch((state) => {
     const routes = stackFor(place).map((wanted, depth) => {
       const shown = state.routes[depth];
-      const isSame =
-        shown?.name === wanted.name && (shown.params as Place['params'])?.appName === wanted.params?.appName;
+      const { appName, appId } = (shown?.params ?? {}) as Partial<OfApp>;
+      const { appName: wantedName, appId: wantedId = appId } = wanted.params ?? {};
+      const isSame = shown?.name === wanted.name && appName === wantedName && appId === wantedId;
       return isSame ? shown : { ...wanted, key: `${wanted.name}-${nanoid()}` };
     });
     // The stack keeps its own key, or a browser would get no history entry and its Back would leave the app.

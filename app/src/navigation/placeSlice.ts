@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { accountForgotten } from '../session/sessionSlice';
 import { placeAt } from './routes';
 
 /** The path of the screen in view. It outlives an expired session, so that signing in again leads back to it. */
@@ -14,6 +15,7 @@ export const placeSlice = createSlice({
       if (placeAt(path)) state.path = path;
     },
   },
+  extraReducers: (builder) => builder.addCase(accountForgotten, () => ({ path: '/' })),
 });
 
 export const { screenShown, linkOpened } = placeSlice.actions;

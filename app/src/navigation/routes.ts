@@ -7,13 +7,15 @@ import {
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { AppReference } from '@heroku-management/contract';
 
-type OfApp = { appName: string };
+/** The name is for the address bar. The id is absent only until a link's name has been looked up. */
+export type OfApp = { appName: string; appId?: string | undefined };
 
 export type ShellRoutes = {
   Apps: undefined;
   Settings: undefined;
   AppDetail: OfApp;
-  Logs: OfApp;
+  /** Either of the two narrows the lines that the screen opens on. */
+  Logs: OfApp & { dyno?: string; finding?: string };
   Console: OfApp;
   Scale: OfApp;
   Releases: OfApp;
@@ -68,4 +70,6 @@ export const stateForPath = (path: string): PartialState<NavigationState> => ({
   routes: stackFor(placeAt(path)),
 });
 
-export const pathOfState = (state: NavigationState): string => getPathFromState(state, linkConfig);
+/** A path holds the app's name and no other parameter. */
+export const pathOfState = (state: Parameters<typeof getPathFromState>[0]): string =>
+  getPathFromState(state, linkConfig).replace(/\?.*/, '');

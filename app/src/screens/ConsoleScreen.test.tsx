@@ -43,7 +43,7 @@ async function openConsole() {
   expect(api.calls).not.toContain('startConsole');
   await press('Start');
   await screen.findByText('Connected');
-  const typed = () => api.consoleSockets.flatMap(({ sent }) => sent.map(({ data = '' }) => data)).join('');
+  const typed = () => api.consoles.sockets.flatMap(({ sent }) => sent.map(({ data = '' }) => data)).join('');
   return { api, typed };
 }
 
@@ -56,7 +56,7 @@ afterEach(() => jest.restoreAllMocks());
 
 test('a console starts at the measured size, and 1+1 reaches the web view as 2', async () => {
   const { api, typed } = await openConsole();
-  expect(await api.listConsoles()).toMatchObject([{ command: 'rails console', cols: 47, rows: 40 }]);
+  expect(await api.client.listConsoles()).toMatchObject([{ command: 'rails console', cols: 47, rows: 40 }]);
   expect(field().props).toMatchObject({
     autoCapitalize: 'none',
     autoCorrect: false,
@@ -157,9 +157,9 @@ test('no dyno starts for a screen that was left while its cost notice showed', a
 
 test('the cost notice comes again after each sign-in, also of the same account', async () => {
   const { api } = await openConsole();
-  await act(() => api.endConsole('shop'));
+  await act(() => api.client.endConsole({ app: 'shop' }));
   api.failNext('listApps', 'session_expired');
-  await act(() => api.listApps().catch(() => {}));
+  await act(() => api.client.listApps().catch(() => {}));
   await enterKey();
   await screen.findByRole('button', { name: 'Start console' });
   await loadPage();
@@ -196,15 +196,15 @@ test('the web view holds the whole page, may load nothing else, and is replaced 
     await waitFor(() => expect(mockToPage.at(-1)).toMatchObject({ data: 'irb> ', replay: true }));
     expect(mockToPage.map(({ type }) => type)).toEqual(['look', 'open', 'write']);
   }
-  expect(api.consoleSockets.map(({ open }) => open)).toEqual([false, false, true]);
+  expect(api.consoles.sockets.map(({ open }) => open)).toEqual([false, false, true]);
 });
 
 test('only the background lets go of the socket, and coming back takes it up again', async () => {
   const { api } = await openConsole();
   await setAppState('inactive');
-  expect(api.consoleSockets[0].open).toBe(true);
+  expect(api.consoles.sockets[0].open).toBe(true);
   await setAppState('background');
-  expect(api.consoleSockets[0].open).toBe(false);
+  expect(api.consoles.sockets[0].open).toBe(false);
   await setAppState('active');
   await screen.findByText('Connected');
   expect(drawn()).toBe('irb> ');
@@ -222,5 +222,5 @@ test('the screen ends above the keyboard, and going back asks first', async () =
   await act(async () => shellNavigation.goBack());
   await press('End session');
   await waitFor(() => expect(shellNavigation.getCurrentRoute().name).toBe('AppDetail'));
-  expect(await api.listConsoles()).toEqual([]);
+  expect(await api.client.listConsoles()).toEqual([]);
 });

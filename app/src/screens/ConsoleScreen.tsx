@@ -8,7 +8,7 @@ import { ConsoleHeader } from '../features/console/ConsoleHeader';
 import { mayHaveDyno } from '../features/console/consoleState';
 import { EndSession, endSession } from '../features/console/EndSession';
 import { InputBar } from '../features/console/InputBar';
-import { useObserved } from '../features/console/Observable';
+import { useObserved } from '../services/Observable';
 import { OptionsSheet } from '../features/console/OptionsSheet';
 import { StartForm } from '../features/console/StartForm';
 import { bootStage } from '../features/console/statusWords';

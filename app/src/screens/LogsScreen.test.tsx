@@ -1,16 +1,16 @@
 import { act, configure, fireEvent, screen } from '@testing-library/react-native';
-import { InMemoryPlatformApi } from '../../testing/inMemoryPlatformApi';
+import { InMemoryBackend } from '../../testing/inMemoryBackend';
 import { renderApp } from '../../testing/renderApp';
-import { reachChanged } from '../features/connectivity/connectivitySlice';
+import { reachChanged } from '../session/connectivitySlice';
 
 configure({ asyncUtilTimeout: 20_000 });
 
 async function openLogs() {
-  const api = new InMemoryPlatformApi();
-  api.emitsLogLines = false;
+  const api = new InMemoryBackend();
+  api.logs.emitsLines = false;
   const { store } = await renderApp({ path: '/app/shop/logs', api });
   await screen.findByText('Live');
-  const socket = () => api.logSockets.at(-1);
+  const socket = () => api.logs.sockets.at(-1);
   const push = (frame) => act(async () => socket().push(frame));
   const write = (text) => push({ type: 'lines', lines: [text], cursor: text });
   return { api, store, socket, push, write };
@@ -37,7 +37,6 @@ test('a native drag holds the lines until the list is back at its end', async ()
 
 test('an ended stream reconnects from its cursor, but not offline or rate limited', async () => {
   const { api, store, socket, write } = await openLogs();
-  const opened = jest.spyOn(api, 'openLogs');
   const reconnect = () => screen.getByRole('button', { name: 'Reconnect' });
   await write('first');
   await act(async () => store.dispatch(reachChanged('offline')));
@@ -47,7 +46,7 @@ test('an ended stream reconnects from its cursor, but not offline or rate limite
   await act(async () => store.dispatch(reachChanged('online')));
   await fireEvent.press(reconnect());
   await screen.findByText('Live');
-  expect(opened).toHaveBeenCalledWith('shop', 'first', expect.anything());
+  expect(api.logs.queries.at(-1)).toEqual({ after: 'first' });
 
   jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
   await act(async () => socket().end({ kind: 'rate_limited', message: '' }));

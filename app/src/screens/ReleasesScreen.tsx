@@ -1,69 +1,79 @@
 import { useRef, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
+import { ageOf, NothingLoaded, ReadProblem, RefreshButton, usePullToRefresh } from '../account/ReadStatus';
+import { POLL_MS, useRead } from '../account/useRead';
 import { Banner } from '../components/Banner';
 import { EmptyState } from '../components/EmptyState';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { Text } from '../components/Text';
 import { useColumnStyle } from '../components/useColumnStyle';
+import { useDetail } from '../features/apps/api';
+import { useOpenApp } from '../features/apps/OpenApp';
+import { describeIntent } from '../features/changes/intents';
+import { pendingSince, releaseHistory } from '../features/releases/api';
+import { OlderReleases, useOlderReleases } from '../features/releases/OlderReleases';
 import { ReleaseRow } from '../features/releases/ReleaseRow';
-import { loadNewestReleases } from '../features/releases/releaseThunks';
-import { useOlderReleases } from '../features/releases/useOlderReleases';
-import { usePendingRelease } from '../features/releases/usePendingRelease';
 import { useRollback } from '../features/releases/useRollback';
-import { NothingLoaded, RefreshButton, StaleBanner, updatingNote } from '../features/requests/ReadStatus';
-import { usePullToRefresh } from '../features/requests/usePullToRefresh';
-import { useRead } from '../features/requests/useRead';
-import type { ScreenProps } from '../navigation/routes';
-import { entryFor } from '../store/cache';
-import { useAppSelector } from '../store/hooks';
-import { space } from '../theme';
 
-export function ReleasesScreen({ route }: ScreenProps<'Releases'>): ReactNode {
-  const { appName } = route.params;
+export function ReleasesScreen(): ReactNode {
+  const app = useOpenApp();
+  useDetail(app.id);
+  const read = useRead(releaseHistory, { app: app.id }, { everyMs: POLL_MS, changingSince: pendingSince });
+  const releases = read.value;
   const list = useRef<FlatList>(null);
-  const history = useAppSelector((state) => entryFor(state.releases, appName));
-  const read = useRead(`releases:${appName}`, loadNewestReleases(appName), () => true);
-  const [{ busy, blockedBy }, rollBack] = useRollback(appName, () =>
-    list.current?.scrollToOffset({ offset: 0 }),
-  );
-  const older = useOlderReleases(appName, history);
-  usePendingRelease(appName);
+  const rollback = useRollback(releases ?? []);
+  const older = useOlderReleases(app.id, releases);
+  const column = useColumnStyle();
+
+  const { busy, blockedBy } = rollback.state;
+  const underWay = rollback.unsettled?.outcome === 'unknown' ? undefined : rollback.unsettled;
+  const isOffered = read.isCurrent && !busy && !blockedBy;
 
   return (
     <>
-      <ScreenHeader title="Releases" subtitle={appName}>
+      <ScreenHeader title="Releases" subtitle={app.name}>
         <RefreshButton read={read} label="Refresh releases" />
       </ScreenHeader>
+      {releases && (
+        <View style={[column, { flexGrow: 0, paddingBottom: column.gap }]}>
+          <ReadProblem read={read} />
+          {underWay ? (
+            <Banner
+              tone="neutral"
+              message={`Your request to ${describeIntent(underWay.intent).toDo} is under way.`}
+            />
+          ) : (
+            <Text variant="caption" color="muted">
+              {blockedBy
+                ? `Rollback is unavailable: ${blockedBy}`
+                : read.failure
+                  ? 'Rollback is unavailable until the releases can be read.'
+                  : (ageOf(read) ?? 'Tap an earlier release to roll back to it.')}
+            </Text>
+          )}
+        </View>
+      )}
       <FlatList
         ref={list}
-        data={history?.releases ?? []}
+        data={releases ?? []}
         keyExtractor={(release) => release.id}
         renderItem={({ item }) => (
-          <ReleaseRow release={item} onRollBack={busy || blockedBy ? undefined : rollBack} />
+          <ReleaseRow
+            release={item}
+            isCurrentKnown={read.isCurrent && rollback.unsettled?.outcome !== 'unknown'}
+            onRollBack={
+              isOffered
+                ? async () => (await rollback.rollBackTo(item)) && list.current?.scrollToOffset({ offset: 0 })
+                : undefined
+            }
+          />
         )}
         refreshControl={usePullToRefresh(read)}
-        contentContainerStyle={useColumnStyle()}
-        onEndReached={older.onEndReached}
-        ListHeaderComponentStyle={{ gap: space.md }}
-        ListHeaderComponent={
-          history && (
-            <>
-              <StaleBanner read={read} cachedAt={history.cachedAt} />
-              {busy ? (
-                <Banner tone="neutral" message="Sending the rollback" />
-              ) : (
-                <Text variant="caption" color="muted">
-                  {blockedBy
-                    ? `Rollback is unavailable: ${blockedBy}`
-                    : (updatingNote(read, history.cachedAt) ?? 'Tap an earlier release to roll back to it.')}
-                </Text>
-              )}
-            </>
-          )
-        }
-        ListFooterComponent={<>{older.footer}</>}
+        contentContainerStyle={column}
+        onEndReached={older.loadUnlessFailed}
+        ListFooterComponent={<OlderReleases older={older} />}
         ListEmptyComponent={
-          history ? (
+          releases ? (
             <EmptyState icon="git-commit" title="No releases yet" message="A deploy makes the first one." />
           ) : (
             <NothingLoaded read={read} subject="the releases" />

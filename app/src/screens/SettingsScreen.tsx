@@ -8,19 +8,19 @@ import { Text } from '../components/Text';
 import { ToggleCard } from '../components/ToggleCard';
 import { useColumnStyle } from '../components/useColumnStyle';
 import { useSignOutCheck } from '../features/console/useSignOutCheck';
-import { signOut } from '../features/session/sessionThunks';
-import { preferencesChanged } from '../features/settings/preferencesSlice';
+import { signOut } from '../session/sessionThunks';
+import { preferencesChanged } from '../session/preferencesSlice';
 import { BrandHeader } from '../navigation/BrandHeader';
 import { TabBar } from '../navigation/TabBar';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { useDeviceDispatch, useDeviceSelector } from '../session/store';
 import { useLayout } from '../theme';
 
 export function SettingsScreen(): ReactNode {
-  const dispatch = useAppDispatch();
+  const dispatch = useDeviceDispatch();
   const [checking, maySignOut] = useSignOutCheck();
   const { regular } = useLayout();
-  const { accountEmail, backendUrl } = useAppSelector((state) => state.session);
-  const analyticsEnabled = useAppSelector((state) => state.preferences.analyticsEnabled);
+  const { accountEmail, backendUrl } = useDeviceSelector((state) => state.session);
+  const analyticsEnabled = useDeviceSelector((state) => state.preferences.analyticsEnabled);
 
   return (
     <>

@@ -2,24 +2,24 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
-import { AddressForm } from '../features/session/AddressForm';
-import { CredentialForms, type Method } from '../features/session/CredentialForms';
-import { SignInCard } from '../features/session/SignInCard';
-import { SignInOffer } from '../features/session/SignInOffer';
-import { checkBackend } from '../features/session/signInThunks';
-import { useStepState } from '../features/session/useStepState';
+import { AddressForm } from '../session/AddressForm';
+import { CredentialForms, type Method } from '../session/CredentialForms';
+import { SignInCard } from '../session/SignInCard';
+import { SignInOffer } from '../session/SignInOffer';
+import { checkBackend } from '../session/signInThunks';
+import { useStepState } from '../session/useStepState';
 import { canChangeBackend } from '../services/backendAddress';
 import { useInForeground } from '../services/foreground';
 import { secureStoreObstacle } from '../services/secureStore';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { useDeviceDispatch, useDeviceSelector } from '../session/store';
 import { space } from '../theme';
 
 const TITLE = 'Heroku Management';
 
 export function SignInScreen(): ReactNode {
-  const dispatch = useAppDispatch();
-  const { backendUrl, tokenKind } = useAppSelector((state) => state.session);
-  const reach = useAppSelector((state) => state.connectivity.reach);
+  const dispatch = useDeviceDispatch();
+  const { backendUrl, tokenKind } = useDeviceSelector((state) => state.session);
+  const reach = useDeviceSelector((state) => state.connectivity.reach);
   const inForeground = useInForeground();
   const { disabled } = useStepState();
   const [method, setMethod] = useState<Method>(tokenKind === 'apiKey' ? 'key' : 'password');

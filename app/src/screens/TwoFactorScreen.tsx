@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { Button } from '../components/Button';
 import { useDismissKey } from '../components/useDismissKey';
-import { CodeForm } from '../features/session/CodeForm';
-import { SignInCard } from '../features/session/SignInCard';
-import { abandonChallenge } from '../features/session/signInThunks';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { CodeForm } from '../session/CodeForm';
+import { SignInCard } from '../session/SignInCard';
+import { abandonChallenge } from '../session/signInThunks';
+import { useDeviceDispatch, useDeviceSelector } from '../session/store';
 
 export function TwoFactorScreen(): ReactNode {
-  const dispatch = useAppDispatch();
-  const email = useAppSelector((state) => state.session.accountEmail);
+  const dispatch = useDeviceDispatch();
+  const email = useDeviceSelector((state) => state.session.accountEmail);
   const cancel = (): void => void dispatch(abandonChallenge());
   useDismissKey(cancel);
 

@@ -17,3 +17,13 @@ export function onForegroundChange(listener: (inForeground: boolean) => void): (
 }
 
 export const useInForeground = (): boolean => useSyncExternalStore(onForegroundChange, isInForeground);
+
+export function untilInForeground(): Promise<void> {
+  return new Promise((resolve) => {
+    if (isInForeground()) return resolve();
+    const stopWatching = onForegroundChange(() => {
+      stopWatching();
+      resolve();
+    });
+  });
+}

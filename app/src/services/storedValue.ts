@@ -1,30 +1,39 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as z from 'zod';
+import type * as z from 'zod';
 
 export interface StoredValue<Value> {
-  /** Undefined when nothing is stored, or what is stored is damaged. */
+  /** Gives undefined when nothing is stored, or what is stored is damaged. */
   read(): Promise<Value | undefined>;
   write(value: Value): Promise<void>;
   clear(): Promise<void>;
 }
 
-/** One versioned JSON value in AsyncStorage. Never a secret: this storage is not encrypted. */
+/** By version: a schema that reads what that version stored, and gives it in today's shape. */
+export type EarlierVersions<Value> = Record<number, z.ZodType<Value>>;
+
+/** One versioned JSON value in AsyncStorage. This storage is not encrypted, so the value is never a secret. */
 export function storedValue<Value>(
   key: string,
   version: number,
   schema: z.ZodType<Value>,
+  earlier: EarlierVersions<Value> = {},
 ): StoredValue<Value> {
-  const envelope = z.object({ version: z.literal(version), value: schema });
+  const schemas = { ...earlier, [version]: schema };
+  const write = (value: Value): Promise<void> =>
+    AsyncStorage.setItem(key, JSON.stringify({ version, value }));
   return {
     async read() {
       try {
-        const text = await AsyncStorage.getItem(key);
-        return text === null ? undefined : (envelope.parse(JSON.parse(text)) as { value: Value }).value;
+        const stored = JSON.parse((await AsyncStorage.getItem(key)) ?? '{}');
+        const value = schemas[stored.version]?.parse(stored.value);
+        // A migration may have taken out something that must not stay on the device.
+        if (value !== undefined && stored.version !== version) await write(value).catch(() => {});
+        return value;
       } catch {
         return undefined;
       }
     },
-    write: (value) => AsyncStorage.setItem(key, JSON.stringify({ version, value })),
+    write,
     clear: () => AsyncStorage.removeItem(key),
   };
 }

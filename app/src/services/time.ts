@@ -1,3 +1,6 @@
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { onForegroundChange } from './foreground';
+
 const clock = new Intl.DateTimeFormat(undefined, { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
 const day = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short' });
 const dayAndYear = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short', year: 'numeric' });
@@ -18,4 +21,48 @@ export function formatAge(moment: string | number, now = Date.now()): string {
   if (minutes < 60) return `${minutes} min ago`;
   if (minutes < 48 * 60) return `${Math.floor(minutes / 60)} h ago`;
   return `${Math.floor(minutes / (24 * 60))} days ago`;
+}
+
+/** A moment in the future is not recent: the clock has been set back, and its true age is unknown. */
+export function isWithin(spanMs: number, since: number | undefined): boolean {
+  const ageMs = Date.now() - (since ?? -Infinity);
+  return ageMs >= 0 && ageMs < spanMs;
+}
+
+/** `isWithin`, for a component that must be drawn again when the span ends. */
+export function useIsWithin(spanMs: number, since: number | undefined): boolean {
+  const subscribe = useCallback(
+    (onEnd: () => void) => {
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      function check(): void {
+        clearTimeout(timer);
+        onEnd();
+        if (isWithin(spanMs, since)) timer = setTimeout(check, since! + spanMs - Date.now());
+      }
+      check();
+      // Timers stand still while a phone sleeps.
+      const stopWatching = onForegroundChange(check);
+      return () => {
+        clearTimeout(timer);
+        stopWatching();
+      };
+    },
+    [spanMs, since],
+  );
+  return useSyncExternalStore(subscribe, () => isWithin(spanMs, since));
+}
+
+/** The time, renewed at an interval and on coming to the front, for ages that must not stand still on screen. */
+export function useNow(intervalMs = 30_000): number {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const renew = (): void => setNow(Date.now());
+    const timer = setInterval(renew, intervalMs);
+    const stopWatching = onForegroundChange(renew);
+    return () => {
+      clearInterval(timer);
+      stopWatching();
+    };
+  }, [intervalMs]);
+  return now;
 }

@@ -9,6 +9,11 @@ const reference = z.object({ id: shownText }).catch({ id: '' });
 /** Heroku gives some fields as a name in one version of its API and as `{id, name}` in another. */
 const name = z.union([z.object({ name: z.string() }).transform((named) => named.name), z.string()]).catch('');
 
+const space = z
+  .object({ shield: z.boolean().catch(false) })
+  .nullable()
+  .catch(null);
+
 const appFields = z.object({
   id: z.string(),
   name: z.string(),
@@ -38,15 +43,17 @@ export interface AppRuntime {
   stack: string;
   generation: 'cedar' | 'fir';
   inPrivateSpace: boolean;
+  inShieldSpace: boolean;
 }
 
 export const WireAppRuntime = appFields
   .pick({ id: true, name: true, stack: true })
-  .extend({ generation: name, space: z.unknown().optional() })
+  .extend({ generation: name, space })
   .transform(({ generation, space, ...app }): AppRuntime => ({
     ...app,
     generation: generation === 'fir' ? 'fir' : 'cedar',
-    inPrivateSpace: Boolean(space),
+    inPrivateSpace: space !== null,
+    inShieldSpace: space?.shield === true,
   }));
 
 export const WireFormationEntry = z

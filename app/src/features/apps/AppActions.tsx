@@ -1,32 +1,28 @@
-import type { App } from '@heroku-management/contract';
+import type { Dyno } from '@heroku-management/contract';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { EvenRow } from '../../components/EvenRow';
-import { useConfirm } from '../../components/Confirm';
-import { useOfflineLabel } from '../connectivity/useOfflineLabel';
-import { useWrite } from '../requests/useWrite';
-import { restartApp } from './appThunks';
+import { useOfflineLabel } from '../../session/store';
+import { lastDynoChange } from '../changes/intents';
+import { useChange } from '../changes/useChange';
+import { useOpenApp } from './OpenApp';
 
-interface AppActionsProps {
-  appName: string;
-  app: App;
-  onOpen: (screen: 'Logs' | 'Console' | 'Scale' | 'Releases') => void;
-}
-
-export function AppActions({ appName, app, onOpen }: AppActionsProps): ReactNode {
-  const confirm = useConfirm();
+export function AppActions({ dynos }: { dynos: Dyno[] }): ReactNode {
+  const { name, open: onOpen } = useOpenApp();
   const offlineLabel = useOfflineLabel();
-  const [restartState, write] = useWrite(`restart:${app.id}`);
+  const { state: restartState, make } = useChange('restart');
 
-  async function restart(): Promise<void> {
-    const confirmed = await confirm({
-      title: `Restart ${app.name}?`,
-      message:
-        'Every dyno stops and starts again. Requests may wait or fail until the web dynos are back up.',
-      confirmLabel: 'Confirm restart',
-    });
-    if (confirmed) await write(restartApp(appName, app));
-  }
+  const restart = (): Promise<unknown> =>
+    make(
+      { kind: 'restart', dynosChangedAt: lastDynoChange(dynos) },
+      (client, app) => client.restart({ app }),
+      {
+        title: `Restart ${name}?`,
+        message:
+          'Every dyno stops and starts again. Requests may wait or fail until the web dynos are back up.',
+        confirmLabel: 'Confirm restart',
+      },
+    );
 
   return (
     <>

@@ -11,23 +11,28 @@ import { formatAge } from '../../services/time';
 import { counted } from '../../services/words';
 import { makeStyles, space, usePalette } from '../../theme';
 import { releasedInLastDay } from './AccountFigures';
-import { totalDynos } from './dynoHealth';
+import { useDetail } from './api';
+import { scalableProcesses } from './health';
 import { MaintenanceBadge } from './MaintenanceBadge';
-import { useCachedDetail, useInMaintenance } from './useApp';
 
 interface AppCardProps {
   app: App;
   chosen: boolean;
   now: number;
-  onOpen: (appName: string) => void;
+  onOpen: (app: App) => void;
 }
 
 export const AppCard = memo(function AppCard({ app, chosen, now, onOpen }: AppCardProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
-  const inMaintenance = useInMaintenance(app);
-  const detail = useCachedDetail(app.name);
-  const dynoCount = detail && counted(totalDynos(detail.formation), 'dyno');
+  const inMaintenance = app.maintenance;
+  const detail = useDetail(app.id, { skip: true }).value;
+  const dynoCount =
+    detail &&
+    counted(
+      scalableProcesses(detail.formation).reduce((total, { quantity }) => total + quantity, 0),
+      'dyno',
+    );
   const facts = [app.region, app.stack, dynoCount].filter(Boolean);
   // The list knows no app's health, and a fresh release is the best hint of where trouble began.
   const released = releasedInLastDay(app, now) && `Released ${formatAge(app.releasedAt, now)}`;
@@ -36,7 +41,7 @@ export const AppCard = memo(function AppCard({ app, chosen, now, onOpen }: AppCa
     .join(', ');
 
   return (
-    <Touchable aria-label={label} onPress={() => onOpen(app.name)}>
+    <Touchable aria-label={label} onPress={() => onOpen(app)}>
       <Card style={[styles.card, chosen && styles.chosen]}>
         <View style={styles.words}>
           <Text variant="heading">{app.name}</Text>

@@ -4,46 +4,45 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/SearchField';
-import { useNow } from '../../services/useNow';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useNow } from '../../services/time';
 import { space, useLayout } from '../../theme';
-import { isOld, NothingLoaded, RefreshButton, StaleBanner } from '../requests/ReadStatus';
-import { usePullToRefresh } from '../requests/usePullToRefresh';
-import { useRead } from '../requests/useRead';
+import { NothingLoaded, ReadProblem, RefreshButton, usePullToRefresh } from '../../account/ReadStatus';
+import { useAccountDispatch, useAccountSelector } from '../../account/store';
+import { useRead } from '../../account/useRead';
+import { appList } from './api';
 import { AccountFigures } from './AccountFigures';
 import { AppCard } from './AppCard';
-import { searchChanged } from './appsSlice';
-import { loadAppList } from './appThunks';
+import { searchChanged } from './appListSlice';
 import { searchApps } from './searchApps';
 
 interface AppListProps {
   chosenApp: string | undefined;
-  onOpen: (appName: string) => void;
+  onOpen: (app: App) => void;
 }
 
 export function AppList({ chosenApp, onOpen }: AppListProps): ReactNode {
-  const dispatch = useAppDispatch();
+  const dispatch = useAccountDispatch();
   const { short } = useLayout();
   const now = useNow();
-  const list = useAppSelector((state) => state.apps.list);
-  const search = useAppSelector((state) => state.apps.search);
-  const read = useRead('list:apps', loadAppList(), () => isOld(list?.cachedAt));
+  const search = useAccountSelector((state) => state.appList.search);
+  const read = useRead(appList, undefined, { everyMs: 60_000, reuseMs: 60_000 });
+  const list = read.value;
   const refreshControl = usePullToRefresh(read);
-  const found = useMemo(() => searchApps(list?.apps ?? [], search), [list, search]);
+  const found = useMemo(() => searchApps(list ?? [], search), [list, search]);
   const renderApp = useCallback(
     ({ item }: { item: App }) => (
-      <AppCard app={item} chosen={item.name === chosenApp} now={now} onOpen={onOpen} />
+      <AppCard app={item} chosen={item.id === chosenApp} now={now} onOpen={onOpen} />
     ),
     [chosenApp, now, onOpen],
   );
 
   if (!list) return <NothingLoaded read={read} subject="your apps" />;
-  const hasApps = list.apps.length > 0;
+  const hasApps = list.length > 0;
 
   return (
     <>
       <View style={styles.top}>
-        <StaleBanner read={read} cachedAt={list.cachedAt} />
+        <ReadProblem read={read} />
         {hasApps && (
           <View style={styles.searchRow}>
             <SearchField
@@ -70,7 +69,7 @@ export function AppList({ chosenApp, onOpen }: AppListProps): ReactNode {
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.cards}
         ListHeaderComponent={
-          hasApps && search === '' && !short ? <AccountFigures apps={list.apps} now={now} /> : undefined
+          hasApps && search === '' && !short ? <AccountFigures apps={list} now={now} /> : undefined
         }
         ListEmptyComponent={
           hasApps ? (
@@ -88,8 +87,8 @@ export function AppList({ chosenApp, onOpen }: AppListProps): ReactNode {
               <Button
                 label="Refresh"
                 icon="refresh-cw"
-                busy={read.loading}
-                disabled={read.rateLimited}
+                busy={read.isRefreshing}
+                disabled={read.isResting}
                 onPress={read.refresh}
               />
             </EmptyState>

@@ -6,10 +6,9 @@ import { OneLine } from '../../components/OneLine';
 import { Row } from '../../components/Row';
 import { StatusDot } from '../../components/StatusDot';
 import { Text } from '../../components/Text';
-import { formatAge } from '../../services/time';
-import { useNow } from '../../services/useNow';
+import { formatAge, useNow } from '../../services/time';
 import { makeStyles } from '../../theme';
-import { inReadingOrder, scalableProcesses, toneOf } from './dynoHealth';
+import { inReadingOrder, scalableProcesses, toneOf } from './health';
 
 export function DynosCard({ detail }: { detail: AppDetail }): ReactNode {
   const styles = useStyles();

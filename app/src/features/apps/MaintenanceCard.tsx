@@ -1,10 +1,8 @@
 import type { App } from '@heroku-management/contract';
 import type { ReactNode } from 'react';
-import { useConfirm, type Question } from '../../components/Confirm';
+import { useChange } from '../changes/useChange';
+import type { Question } from '../../components/Confirm';
 import { ToggleCard } from '../../components/ToggleCard';
-import { useWrite } from '../requests/useWrite';
-import { switchMaintenance } from './appThunks';
-import { useInMaintenance } from './useApp';
 
 const questionFor = (name: string, turnOn: boolean): Question =>
   turnOn
@@ -20,16 +18,23 @@ const questionFor = (name: string, turnOn: boolean): Question =>
         look: 'primary',
       };
 
-export function MaintenanceCard({ appName, app }: { appName: string; app: App }): ReactNode {
-  const confirm = useConfirm();
-  const isOn = useInMaintenance(app);
-  const [{ busy, blockedBy }, write] = useWrite(`maintenance:${app.id}`);
+export function MaintenanceCard({ app }: { app: App }): ReactNode {
+  const {
+    state: { busy, blockedBy },
+    unsettled,
+    make,
+  } = useChange('maintenance');
+  const isOn = busy && unsettled?.intent.kind === 'maintenance' ? unsettled.intent.on : app.maintenance;
 
-  async function change(turnOn: boolean): Promise<void> {
-    if (await confirm(questionFor(app.name, turnOn))) await write(switchMaintenance(appName, app, turnOn));
-  }
+  const change = (on: boolean): Promise<unknown> =>
+    make(
+      { kind: 'maintenance', on },
+      async (client, id) => void (await client.setMaintenance({ app: id, body: { maintenance: on } })),
+      questionFor(app.name, on),
+    );
 
-  const state = isOn ? 'On: visitors get the maintenance page' : 'Off';
+  const state =
+    unsettled?.outcome === 'unknown' ? 'Unknown' : isOn ? 'On: visitors get the maintenance page' : 'Off';
   return (
     <ToggleCard
       label="Maintenance mode"

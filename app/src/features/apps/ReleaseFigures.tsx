@@ -5,8 +5,7 @@ import { Card } from '../../components/Card';
 import { Figure } from '../../components/Figure';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { formatAge, formatMoment } from '../../services/time';
-import { useNow } from '../../services/useNow';
+import { formatAge, formatMoment, useNow } from '../../services/time';
 import { space } from '../../theme';
 
 export function ReleaseFigures({ detail: { currentRelease, releasedAt } }: { detail: AppDetail }): ReactNode {

@@ -8,9 +8,8 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { space, TOUCH_TARGET, usePalette } from '../../theme';
-import type { Health } from './dynoHealth';
+import type { Health } from './health';
 import { MaintenanceBadge } from './MaintenanceBadge';
-import { useInMaintenance } from './useApp';
 
 /** Always the same height, so that the buttons beneath do not move when the answer comes. */
 export function TitleCard({ app, health }: { app: App; health: Health }): ReactNode {
@@ -20,7 +19,7 @@ export function TitleCard({ app, health }: { app: App; health: Health }): ReactN
     <Card testID="app-summary">
       <Row>
         <Pill label={health.label} tone={health.tone} icon="activity" />
-        {useInMaintenance(app) && <MaintenanceBadge />}
+        {app.maintenance && <MaintenanceBadge />}
       </Row>
       {site ? (
         <Touchable

@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useColumnStyle } from '../../components/useColumnStyle';
-import { useNow } from '../../services/useNow';
+import { useNow } from '../../services/time';
 import { space, usePalette } from '../../theme';
 import { BOOT_STAGES, formatElapsed } from './statusWords';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { describeFailure } from '../../services/api/describeFailure';
+import { describeFailure } from '../../services/api/failure';
 import { space } from '../../theme';
 import type { ConsoleController } from './ConsoleController';
-import { useObserved } from './Observable';
+import { useObserved } from '../../services/Observable';
 
 /** Says why a console is closed, and offers the way on. */
 export function ClosedBanner({ controller }: { controller: ConsoleController }): ReactNode {

@@ -1,4 +1,4 @@
-import { InMemoryPlatformApi } from '../../../testing/inMemoryPlatformApi';
+import { InMemoryBackend } from '../../../testing/inMemoryBackend';
 import { account } from '../../../testing/inMemoryData';
 import { ConsoleController } from './ConsoleController';
 import { findOpenConsole } from './openConsoles';
@@ -8,17 +8,16 @@ const DROPPED = { kind: 'unreachable', message: '' } as const;
 const settle = () => new Promise((resolve) => setTimeout(resolve));
 
 async function setUp() {
-  const api = new InMemoryPlatformApi();
-  const { token } = await api.signIn({ apiKey: account.apiKey });
-  api.connect({ backendUrl: 'https://backend.example.com', token });
-  const controller = new ConsoleController(api, 'shop');
+  const api = new InMemoryBackend();
+  api.signIns.begin({ apiKey: account.apiKey });
+  const controller = new ConsoleController(api.client, 'shop');
   const toPage = [];
   const fromPage = (message) =>
     controller.terminal.receive(JSON.stringify(message), (sent) => toPage.push(sent));
   const hide = controller.show();
   fromPage({ type: 'loaded' });
   await settle();
-  const socket = () => api.consoleSockets.at(-1);
+  const socket = () => api.consoles.sockets.at(-1);
   const push = (...frames) => (frames.forEach((frame) => socket().push(frame)), settle());
   const start = () => controller.start('irb', SIZE).then(settle);
   const drop = () => (socket().end(DROPPED), settle());
@@ -34,13 +33,17 @@ test('a cancel before Heroku answers ends the console that the answer brings', a
   expect(controller.state.phase).toBe('idle');
   release();
   await Promise.all([starting, ending]);
-  expect([controller.state.phase, api.consoleSockets, await api.listConsoles()]).toEqual(['idle', [], []]);
+  expect([controller.state.phase, api.consoles.sockets, await api.client.listConsoles()]).toEqual([
+    'idle',
+    [],
+    [],
+  ]);
 });
 
 test('a start whose answer was lost finds its console, and is not sent again', async () => {
   const { api, controller, start } = await setUp();
-  await api.startConsole('shop', { command: 'irb', ...SIZE });
-  api.failNext('startConsole', 'timeout');
+  await api.client.startConsole({ app: 'shop', body: { command: 'irb', ...SIZE } });
+  api.failNext('startConsole', 'timeout', '', { outcome: 'unknown' });
   await start();
   expect(controller.state).toMatchObject({ phase: 'connected', failure: undefined });
   expect(api.calls.filter((call) => call === 'startConsole')).toHaveLength(2);
@@ -61,10 +64,10 @@ test('ending a console that is long gone spares the one that another device has 
   const { api, controller, start, drop } = await setUp();
   await start();
   await drop();
-  await api.endConsole('shop');
-  const other = await api.startConsole('shop', { command: 'rake backfill', ...SIZE });
+  await api.client.endConsole({ app: 'shop' });
+  const other = await api.client.startConsole({ app: 'shop', body: { command: 'rake backfill', ...SIZE } });
   await controller.end();
-  expect(await api.listConsoles()).toEqual([other]);
+  expect(await api.client.listConsoles()).toEqual([other]);
 });
 
 test('a console that is being ended is not found open by the next screen', async () => {
@@ -73,7 +76,7 @@ test('a console that is being ended is not found open by the next screen', async
   const release = api.holdNext('endConsole');
   void controller.end();
   hide();
-  const found = findOpenConsole(api, 'shop');
+  const found = findOpenConsole(api.client, 'shop');
   await settle();
   release();
   expect(await found).toBeUndefined();
@@ -95,7 +98,7 @@ test('nothing typed without a link is sent later', async () => {
   controller.attach();
   expect(controller.type('drop_table\r')).toBe(false);
   await settle();
-  expect(api.consoleSockets.flatMap(({ sent }) => sent)).toEqual([]);
+  expect(api.consoles.sockets.flatMap(({ sent }) => sent)).toEqual([]);
 });
 
 test('a replay is drawn in silence, and only the query that is still owed is answered, once', async () => {

@@ -1,11 +1,11 @@
 import type { ConsoleClientFrame, ConsoleFrame, ConsoleSession } from '@heroku-management/contract';
 import type { TerminalSize } from '../../../terminal/messages';
-import { failureOf, type Failure } from '../../services/api/ApiError';
-import { mayHaveHappened } from '../../services/api/describeFailure';
+import { failureOf, type Failure } from '../../services/api/failure';
+import { mayHaveHappened } from '../../services/api/failure';
 import type { FrameSocket, PlatformApi } from '../../services/api/PlatformApi';
 import { isInForeground, onForegroundChange } from '../../services/foreground';
 import { isTakenOver, mayHaveDyno, NO_CONSOLE, type ConsoleState } from './consoleState';
-import { Observable } from './Observable';
+import { Observable } from '../../services/Observable';
 import { afterEnding, askForOpenConsole, endOpenConsole, findOpenConsole, trackEnding } from './openConsoles';
 import { OutputFeed } from './OutputFeed';
 import { TerminalLink } from './TerminalLink';
@@ -64,7 +64,7 @@ export class ConsoleController extends Observable<ConsoleState> {
     this.update({ ...NO_CONSOLE, phase: 'requesting', startedAt });
     this.feed.restart(size);
     const request = afterEnding(this.appName).then(() =>
-      this.api.startConsole(this.appName, { command, ...size }),
+      this.api.startConsole({ app: this.appName, body: { command, ...size } }),
     );
     this.request = request;
     try {

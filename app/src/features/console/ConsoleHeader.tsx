@@ -5,7 +5,7 @@ import { OneLine } from '../../components/OneLine';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { StatusDot } from '../../components/StatusDot';
 import { Text } from '../../components/Text';
-import { useNow } from '../../services/useNow';
+import { useNow } from '../../services/time';
 import { space } from '../../theme';
 import { mayHaveDyno, type ConsoleState } from './consoleState';
 import { formatElapsed, statusOf } from './statusWords';

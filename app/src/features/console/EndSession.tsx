@@ -6,13 +6,12 @@ import { Button } from '../../components/Button';
 import { EvenRow } from '../../components/EvenRow';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { failureOf } from '../../services/api/ApiError';
-import { describeFailure } from '../../services/api/describeFailure';
+import { failureOf, describeFailure } from '../../services/api/failure';
 import { toastFailure } from '../../services/toast';
 import { ArmedButton } from '../../components/ArmedButton';
 import type { ConsoleController } from './ConsoleController';
 import { isTakenOver, mayHaveDyno } from './consoleState';
-import { useObserved } from './Observable';
+import { useObserved } from '../../services/Observable';
 
 export function endSession(controller: ConsoleController): void {
   controller

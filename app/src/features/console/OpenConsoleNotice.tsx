@@ -2,11 +2,11 @@ import type { ConsoleSession } from '@heroku-management/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
-import { failureOf } from '../../services/api/ApiError';
-import { usePlatformApi } from '../../services/api/context';
+import { failureOf } from '../../services/api/failure';
+import { useClient } from '../../account/store';
 import { useInForeground } from '../../services/foreground';
 import { formatAge } from '../../services/time';
-import { useOfflineLabel } from '../connectivity/useOfflineLabel';
+import { useOfflineLabel } from '../../session/store';
 import { findOpenConsole } from './openConsoles';
 
 /** The backend answers this without calling Heroku. */
@@ -14,7 +14,7 @@ const RECHECK_MS = 15_000;
 
 /** Shows this account's open console on the app, and nothing where there is none. */
 export function OpenConsoleNotice({ appName, onOpen }: { appName: string; onOpen(): void }): ReactNode {
-  const api = usePlatformApi();
+  const api = useClient();
   const [found, setFound] = useState<ConsoleSession>();
   const online = useOfflineLabel() === undefined;
   const focused = useIsFocused();

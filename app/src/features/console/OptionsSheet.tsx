@@ -8,8 +8,8 @@ import { Text } from '../../components/Text';
 import { copyText } from '../../services/clipboard';
 import { shareText } from '../../services/share';
 import { toastFailure } from '../../services/toast';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { CONSOLE_FONT_SIZES, preferencesChanged } from '../settings/preferencesSlice';
+import { useDeviceDispatch, useDeviceSelector } from '../../session/store';
+import { CONSOLE_FONT_SIZES, preferencesChanged } from '../../session/preferencesSlice';
 
 interface OptionsSheetProps {
   appName: string;
@@ -19,8 +19,8 @@ interface OptionsSheetProps {
 }
 
 export function OptionsSheet({ appName, readTranscript, onClose }: OptionsSheetProps): ReactNode {
-  const dispatch = useAppDispatch();
-  const size = useAppSelector((state) => state.preferences.consoleFontSize);
+  const dispatch = useDeviceDispatch();
+  const size = useDeviceSelector((state) => state.preferences.consoleFontSize);
   const resize = (step: number): void => void dispatch(preferencesChanged({ consoleFontSize: size + step }));
 
   function handOut(send: (text: string) => Promise<void>): void {

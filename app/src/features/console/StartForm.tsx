@@ -8,13 +8,12 @@ import { Field } from '../../components/Field';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useColumnStyle } from '../../components/useColumnStyle';
-import type { Failure } from '../../services/api/ApiError';
-import { describeFailure } from '../../services/api/describeFailure';
-import { formatAge } from '../../services/time';
-import { useNow } from '../../services/useNow';
-import { useAppSelector } from '../../store/hooks';
+import type { Failure } from '../../services/api/failure';
+import { describeFailure } from '../../services/api/failure';
+import { formatAge, useNow } from '../../services/time';
+import { useAccountSelector } from '../../account/store';
 import { MONO_FONT, space, TOUCH_TARGET } from '../../theme';
-import { useApp } from '../apps/useApp';
+import { useOpenApp } from '../apps/OpenApp';
 import type { ConsoleController } from './ConsoleController';
 import { straightenEdit } from './fieldEdit';
 import { useStartConsole } from './useStartConsole';
@@ -36,8 +35,8 @@ export function StartForm({
 }: StartFormProps): ReactNode {
   const [request, start] = useStartConsole(controller, appName);
   const [error, setError] = useState<string>();
-  const appId = useApp(appName)?.id;
-  const recent = useAppSelector((state) => state.recentCommands).filter((used) => used.appId === appId);
+  const appId = useOpenApp().id;
+  const recent = useAccountSelector((state) => state.recentCommands).filter((used) => used.appId === appId);
   const now = useNow();
 
   function change(text: string): void {

@@ -1,9 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
-import { useAppSelector } from '../../store/hooks';
+import { useDeviceSelector } from '../../session/store';
 import { makeStyles, radius, space, usePalette } from '../../theme';
-import { useObserved } from './Observable';
+import { useObserved } from '../../services/Observable';
 import type { TerminalLink } from './TerminalLink';
 import { TerminalView } from './TerminalView';
 
@@ -16,7 +16,7 @@ interface TerminalPaneProps {
 export function TerminalPane({ link, cover }: TerminalPaneProps): ReactNode {
   const styles = useStyles();
   const colors = usePalette().terminal;
-  const fontSize = useAppSelector((state) => state.preferences.consoleFontSize);
+  const fontSize = useDeviceSelector((state) => state.preferences.consoleFontSize);
   const { following } = useObserved(link);
   useEffect(() => link.setLook({ fontSize, colors }), [link, fontSize, colors]);
 

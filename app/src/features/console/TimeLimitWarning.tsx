@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text } from '../../components/Text';
-import { useNow } from '../../services/useNow';
+import { useNow } from '../../services/time';
 import { makeStyles, space } from '../../theme';
 import type { ConsoleState } from './consoleState';
 import { formatElapsed, timeLeftToWarnOf } from './statusWords';

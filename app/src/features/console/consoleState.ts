@@ -1,5 +1,5 @@
 import type { ConsoleSession } from '@heroku-management/contract';
-import type { Failure } from '../../services/api/ApiError';
+import type { Failure } from '../../services/api/failure';
 
 export type Phase =
   /** No console: the start form shows. */

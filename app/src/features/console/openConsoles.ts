@@ -1,5 +1,5 @@
 import type { ConsoleSession } from '@heroku-management/contract';
-import { failureOf } from '../../services/api/ApiError';
+import { failureOf } from '../../services/api/failure';
 import type { PlatformApi } from '../../services/api/PlatformApi';
 
 /** By app name. The screen is left before its console has ended, and the next screen must not find it open. */
@@ -10,10 +10,10 @@ function noneIfNotFound(error: unknown): undefined {
 }
 
 export const askForOpenConsole = (api: PlatformApi, appName: string): Promise<ConsoleSession | undefined> =>
-  api.getConsole(appName).catch(noneIfNotFound);
+  api.getConsole({ app: appName }).catch(noneIfNotFound);
 
 export const endOpenConsole = (api: PlatformApi, appName: string): Promise<void> =>
-  api.endConsole(appName).catch(noneIfNotFound);
+  api.endConsole({ app: appName }).catch(noneIfNotFound);
 
 export function trackEnding(appName: string, ending: Promise<unknown>): void {
   const settled = ending.catch(() => {});

@@ -13,7 +13,6 @@ export const recentCommandsSlice = createSlice({
   name: 'recentCommands',
   initialState: [] as RecentCommand[],
   reducers: {
-    recentCommandsRestored: (_, { payload }: PayloadAction<RecentCommand[]>) => payload,
     commandUsed(state, { payload: used }: PayloadAction<RecentCommand>) {
       const earlier = state.filter(({ appId, command }) => appId === used.appId && command !== used.command);
       return [
@@ -25,4 +24,4 @@ export const recentCommandsSlice = createSlice({
   },
 });
 
-export const { recentCommandsRestored, commandUsed } = recentCommandsSlice.actions;
+export const { commandUsed } = recentCommandsSlice.actions;

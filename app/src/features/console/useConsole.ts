@@ -1,13 +1,12 @@
 import { useEffect, useState } from 'react';
-import { usePlatformApi } from '../../services/api/context';
-import { useAppDispatch } from '../../store/hooks';
+import { useClient, useAccountDispatch } from '../../account/store';
 import { ConsoleController } from './ConsoleController';
-import { useObserved } from './Observable';
+import { useObserved } from '../../services/Observable';
 import { commandUsed } from './recentCommandsSlice';
 
 export function useConsole(appName: string): ConsoleController {
-  const api = usePlatformApi();
-  const dispatch = useAppDispatch();
+  const api = useClient();
+  const dispatch = useAccountDispatch();
   const [controller] = useState(() => new ConsoleController(api, appName));
   useEffect(() => controller.show(), [controller]);
 

@@ -1,11 +1,10 @@
 import { LONGEST_CONSOLE_SECONDS } from '@heroku-management/contract';
 import { useState } from 'react';
 import { useConfirm } from '../../components/Confirm';
-import { failureOf } from '../../services/api/ApiError';
-import { usePlatformApi } from '../../services/api/context';
+import { failureOf } from '../../services/api/failure';
+import { useClient, useAccountSelector } from '../../account/store';
 import type { PlatformApi } from '../../services/api/PlatformApi';
-import { useAppSelector } from '../../store/hooks';
-import { useOfflineLabel } from '../connectivity/useOfflineLabel';
+import { useOfflineLabel } from '../../session/store';
 import type { RecentCommand } from './recentCommandsSlice';
 
 /** Undefined where the backend does not say. */
@@ -14,7 +13,7 @@ async function findBusyApps(api: PlatformApi): Promise<string[] | undefined> {
     return (await api.listConsoles()).filter(({ busy }) => busy).map(({ appName }) => appName);
   } catch (error) {
     // A session that has expired ends no console.
-    return ['session_expired', 'superseded'].includes(failureOf(error).kind) ? [] : undefined;
+    return failureOf(error).kind === 'session_expired' ? [] : undefined;
   }
 }
 
@@ -30,10 +29,10 @@ function warningAbout(busyApps: string[] | undefined, recent: RecentCommand[]): 
 
 /** Signing out ends this session's consoles. The check asks the user first where that would stop a command. */
 export function useSignOutCheck(): [checking: boolean, maySignOut: () => Promise<boolean>] {
-  const api = usePlatformApi();
+  const api = useClient();
   const confirm = useConfirm();
   const online = useOfflineLabel() === undefined;
-  const recent = useAppSelector((state) => state.recentCommands);
+  const recent = useAccountSelector((state) => state.recentCommands);
   const [checking, setChecking] = useState(false);
 
   async function maySignOut(): Promise<boolean> {

@@ -1,23 +1,25 @@
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useConfirm } from '../../components/Confirm';
-import { ApiError } from '../../services/api/ApiError';
+import { RATE_LIMIT_REST_MS } from '../../services/api/failure';
 import { toastFailure } from '../../services/toast';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { runRequest } from '../requests/runRequest';
-import { useRequestState, type RequestState } from '../requests/useRequestState';
+import { useAccountDispatch, useAccountSelector } from '../../account/store';
+import { useIsWithin } from '../../services/time';
+import { useOfflineLabel } from '../../session/store';
 import type { ConsoleController } from './ConsoleController';
-import { costNoticeAccepted } from './costNoticeSlice';
-import { useObserved } from './Observable';
+import { costNoticeAccepted } from './slices';
+import { useObserved } from '../../services/Observable';
 
 export function useStartConsole(
   controller: ConsoleController,
   appName: string,
-): [RequestState, (command: string) => Promise<void>] {
-  const key = `console:${appName}`;
-  const dispatch = useAppDispatch();
+): [{ busy: boolean; blockedBy: string | undefined }, (command: string) => Promise<void>] {
+  const dispatch = useAccountDispatch();
   const confirm = useConfirm();
-  const knowsCost = useAppSelector((state) => state.costNotice.accepted);
-  const { busy, blockedBy } = useRequestState(key);
+  const knowsCost = useAccountSelector((state) => state.costNotice.accepted);
+  const [rateLimitedAt, setRateLimitedAt] = useState<number>();
+  const isResting = useIsWithin(RATE_LIMIT_REST_MS, rateLimitedAt);
+  const blockedBy = useOfflineLabel() ?? (isResting ? 'Rate limited' : undefined);
   const isMeasured = useObserved(controller.terminal).size !== undefined;
 
   const acceptsCost = (): Promise<boolean> =>
@@ -34,16 +36,12 @@ export function useStartConsole(
     Keyboard.dismiss();
     const { size } = controller.terminal.state;
     if (!size) return;
-    await dispatch(
-      runRequest(key, async () => {
-        const failure = await controller.start(command, size);
-        if (failure?.kind === 'conflict' && controller.state.session) {
-          return toastFailure('A console was open on this app already, so this is that one.');
-        }
-        if (failure) throw new ApiError(failure);
-      }),
-    );
+    const failure = await controller.start(command, size);
+    if (failure?.kind === 'rate_limited') setRateLimitedAt(Date.now());
+    if (failure?.kind === 'conflict' && controller.state.session) {
+      toastFailure('A console was open on this app already, so this is that one.');
+    }
   }
 
-  return [{ busy: busy || (!isMeasured && !blockedBy), blockedBy }, start];
+  return [{ busy: !isMeasured && !blockedBy, blockedBy }, start];
 }

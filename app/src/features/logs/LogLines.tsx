@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { counted } from '../../services/words';
-import { useAppSelector } from '../../store/hooks';
+import { useAccountSelector } from '../../account/store';
 import { makeStyles, radius, space } from '../../theme';
 import { countLines } from './filter/filter';
 import { BUFFER_LINES, hasDroppedOldest } from './lines/buffer';
@@ -22,7 +22,7 @@ export function LogLines({ appName, view }: { appName: string; view: LogView }):
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [width, setWidth] = useState(useWindowDimensions().width);
-  const history = useAppSelector((state) => selectLogs(state, appName).history);
+  const history = useAccountSelector((state) => selectLogs(state, appName).history);
 
   const fullNote = `Only the last ${BUFFER_LINES} lines are kept.`;
   const startNote = hasDroppedOldest(buffer) ? fullNote : history ? undefined : NO_HISTORY;
@@ -75,7 +75,7 @@ function NoLines({
   view: LogView;
   history: boolean;
 }): ReactNode {
-  const status = useAppSelector((state) => selectLogs(state, appName).status);
+  const status = useAccountSelector((state) => selectLogs(state, appName).status);
   const hidden = countLines(view.buffer.entries);
   if (hidden > 0) {
     return (

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Failure } from '../../services/api/ApiError';
+import type { Failure } from '../../services/api/failure';
 import { emptyBuffer, type LogBuffer } from './lines/entry';
 
 export interface LogsState {
@@ -8,6 +8,7 @@ export interface LogsState {
   status: 'connecting' | 'live' | 'ended';
   /** Why the stream ended, where there is a reason. */
   failure: Failure | undefined;
+  endedAt?: number;
   /** False where Heroku keeps no past lines. */
   history: boolean;
   buffer: LogBuffer;

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { preferencesChanged } from '../settings/preferencesSlice';
+import { useDeviceDispatch, useDeviceSelector } from '../../session/store';
+import { preferencesChanged } from '../../session/preferencesSlice';
 import { applyFilter, applyFocus, type Focus, type LogFilter, type Selection } from './filter/filter';
 import { parseSearch } from './filter/search';
 import type { LogBuffer, LogLine } from './lines/entry';
@@ -43,9 +43,9 @@ const NO_FILTER: LogFilter = { source: 'all', errorsOnly: false, process: undefi
 
 /** What the Logs screen shows of an app's buffer, and all that the user can do to change it. */
 export function useLogView(appName: string): LogView {
-  const dispatch = useAppDispatch();
+  const dispatch = useDeviceDispatch();
   const { buffer, reasons, holds } = useHeldBuffer(appName);
-  const source = useAppSelector((state) => state.preferences.logSourceFilter);
+  const source = useDeviceSelector((state) => state.preferences.logSourceFilter);
   const [chosen, setChosen] = useState(NO_FILTER);
   const [query, setQuery] = useState<string>();
   const [focus, setFocus] = useState<Focus>();

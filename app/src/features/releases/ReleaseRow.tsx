@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatMoment } from '../../services/time';
 import { space, usePalette, type Tone } from '../../theme';
-import { canRollBackTo } from './releaseThunks';
+import { whyNoRollback } from './useRollback';
 
 const statusTones = new Map<string, Tone>([
   ['succeeded', 'healthy'],
@@ -20,15 +20,16 @@ const statusTones = new Map<string, Tone>([
 
 interface ReleaseRowProps {
   release: Release;
+  isCurrentKnown: boolean;
   /** Undefined while no rollback can be sent. */
   onRollBack: ((release: Release) => void) | undefined;
 }
 
-export function ReleaseRow({ release, onRollBack }: ReleaseRowProps): ReactNode {
+export function ReleaseRow({ release, isCurrentKnown, onRollBack }: ReleaseRowProps): ReactNode {
   const palette = usePalette();
   const { version, description, userEmail, status, current } = release;
   const tone = statusTones.get(status);
-  const offered = onRollBack !== undefined && canRollBackTo(release);
+  const offered = onRollBack !== undefined && !whyNoRollback(release);
   const byline = `${formatMoment(release.createdAt)} · ${userEmail}`;
 
   const card = (
@@ -40,7 +41,12 @@ export function ReleaseRow({ release, onRollBack }: ReleaseRowProps): ReactNode 
           <Text variant="caption" color={status === 'succeeded' ? 'muted' : (tone ?? 'muted')}>
             {status}
           </Text>
-          {current && <Pill label="Current" tone="healthy" icon="check" />}
+          {current &&
+            (isCurrentKnown ? (
+              <Pill label="Current" tone="healthy" icon="check" />
+            ) : (
+              <Pill label="Was current" />
+            ))}
         </Row>
         <Text>{description}</Text>
         <Text variant="caption" color="muted">

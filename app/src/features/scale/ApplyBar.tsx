@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { useKeyboardLift } from '../../components/useKeyboardHeight';
 import { makeStyles, MAX_CONTENT_WIDTH, space } from '../../theme';
-import { describeChanges } from './scalePlan';
+import { describeSteps } from '../changes/intents';
 import type { ScaleForm } from './useScaleForm';
 
 /** About the bar's height, which a field being typed in must stay clear of. */
@@ -16,14 +16,14 @@ export function ApplyBar({ form }: { form: ScaleForm }): ReactNode {
   const styles = useStyles();
   const homeBarHeight = useSafeAreaInsets().bottom;
   const lift = Math.max(0, useKeyboardLift() - homeBarHeight);
-  const ready = form.isValid && form.changes.length > 0;
+  const ready = form.isValid && form.steps.length > 0;
   const idle = form.isValid ? 'No changes' : 'A number needs correcting';
 
   return (
     <View style={[styles.bar, { paddingBottom: homeBarHeight, transform: [{ translateY: -lift }] }]}>
       <View style={styles.row}>
         <Text color={ready ? 'text' : 'muted'} style={styles.plan}>
-          {ready ? `Scales ${describeChanges(form.changes)}` : idle}
+          {ready ? `Scales ${describeSteps(form.steps)}` : idle}
         </Text>
         <Button
           label="Apply"

@@ -1,22 +1,19 @@
 import type { DynoSize } from '@heroku-management/contract';
 import { Picker } from '@react-native-picker/picker';
-import { useId, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { INPUT_FONT_SIZE, makeStyles, radius, space, TOUCH_TARGET } from '../../theme';
-import { NothingLoaded } from '../requests/ReadStatus';
-import { useRead, type Read } from '../requests/useRead';
+import { routeRead } from '../../account/api';
+import { NothingLoaded } from '../../account/ReadStatus';
+import { useRead, type Read } from '../../account/useRead';
 import { sameSize } from './scalePlan';
 
-/** Starts loading with the screen, so that the sheet opens full. */
-export function useSizes(appName: string): { sizes: DynoSize[] | undefined; read: Read } {
-  const [sizes, setSizes] = useState<DynoSize[]>();
-  const read = useRead(
-    `sizes:${useId()}`,
-    async (_, __, api) => setSizes(await api.listSizes(appName)),
-    () => !sizes,
-  );
-  return { sizes, read };
+const dynoSizes = routeRead('listSizes');
+
+export function useSizes(app: string): { sizes: DynoSize[] | undefined; read: Read } {
+  const read = useRead(dynoSizes, { app }, { reuseMs: 3_600_000 });
+  return { sizes: read.value, read };
 }
 
 interface SizeSheetProps extends ReturnType<typeof useSizes> {

@@ -1,99 +1,66 @@
 import type { FormationEntry } from '@heroku-management/contract';
-import { useId, useState } from 'react';
-import { useConfirm } from '../../components/Confirm';
-import { useAppDispatch, type AppThunk } from '../../store/hooks';
-import { formationLoaded } from '../apps/appsSlice';
-import { countedWrite, expectDynoChange, readLatest } from '../apps/appThunks';
-import { scalableProcesses } from '../apps/dynoHealth';
-import { useRead, type Read } from '../requests/useRead';
-import type { RequestState } from '../requests/useRequestState';
-import { describeWriteFailure, useWrite } from '../requests/useWrite';
-import {
-  changeFor,
-  describeChanges,
-  quantityProblem,
-  questionAbout,
-  type Change,
-  type Edit,
-} from './scalePlan';
+import { useState } from 'react';
+import type { Read } from '../../account/useRead';
+import { useDetail } from '../apps/api';
+import { scalableProcesses } from '../apps/health';
+import { useOpenApp } from '../apps/OpenApp';
+import { wasMade } from '../changes/changesSlice';
+import { withIntent, type ScaleStep } from '../changes/intents';
+import { useChange, type ChangeControl } from '../changes/useChange';
+import { differing, quantityProblem, questionAbout, stepsFor, updatesFor, type Edit } from './scalePlan';
 
 export interface ScaleForm {
   read: Read;
-  /** Read from Heroku since the screen opened, and never from the cache. */
-  fresh: { processes: FormationEntry[]; readAt: number } | undefined;
+  processes: FormationEntry[] | undefined;
+  /** Cached numbers cannot be edited until Heroku has confirmed them, or a step of one could undo a colleague's ten. */
+  isEditable: boolean;
   editOf(entry: FormationEntry): Edit;
   edit(entry: FormationEntry, fields: Edit): void;
-  changes: Change[];
+  steps: ScaleStep[];
   isValid: boolean;
-  /** Why the last Apply failed. */
-  problem: string | undefined;
-  applyState: RequestState;
+  applyState: ChangeControl['state'];
   apply(): Promise<void>;
 }
 
-export function useScaleForm(appName: string): ScaleForm {
-  const dispatch = useAppDispatch();
-  const confirm = useConfirm();
-  const [fresh, setFresh] = useState<ScaleForm['fresh']>();
+export function useScaleForm(): ScaleForm {
+  const app = useOpenApp();
+  const read = useDetail(app.id);
+  const { state, unsettled, make } = useChange('scale');
   const [edits, setEdits] = useState(new Map<string, Edit>());
-  const [problem, setProblem] = useState<string>();
+  const [wasCurrent, setWasCurrent] = useState(false);
+  if (read.isCurrent && !wasCurrent) setWasCurrent(true);
 
-  function show(formation: FormationEntry[]): void {
-    setFresh({ processes: scalableProcesses(formation), readAt: Date.now() });
-    dispatch(formationLoaded({ appName, formation }));
+  const formation = read.value?.formation ?? [];
+  const sending = state.busy && unsettled && withIntent({ formation }, unsettled.intent).formation;
+
+  function editOf({ type }: FormationEntry): Edit {
+    const sent = sending && sending.find((entry) => entry.type === type);
+    return sent ? { quantity: String(sent.quantity), size: sent.size } : (edits.get(type) ?? {});
   }
-
-  const load: AppThunk = async () => show(await dispatch(readLatest((api) => api.getFormation(appName))));
-  const read = useRead(`formation:${appName}:${useId()}`, load, () => true);
-  const [applyState, write] = useWrite(`scale:${appName}`);
-
-  const editOf = ({ type }: FormationEntry): Edit => edits.get(type) ?? {};
-  const processes = fresh?.processes ?? [];
-  const changes = processes.flatMap((entry) => changeFor(entry, editOf(entry)) ?? []);
+  const steps = stepsFor(formation, editOf);
 
   async function apply(): Promise<void> {
-    const appId = changes[0]?.from.appId;
-    const question = questionAbout(appName, changes);
-    if (!appId || (question && !(await confirm(question)))) return setEdits(new Map());
-
-    setProblem(undefined);
-    const outcome = await write({
-      reread: load,
-      async send() {
-        show(
-          await dispatch(
-            countedWrite((api) =>
-              api.updateFormation(
-                appId,
-                changes.map(({ update }) => update),
-              ),
-            ),
-          ),
-        );
-        setEdits(new Map());
-        dispatch(expectDynoChange(appName));
-        return `Scaled ${appName}: ${describeChanges(changes)}`;
-      },
-    });
-    if (outcome.result !== 'failed') return;
-    setProblem(describeWriteFailure(outcome.failure));
-    if (outcome.failure.kind === 'refused' || outcome.failure.kind === 'forbidden') {
-      // Heroku does not promise that a refused batch changed nothing.
-      setEdits(new Map());
-      read.refresh();
-    }
+    const change = await make(
+      { kind: 'scale', steps },
+      async (client, id) =>
+        void (await client.updateFormation({ app: id, body: { updates: updatesFor(steps) } })),
+      questionAbout(app.name, steps),
+    );
+    if (change && wasMade(change)) setEdits(new Map());
   }
 
   return {
     read,
-    fresh,
+    processes: read.value && scalableProcesses(formation),
+    isEditable: wasCurrent && !state.busy,
     editOf,
     edit: (entry, fields) =>
-      setEdits((before) => new Map(before).set(entry.type, { ...before.get(entry.type), ...fields })),
-    changes,
-    isValid: processes.every((entry) => !quantityProblem(entry, editOf(entry))),
-    problem,
-    applyState,
+      setEdits((before) =>
+        new Map(before).set(entry.type, differing(entry, { ...before.get(entry.type), ...fields })),
+      ),
+    steps,
+    isValid: formation.every((entry) => !quantityProblem(entry, editOf(entry))),
+    applyState: state,
     apply,
   };
 }

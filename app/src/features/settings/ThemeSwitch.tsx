@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { IconButton } from '../../components/IconButton';
-import { useAppDispatch } from '../../store/hooks';
+import { useDeviceDispatch } from '../../session/store';
 import { useScheme } from '../../theme';
-import { preferencesChanged } from './preferencesSlice';
+import { preferencesChanged } from '../../session/preferencesSlice';
 
 /** Switching back to the system's own scheme follows the system again. */
 export function ThemeSwitch(): ReactNode {
-  const dispatch = useAppDispatch();
+  const dispatch = useDeviceDispatch();
   const systemIsDark = useColorScheme() === 'dark';
   const isDark = useScheme() === 'dark';
 

@@ -1,4 +1,5 @@
-import type { AppStore } from '../../store/createStore';
+import type { Backends } from '../../services/api/PlatformApi';
+import type { DeviceStore } from '../../session/store';
 
 /** A native build is replaced by installing the next one. */
-export function watchForUpdates(_store: AppStore): void {}
+export function watchForUpdates(_store: DeviceStore, _backends: Backends): void {}

@@ -1,6 +1,7 @@
 import { placeAt, type Place } from '../../navigation/routes';
-import type { AppStore } from '../../store/createStore';
-import { isBrowserReturn } from '../session/browserThunks';
+import type { Backends } from '../../services/api/PlatformApi';
+import type { DeviceStore } from '../../session/store';
+import { isBrowserReturn } from '../../session/browserThunks';
 import { MAY_RELOAD, TAKE_OVER } from './messages';
 
 /** A reload brings these screens back as they were. */
@@ -12,7 +13,7 @@ function holdsQuestionOrText(): boolean {
 }
 
 /** Installs the service worker, and moves to a new build when no one is looking and nothing would be lost. */
-export function watchForUpdates(store: AppStore): void {
+export function watchForUpdates(store: DeviceStore, backends: Backends): void {
   if (__DEV__ || !('serviceWorker' in navigator)) return;
   const { serviceWorker } = navigator;
   const cameWithTicket = isBrowserReturn(location.pathname + location.search);
@@ -22,13 +23,13 @@ export function watchForUpdates(store: AppStore): void {
   let wasTouched = false;
 
   function mayReload(): boolean {
-    const { session, place, requests } = store.getState();
+    const { session, place } = store.getState();
     if (session.status === 'restoring') return false;
     if (session.status === 'signedOut') return !wasTouched && !session.challenge && !cameWithTicket;
     return (
       (!wasTouched || document.visibilityState === 'hidden') &&
       RESTING_PLACES.includes(placeAt(place.path)?.name) &&
-      Object.keys(requests).length === 0 &&
+      !backends.isWriting() &&
       !holdsQuestionOrText()
     );
   }

@@ -1,31 +1,44 @@
-import type {
-  App,
-  AppDetail,
-  BrowserFinish,
-  BrowserStart,
-  CodeAnswer,
-  ConsoleClientFrame,
-  ConsoleFrame,
-  ConsoleRequest,
-  ConsoleSession,
-  Credentials,
-  Dyno,
-  DynoSize,
-  FormationEntry,
-  FormationUpdate,
-  Health,
-  LogFrame,
-  LoginPage,
-  Release,
-  Session,
-  TwoFactorChallenge,
+import {
+  routes,
+  type ConsoleClientFrame,
+  type ConsoleFrame,
+  type LogFrame,
+  type LogsQuery,
+  type RouteAnswer,
 } from '@heroku-management/contract';
-import type { Failure } from './ApiError';
+import type * as z from 'zod';
+import type { Failure } from './failure';
 
-/** Address and token are only ever set together, so that a token cannot follow a change of address. */
-export interface Connection {
-  backendUrl: string;
-  token?: string;
+type Routes = typeof routes;
+export type RouteName = keyof Routes;
+
+/** What a route takes: only the parts that it declares. `app` is an app's id, or its name where that is all we have. */
+export type Input<Name extends RouteName, R = Routes[Name]> = (R extends { path: `${string}:id${string}` }
+  ? { app: string }
+  : unknown) &
+  (R extends { params: z.ZodType } ? { params: z.output<R['params']> } : unknown) &
+  (R extends { query: z.ZodType } ? { query?: z.output<R['query']> } : unknown) &
+  (R extends { body: z.ZodType } ? { body: z.input<R['body']> } : unknown);
+
+export type Answer<Name extends RouteName> = RouteAnswer<Routes[Name]>;
+
+export interface AnyInput {
+  app?: string;
+  params?: object;
+  query?: object;
+  body?: unknown;
+}
+
+/** One method for each route of the contract. A call is made once, and rejects with an ApiError. */
+export type Calls = {
+  [Name in RouteName]: (...input: unknown extends Input<Name> ? [] : [Input<Name>]) => Promise<Answer<Name>>;
+};
+
+export function callsFor(call: (name: RouteName, input: AnyInput) => Promise<unknown>): Calls {
+  const names = Object.keys(routes) as RouteName[];
+  return Object.fromEntries(
+    names.map((name) => [name, (input = {}) => call(name, input)]),
+  ) as unknown as Calls;
 }
 
 export interface SocketListener<Frame> {
@@ -35,51 +48,39 @@ export interface SocketListener<Frame> {
 }
 
 export interface FrameSocket<Sent = never> {
-  /** False when the socket is not open. Nothing is queued. */
+  /** Returns false when the socket is not open. Nothing is queued. */
   send(frame: Sent): boolean;
   close(): void;
 }
 
-/** Hears how each call and socket went: with no failure when the backend answered well. */
-export type OutcomeListener = (failure?: Failure) => void;
-
-/** All that the app knows of the backend. `app` is an app's id or name. Calls reject with an ApiError. */
-export interface PlatformApi {
-  connect(connection: Connection): void;
-  onOutcome(listener: OutcomeListener): () => void;
-
-  health(): Promise<Health>;
-  signIn(credentials: Credentials): Promise<Session | TwoFactorChallenge>;
-  submitCode(answer: CodeAnswer): Promise<Session>;
-  startBrowserSignIn(start: BrowserStart): Promise<LoginPage>;
-  finishBrowserSignIn(finish: BrowserFinish): Promise<Session>;
-
-  // These three outlast a change of connection, and no outcome listener hears of them.
-  healthAt(backendUrl: string): Promise<Health>;
-  signOut(): Promise<void>;
-  signOutLate(backendUrl: string, tokenHash: string): Promise<void>;
-
-  listApps(): Promise<App[]>;
-  getApp(app: string): Promise<AppDetail>;
-  getFormation(app: string): Promise<FormationEntry[]>;
-  updateFormation(app: string, updates: FormationUpdate[]): Promise<FormationEntry[]>;
-  listSizes(app: string): Promise<DynoSize[]>;
-  listDynos(app: string): Promise<Dyno[]>;
-  restart(app: string): Promise<void>;
-  setMaintenance(app: string, maintenance: boolean): Promise<App>;
-  listReleases(app: string, before?: number): Promise<Release[]>;
-  rollback(app: string, releaseId: string): Promise<Release>;
-
-  openLogs(app: string, after: string | undefined, listener: SocketListener<LogFrame>): FrameSocket;
-
-  startConsole(app: string, request: ConsoleRequest): Promise<ConsoleSession>;
-  getConsole(app: string): Promise<ConsoleSession>;
-  endConsole(app: string): Promise<void>;
-  /** The open consoles that signing out would end. */
-  listConsoles(): Promise<ConsoleSession[]>;
+/** A client of one backend, with one session or none. It never changes either, so a token cannot go astray. */
+export interface PlatformApi extends Calls {
+  openLogs(app: string, query: LogsQuery, listener: SocketListener<LogFrame>): FrameSocket;
   attachConsole(
     attachUrl: string,
     from: number,
     listener: SocketListener<ConsoleFrame>,
   ): FrameSocket<ConsoleClientFrame>;
+}
+
+export interface Connection {
+  backendUrl: string;
+  token?: string;
+}
+
+/** How a call ended, or why a socket failed. */
+export interface Outcome {
+  connection: Connection;
+  failure?: Failure | undefined;
+  /** What is left of the account's rate limit at Heroku, where the answer said. */
+  callsLeft?: number | undefined;
+}
+
+/** Makes clients, and lets the rest of the app hear how all of their calls went. */
+export interface Backends {
+  connect(connection: Connection): PlatformApi;
+  /** Returns the way to stop listening. */
+  onOutcome(listener: (outcome: Outcome) => void): () => void;
+  /** Whether any client is waiting for the answer to a write. */
+  isWriting(): boolean;
 }

@@ -1,6 +1,6 @@
 import { BEARER_SUBPROTOCOL, DEAD_LINK_MS, EndFrame, REQUEST_TIMEOUT_MS } from '@heroku-management/contract';
 import type * as z from 'zod';
-import { failureOfKind, type Failure } from './ApiError';
+import { failureOfKind, type Failure } from './failure';
 import type { FrameSocket, SocketListener } from './PlatformApi';
 
 const TICK_MS = 1000;

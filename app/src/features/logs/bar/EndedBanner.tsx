@@ -1,10 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner';
-import { describeFailure } from '../../../services/api/describeFailure';
-import { useAppSelector } from '../../../store/hooks';
+import { describeFailure, RATE_LIMIT_REST_MS } from '../../../services/api/failure';
+import { useIsWithin } from '../../../services/time';
+import { useDeviceSelector } from '../../../session/store';
+import { useAccountSelector } from '../../../account/store';
 import { space } from '../../../theme';
-import { RECONNECT_KEY, selectLogs } from '../stream/followLogs';
+import { selectLogs } from '../stream/followLogs';
 
 interface EndedBannerProps {
   appName: string;
@@ -12,10 +14,11 @@ interface EndedBannerProps {
 }
 
 export const EndedBanner = memo(function EndedBanner({ appName, onReconnect }: EndedBannerProps): ReactNode {
-  const ended = useAppSelector((state) => selectLogs(state, appName).status === 'ended');
-  const failure = useAppSelector((state) => selectLogs(state, appName).failure);
-  const offline = useAppSelector((state) => state.connectivity.reach === 'offline');
-  const resting = useAppSelector((state) => state.requests[RECONNECT_KEY] === 'rateLimited');
+  const ended = useAccountSelector((state) => selectLogs(state, appName).status === 'ended');
+  const failure = useAccountSelector((state) => selectLogs(state, appName).failure);
+  const endedAt = useAccountSelector((state) => selectLogs(state, appName).endedAt);
+  const offline = useDeviceSelector((state) => state.connectivity.reach === 'offline');
+  const resting = useIsWithin(RATE_LIMIT_REST_MS, failure?.kind === 'rate_limited' ? endedAt : undefined);
   if (!ended) return null;
 
   const reason = failure ? describeFailure(failure) : 'Reconnect to go on from the last line.';

@@ -1,7 +1,7 @@
 import { memo, useMemo, type ReactNode } from 'react';
 import { IconButton } from '../../../components/IconButton';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { useAppSelector } from '../../../store/hooks';
+import { useAccountSelector } from '../../../account/store';
 import { countErrors, type LogBuffer } from '../lines/entry';
 import { selectLogs } from '../stream/followLogs';
 import type { LogActions } from '../useLogView';
@@ -43,7 +43,7 @@ function ShownErrors({
   held,
   actions,
 }: Pick<LogBarProps, 'appName' | 'held' | 'actions'>): ReactNode {
-  const shown = useAppSelector((state) => held ?? selectLogs(state, appName).buffer);
+  const shown = useAccountSelector((state) => held ?? selectLogs(state, appName).buffer);
   const recent = useReadable(shown);
   const { entries } = held ?? recent;
   const count = useMemo(() => countErrors(entries), [entries]);

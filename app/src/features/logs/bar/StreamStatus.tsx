@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { StatusDot } from '../../../components/StatusDot';
 import { Text } from '../../../components/Text';
-import { useAppSelector } from '../../../store/hooks';
+import { useAccountSelector } from '../../../account/store';
 import { usePalette, type Tone } from '../../../theme';
 import { selectLogs } from '../stream/followLogs';
 import { useReadable } from './useReadable';
@@ -20,9 +20,9 @@ const FULL_WIDTH = 124;
 const shortCount = (count: number): string => (count < 10_000 ? `${count}` : `${Math.floor(count / 1000)}k`);
 
 export const StreamStatus = memo(function StreamStatus({ appName, pausedAt }: StreamStatusProps): ReactNode {
-  const status = useAppSelector((state) => selectLogs(state, appName).status);
+  const status = useAccountSelector((state) => selectLogs(state, appName).status);
   const received = useReadable(
-    useAppSelector((state) => (pausedAt === undefined ? 0 : selectLogs(state, appName).buffer.received)),
+    useAccountSelector((state) => (pausedAt === undefined ? 0 : selectLogs(state, appName).buffer.received)),
   );
   const unseen = pausedAt === undefined ? undefined : shortCount(Math.max(0, received - pausedAt));
 

@@ -9,7 +9,8 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { counted } from '../../../services/words';
 import { makeStyles, space, TOUCH_TARGET, usePalette } from '../../../theme';
-import { useCachedDetail } from '../../apps/useApp';
+import { useDetail } from '../../apps/api';
+import { useOpenApp } from '../../apps/OpenApp';
 import type { LogEntry } from '../lines/entry';
 import { explainCode } from '../lines/errorCodes';
 import { summarise } from '../summary/summarise';
@@ -23,8 +24,8 @@ interface SummarySheetProps {
   actions: LogActions;
 }
 
-export function SummarySheet({ appName, entries, actions }: SummarySheetProps): ReactNode {
-  const release = useCachedDetail(appName)?.currentRelease;
+export function SummarySheet({ entries, actions }: SummarySheetProps): ReactNode {
+  const release = useDetail(useOpenApp().id, { skip: true }).value?.currentRelease;
   const summary = useMemo(
     () =>
       summarise(

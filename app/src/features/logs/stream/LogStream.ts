@@ -1,5 +1,5 @@
 import type { LogFrame } from '@heroku-management/contract';
-import type { Failure } from '../../../services/api/ApiError';
+import type { Failure } from '../../../services/api/failure';
 import type { FrameSocket, PlatformApi } from '../../../services/api/PlatformApi';
 import { withGap, withLines } from '../lines/buffer';
 import { closedLogs, type LogsState } from '../logsSlice';
@@ -24,10 +24,14 @@ export class LogStream {
   connect(): void {
     this.socket?.close();
     this.change({ status: 'connecting', failure: undefined });
-    this.socket = this.api.openLogs(this.appName, this.cursor, {
-      onFrame: (frame) => this.receive(frame),
-      onEnd: (failure) => this.end(failure),
-    });
+    this.socket = this.api.openLogs(
+      this.appName,
+      { after: this.cursor },
+      {
+        onFrame: (frame) => this.receive(frame),
+        onEnd: (failure) => this.end(failure),
+      },
+    );
   }
 
   /** For the background. The state is what the user will see on coming back. */
@@ -38,7 +42,7 @@ export class LogStream {
 
   end(failure?: Failure): void {
     this.socket?.close();
-    this.change({ status: 'ended', failure });
+    this.change({ status: 'ended', failure, endedAt: Date.now() });
   }
 
   close(): void {

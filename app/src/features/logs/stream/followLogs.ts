@@ -1,11 +1,7 @@
 import { isInForeground, onForegroundChange } from '../../../services/foreground';
-import type { AppThunk } from '../../../store/hooks';
-import type { RootState } from '../../../store/rootReducer';
-import { restAfterRateLimit } from '../../requests/runRequest';
+import type { AccountThunk, AccountState } from '../../../account/store';
 import { closedLogs, logsChanged, type LogsState } from '../logsSlice';
 import { LogStream } from './LogStream';
-
-export const RECONNECT_KEY = 'logs';
 
 export interface FollowedLogs {
   reconnect(): void;
@@ -14,19 +10,15 @@ export interface FollowedLogs {
   stop(): void;
 }
 
-export const selectLogs = ({ logs }: RootState, appName: string): LogsState =>
+export const selectLogs = ({ logs }: AccountState, appName: string): LogsState =>
   logs.appName === appName ? logs : closedLogs;
 
 /** Keeps an app's log in the store, and its socket open while the app is in the foreground. */
 export const followLogs =
-  (appName: string): AppThunk<FollowedLogs> =>
-  (dispatch, getState, api) => {
-    const stream = new LogStream(api, appName, (state) => {
-      dispatch(logsChanged(state));
-      if (state.failure?.kind === 'rate_limited') dispatch(restAfterRateLimit(RECONNECT_KEY));
-    });
-    const reconnect = (): void =>
-      getState().connectivity.reach === 'offline' ? stream.end() : stream.connect();
+  (appName: string, isOffline: () => boolean): AccountThunk<FollowedLogs> =>
+  (dispatch, getState, { client }) => {
+    const stream = new LogStream(client, appName, (state) => dispatch(logsChanged(state)));
+    const reconnect = (): void => (isOffline() ? stream.end() : stream.connect());
 
     if (isInForeground()) reconnect();
     const stopWatching = onForegroundChange((inForeground) =>

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useStore } from 'react-redux';
-import { useAppSelector } from '../../../store/hooks';
-import type { RootState } from '../../../store/rootReducer';
+import { useAccountSelector } from '../../../account/store';
+import type { AccountState } from '../../../account/store';
 import type { LogBuffer } from '../lines/entry';
 import { selectLogs } from './followLogs';
 
@@ -22,9 +22,9 @@ interface Held {
 
 /** The buffer to show: the live one, or while paused the one that was on screen. */
 export function useHeldBuffer(appName: string): { buffer: LogBuffer; reasons: HoldReason[]; holds: Holds } {
-  const store = useStore<RootState>();
+  const store = useStore<AccountState>();
   const [held, setHeld] = useState<Held>();
-  const buffer = useAppSelector((state) => held?.buffer ?? selectLogs(state, appName).buffer);
+  const buffer = useAccountSelector((state) => held?.buffer ?? selectLogs(state, appName).buffer);
 
   const holds = useMemo(
     (): Holds => ({

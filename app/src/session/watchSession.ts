@@ -1,0 +1,50 @@
+import type { Backends } from '../services/api/PlatformApi';
+import { onForegroundChange } from '../services/foreground';
+import { onLinkOpened } from '../services/links';
+import type { DeviceStore } from './store';
+import { finishInBrowser } from './browserThunks';
+import { sendLateSignOuts } from './lateSignOuts';
+import { retryLockedStore } from './restoreSession';
+import { currentSession, expireSession } from './sessionThunks';
+
+const LATE_SIGN_OUT_RETRY_MS = 15_000;
+
+/** Acts on all that happens to the session from outside. Returns the way to stop. */
+export function watchSession({ dispatch, getState, subscribe }: DeviceStore, backends: Backends): () => void {
+  let before = getState();
+  /** A link that came while the device's memory was still being read. */
+  let earlyLink = '';
+
+  function followState(): void {
+    const { connectivity, session } = getState();
+    const isBackOnline = connectivity.reach === 'online' && before.connectivity.reach !== 'online';
+    const left = session.status === before.session.status ? undefined : before.session.status;
+    before = getState();
+    if (isBackOnline || left === 'restoring' || left === 'signedOut') void dispatch(sendLateSignOuts());
+    if (left === 'restoring') void dispatch(finishInBrowser(earlyLink));
+  }
+
+  const retries = setInterval(() => {
+    if (getState().session.notice?.cause === 'backend_not_told') void dispatch(sendLateSignOuts());
+  }, LATE_SIGN_OUT_RETRY_MS);
+
+  const stops = [
+    () => clearInterval(retries),
+    subscribe(followState),
+    onLinkOpened((path) => {
+      if (getState().session.status === 'restoring') earlyLink = path;
+      else void dispatch(finishInBrowser(path));
+    }),
+    onForegroundChange((inForeground) => {
+      if (!inForeground) return;
+      void dispatch(retryLockedStore());
+      void dispatch(sendLateSignOuts());
+    }),
+    backends.onOutcome(({ connection, failure }) => {
+      // A late answer for an earlier session must not end this one.
+      if (failure?.kind === 'session_expired' && connection.token === currentSession()?.token)
+        void dispatch(expireSession());
+    }),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,42 @@
+import type { LogFrame, LogsQuery } from '@heroku-management/contract';
+import { failureOf } from '../src/services/api/failure';
+import type { SocketListener } from '../src/services/api/PlatformApi';
+import { InMemorySocket } from './inMemorySocket';
+
+const LOG_INTERVAL_MS = 100;
+
+/** The log streams of the in-memory backend. */
+export class InMemoryLogs {
+  /** Set this to false to push a test's own lines through `sockets`. */
+  emitsLines = true;
+  readonly sockets: InMemorySocket<LogFrame>[] = [];
+  readonly queries: LogsQuery[] = [];
+
+  /** `allowed` rejects where the session or the app is unknown. */
+  open(
+    allowed: Promise<unknown>,
+    query: LogsQuery,
+    listener: SocketListener<LogFrame>,
+  ): InMemorySocket<LogFrame> {
+    const socket = new InMemorySocket(listener);
+    this.sockets.push(socket);
+    this.queries.push(query);
+    allowed.then(
+      () => {
+        socket.push({ type: 'ready', history: true });
+        if (this.emitsLines && socket.open) emitTimedLines(socket, query.after);
+      },
+      (error: unknown) => socket.end(failureOf(error)),
+    );
+    return socket;
+  }
+}
+
+function emitTimedLines(socket: InMemorySocket<LogFrame>, after: string | undefined): void {
+  let serial = Number(after ?? 0);
+  const timer = setInterval(() => {
+    const lines = [`${new Date().toISOString()} app[web.1]: Request ${++serial}`];
+    socket.push({ type: 'lines', lines, cursor: String(serial) });
+  }, LOG_INTERVAL_MS);
+  socket.onClose = () => clearInterval(timer);
+}
