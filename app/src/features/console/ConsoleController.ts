@@ -7,8 +7,8 @@ import { isInForeground, onForegroundChange } from '../../services/foreground';
 import { isTakenOver, mayHaveDyno, NO_CONSOLE, type ConsoleState } from './consoleState';
 import { Observable } from '../../services/Observable';
 import { afterEnding, askForOpenConsole, endOpenConsole, findOpenConsole, trackEnding } from './openConsoles';
-import { OutputFeed } from './OutputFeed';
-import { TerminalLink } from './TerminalLink';
+import { OutputFeed } from './terminal/OutputFeed';
+import { TerminalLink } from './terminal/TerminalLink';
 
 /** One app's console, from the app's side: it starts or finds the session, holds its socket and feeds the terminal. */
 export class ConsoleController extends Observable<ConsoleState> {

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { StoredSlice } from '../../account/storage';
-import { RecentCommands, recentCommandsSlice } from './recentCommandsSlice';
+import { RecentCommands, recentCommandsSlice } from './start/recentCommandsSlice';
 
 /** The notice comes again after each launch and sign-in. */
 const costNoticeSlice = createSlice({

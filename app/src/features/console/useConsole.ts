@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useClient, useAccountDispatch } from '../../account/store';
 import { ConsoleController } from './ConsoleController';
 import { useObserved } from '../../services/Observable';
-import { commandUsed } from './recentCommandsSlice';
+import { commandUsed } from './start/recentCommandsSlice';
 
 export function useConsole(appName: string): ConsoleController {
   const api = useClient();

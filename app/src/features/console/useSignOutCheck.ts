@@ -5,7 +5,7 @@ import { failureOf } from '../../services/api/failure';
 import { useClient, useAccountSelector } from '../../account/store';
 import type { PlatformApi } from '../../services/api/PlatformApi';
 import { useOfflineLabel } from '../../session/store';
-import type { RecentCommand } from './recentCommandsSlice';
+import type { RecentCommand } from './start/recentCommandsSlice';
 
 /** Undefined where the backend does not say. */
 async function findBusyApps(api: PlatformApi): Promise<string[] | undefined> {

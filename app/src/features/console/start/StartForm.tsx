@@ -1,21 +1,21 @@
 import { ConsoleRequest } from '@heroku-management/contract';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Field } from '../../components/Field';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { useColumnStyle } from '../../components/useColumnStyle';
-import type { Failure } from '../../services/api/failure';
-import { describeFailure } from '../../services/api/failure';
-import { formatAge, useNow } from '../../services/time';
-import { useAccountSelector } from '../../account/store';
-import { MONO_FONT, space, TOUCH_TARGET } from '../../theme';
-import { useOpenApp } from '../apps/OpenApp';
-import type { ConsoleController } from './ConsoleController';
-import { straightenEdit } from './fieldEdit';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Field } from '../../../components/Field';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useColumnStyle } from '../../../components/useColumnStyle';
+import type { Failure } from '../../../services/api/failure';
+import { describeFailure } from '../../../services/api/failure';
+import { formatAge, useNow } from '../../../services/time';
+import { useAccountSelector } from '../../../account/store';
+import { MONO_FONT, space, TOUCH_TARGET } from '../../../theme';
+import { useOpenApp } from '../../apps/OpenApp';
+import type { ConsoleController } from '../ConsoleController';
+import { straightenEdit } from '../input/fieldEdit';
 import { useStartConsole } from './useStartConsole';
 
 interface StartFormProps {

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useConfirm } from '../../components/Confirm';
-import { RATE_LIMIT_REST_MS } from '../../services/api/failure';
-import { toastFailure } from '../../services/toast';
-import { useAccountDispatch, useAccountSelector } from '../../account/store';
-import { useIsWithin } from '../../services/time';
-import { useOfflineLabel } from '../../session/store';
-import type { ConsoleController } from './ConsoleController';
-import { costNoticeAccepted } from './slices';
-import { useObserved } from '../../services/Observable';
+import { useConfirm } from '../../../components/Confirm';
+import { RATE_LIMIT_REST_MS } from '../../../services/api/failure';
+import { toastFailure } from '../../../services/toast';
+import { useAccountDispatch, useAccountSelector } from '../../../account/store';
+import { useIsWithin } from '../../../services/time';
+import { useOfflineLabel } from '../../../session/store';
+import type { ConsoleController } from '../ConsoleController';
+import { costNoticeAccepted } from '../slices';
+import { useObserved } from '../../../services/Observable';
 
 export function useStartConsole(
   controller: ConsoleController,

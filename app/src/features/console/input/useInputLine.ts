@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import type { TextInputInstance, TextInputProps } from 'react-native';
-import { toastFailure } from '../../services/toast';
-import type { ConsoleController } from './ConsoleController';
+import { toastFailure } from '../../../services/toast';
+import type { ConsoleController } from '../ConsoleController';
 import { interpretEdit, MAX_INPUT_LENGTH, rebaseEdit } from './fieldEdit';
 import {
   isSameReturn,

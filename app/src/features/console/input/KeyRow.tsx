@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Icon, type IconName } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { makeStyles, MONO_FONT, radius, space, TOUCH_TARGET } from '../../theme';
+import { Icon, type IconName } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { makeStyles, MONO_FONT, radius, space, TOUCH_TARGET } from '../../../theme';
 import type { Key } from './keys';
 
 interface KeyCap {

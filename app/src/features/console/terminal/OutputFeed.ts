@@ -1,5 +1,5 @@
 import { CURSOR_QUERY, type ConsoleFrame } from '@heroku-management/contract';
-import type { TerminalSize, ToPage } from '../../../terminal/messages';
+import type { TerminalSize, ToPage } from '../../../../terminal/messages';
 import { AckPacer } from './AckPacer';
 import type { TerminalLink } from './TerminalLink';
 

@@ -1,5 +1,11 @@
-import type { FromPage, TerminalLook, TerminalModes, TerminalSize, ToPage } from '../../../terminal/messages';
-import { Observable } from '../../services/Observable';
+import type {
+  FromPage,
+  TerminalLook,
+  TerminalModes,
+  TerminalSize,
+  ToPage,
+} from '../../../../terminal/messages';
+import { Observable } from '../../../services/Observable';
 
 export interface TerminalState {
   /** Undefined until the page has loaded and measured itself. */

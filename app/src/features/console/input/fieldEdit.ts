@@ -1,4 +1,4 @@
-import type { TerminalModes } from '../../../terminal/messages';
+import type { TerminalModes } from '../../../../terminal/messages';
 import type { Key } from './keys';
 
 export const MAX_INPUT_LENGTH = 100_000;

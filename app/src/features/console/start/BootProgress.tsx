@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { useColumnStyle } from '../../components/useColumnStyle';
-import { useNow } from '../../services/time';
-import { space, usePalette } from '../../theme';
-import { BOOT_STAGES, formatElapsed } from './statusWords';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { useColumnStyle } from '../../../components/useColumnStyle';
+import { useNow } from '../../../services/time';
+import { space, usePalette } from '../../../theme';
+import { BOOT_STAGES, formatElapsed } from '../statusWords';
 
 interface BootProgressProps {
   stage: number;

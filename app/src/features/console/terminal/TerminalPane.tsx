@@ -1,9 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
-import { useDeviceSelector } from '../../session/store';
-import { makeStyles, radius, space, usePalette } from '../../theme';
-import { useObserved } from '../../services/Observable';
+import { IconButton } from '../../../components/IconButton';
+import { useDeviceSelector } from '../../../session/store';
+import { makeStyles, radius, space, usePalette } from '../../../theme';
+import { useObserved } from '../../../services/Observable';
 import type { TerminalLink } from './TerminalLink';
 import { TerminalView } from './TerminalView';
 

@@ -1,4 +1,4 @@
-import type { TerminalModes } from '../../../terminal/messages';
+import type { TerminalModes } from '../../../../terminal/messages';
 
 const PLAIN_KEYS = {
   return: '\r',

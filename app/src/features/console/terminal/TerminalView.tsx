@@ -1,8 +1,8 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { terminalHtml } from '../../../terminal/html.generated';
-import { usePalette } from '../../theme';
+import { terminalHtml } from '../../../../terminal/html.generated';
+import { usePalette } from '../../../theme';
 import type { TerminalLink } from './TerminalLink';
 
 const SOURCE = { html: terminalHtml };

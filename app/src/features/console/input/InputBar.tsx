@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
-import { TextBox } from '../../components/TextBox';
-import { makeStyles, MONO_FONT, space, TOUCH_TARGET, useLayout } from '../../theme';
-import type { ConsoleController } from './ConsoleController';
+import { IconButton } from '../../../components/IconButton';
+import { TextBox } from '../../../components/TextBox';
+import { makeStyles, MONO_FONT, space, TOUCH_TARGET, useLayout } from '../../../theme';
+import type { ConsoleController } from '../ConsoleController';
 import { fieldProps, keepFocusProps } from './fieldPlatform';
 import { CONTROL_KEYS, KeyRow, SYMBOL_KEYS } from './KeyRow';
 import { PasteSheet } from './PasteSheet';

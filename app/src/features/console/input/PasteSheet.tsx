@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { Button } from '../../components/Button';
-import { EvenRow } from '../../components/EvenRow';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
-import { makeStyles, radius, space } from '../../theme';
-import { ArmedButton } from '../../components/ArmedButton';
+import { Button } from '../../../components/Button';
+import { EvenRow } from '../../../components/EvenRow';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { makeStyles, radius, space } from '../../../theme';
+import { ArmedButton } from '../../../components/ArmedButton';
 
 /** Of the window's height, so that the buttons stay in view under a long paste. */
 const PREVIEW_SHARE = 0.4;
