@@ -2,7 +2,7 @@ export type { AllClear } from './summary/allClear.ts';
 export * from './entries.ts';
 export { explainCode } from './lines/errorCodes.ts';
 export { EventGrouper } from './events/EventGrouper.ts';
-export { evidenceKind } from './events/evidence.ts';
+export { belongsToRequest, evidenceKind } from './events/evidence.ts';
 export { fieldsOf, indentedJson, requestIdOf, type Field } from './lines/fields.ts';
 export type { Finding } from './summary/findings.ts';
 export { LogAnalysis, type Summary, type SummaryOptions } from './summary/LogAnalysis.ts';

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { LogAnalysis, parseLine, type LogLine } from '../src/index.ts';
 
 export const START = Date.parse('2026-03-14T03:00:00Z');
@@ -19,3 +20,16 @@ export function analyse(entries: Parameters<LogAnalysis['add']>[0]): LogAnalysis
   analysis.add(entries);
   return analysis;
 }
+
+export const failureCases = readFileSync(new URL('failures.txt', import.meta.url), 'utf8')
+  .split(/^## /m)
+  .slice(1)
+  .map((block) => ({
+    name: block.split('\n')[0],
+    findings: [...block.matchAll(/^= (.*)/gm)].map(([, finding]) => finding),
+    rows: [...block.matchAll(/^([ETWI]) (.*?) \| (.*)/gm)].map(([, level, from, text]) => ({
+      level,
+      from,
+      text,
+    })),
+  }));

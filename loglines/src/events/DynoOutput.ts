@@ -1,20 +1,24 @@
 import { isFailure, timeOf, type LogLine } from '../entries.ts';
 import { readAppLine, type AppLine } from '../lines/appLine.ts';
 import { anyOf } from '../lines/patterns.ts';
-import { SECOND } from '../numbers.ts';
 import { Clarity, type GrowingEvent, type Naming, type Report } from './GrowingEvent.ts';
 import { TOGETHER_MS, type RecentEvents } from './RecentEvents.ts';
 
-const MOST_UNCLAIMED_LINES = 30;
+/** An event is over once this many ordinary lines have followed it. */
+const LONGEST_INTERRUPTION = 30;
+const MOST_UNCLAIMED_LINES = 100;
 
 /** These lines continue an error, and mean nothing without one. */
 const DETAIL = anyOf(
   /^(?:DETAIL|HINT|CONTEXT|STATEMENT|QUERY|LINE \d+|Detail|Hint|Position|Where|Require stack|Tasks|Description|Action):/,
-  /^(?:Did you mean\?|\(See full trace|\(Background on this error|\[(?:SQL|parameters):|note: |Emitted '|Node\.js v\d)/,
+  /^(?:Did you mean\?|\(See full trace|\(Background on this error|\[(?:SQL|parameters):|note: |Emitted '|\(Use `node|Node\.js v\d)/,
   /^(?:Is the server running|Last message|State: |Request: |Server: |Function: |Args: )/,
   // A numbered line of source, the end of a bracket, or an item in a list of files.
   /^(?:>? ?\d{1,5}(?::| ?\||▕)(?: |$)|[)\]}]|: [A-Z]|- \/)/,
 );
+/** A property of an object that is printed over many lines. */
+const PROPERTY = /^(?:[\w$]{1,60}|'[^']{1,200}'|\[Symbol\([^)]{1,60}\)\]): .*[,{[]$/;
+const PYTHON_SOURCE = /^\s|^(?:return|raise|import|from|await) | = |\w\(/;
 /** These lines name the exception that caused the one before. */
 const CAUSED_BY = /^(?:Caused by|\[cause\]|-{2,3}> |\*\* \()/;
 const NEXT_TRACEBACK = /^(?:During handling|The above exception)/;
@@ -34,14 +38,15 @@ export class DynoOutput {
   private openBrackets = 0;
   /** The ordinary lines since the last error. A later line may show that they were part of a failure. */
   private unclaimed: LogLine[] = [];
+  /** No logger or server has written since the open event's last line, so it may all be one message. */
+  private isUnbroken = false;
 
   constructor(events: RecentEvents) {
     this.events = events;
   }
 
   add(line: LogLine): void {
-    const allowedMs = TOGETHER_MS + this.unclaimed.length * SECOND;
-    if (this.open && timeOf(line) - this.open.lastAt > allowedMs) this.setOpen(undefined);
+    if (this.open && this.isOver(this.open, line)) this.setOpen(undefined);
     // Nearly every line is an ordinary one with no error before it, and is not read a second time.
     if (!this.open && !isFailure(line.level)) return this.setAside(line);
 
@@ -50,8 +55,11 @@ export class DynoOutput {
     else if (said.role === 'opener') this.addOpener(line, said);
     else if (this.endsTraceback(said)) this.addReport(line, { ...said, role: 'exception' }, true);
     else if (this.isContinuation(line, said)) this.addContinuation(line, said);
-    else if (said.role === 'plain' || said.role === 'routine') this.setAside(line);
-    else this.addReport(line, said, false);
+    else if (said.role !== 'plain' && said.role !== 'routine') this.addReport(line, said, false);
+    else {
+      this.isUnbroken &&= isBare(said);
+      this.setAside(line);
+    }
   }
 
   /** Returns the ordinary lines since the last error, and forgets them. */
@@ -61,26 +69,26 @@ export class DynoOutput {
 
   setOpen(event: GrowingEvent | undefined): void {
     this.open = event;
+    this.isUnbroken = event !== undefined;
     this.expects = undefined;
     this.openBrackets = 0;
   }
 
-  private setAside(line: LogLine): void {
-    if (this.unclaimed.push(line) <= MOST_UNCLAIMED_LINES) return;
-    this.unclaimed.shift();
-    this.setOpen(undefined);
+  private isOver(open: GrowingEvent, next: LogLine): boolean {
+    const last = this.unclaimed.at(-1);
+    const lastAt = last && this.isUnbroken ? timeOf(last) : open.lastAt;
+    return timeOf(next) - lastAt > TOGETHER_MS || this.unclaimed.length > LONGEST_INTERRUPTION;
   }
 
-  /** True if no logger or server has written since the open event's last line, so it may be one message still. */
-  private isUnbroken(): boolean {
-    return this.open !== undefined && this.unclaimed.every(isBare);
+  private setAside(line: LogLine): void {
+    if (this.unclaimed.push(line) > MOST_UNCLAIMED_LINES) this.unclaimed.shift();
   }
 
   private addOpener(line: LogLine, { message }: AppLine): void {
     const { open } = this;
     const isPython = !/\d$|>$/.test(message);
     if (NEXT_TRACEBACK.test(message)) open?.reports.delete('traceback');
-    const isAwaited = open && !open.reports.has(isPython ? 'traceback' : 'exception') && this.isUnbroken();
+    const isAwaited = open && !open.reports.has(isPython ? 'traceback' : 'exception') && this.isUnbroken;
     const event = isAwaited ? open : this.events.eventFor(line, 'exception');
     const between = this.takeUnclaimed();
     if (isAwaited) event.addContinuations(between);
@@ -91,13 +99,21 @@ export class DynoOutput {
 
   private addFrame(line: LogLine, { message }: AppLine): void {
     const isPython = message.startsWith('File "');
+    const isCaret = /^[~^]/.test(message);
     const isInTraceback = this.expects === 'source' || this.expects === 'exception';
-    const [isUnbroken, between] = [this.isUnbroken(), this.takeUnclaimed()];
+    const between = this.takeUnclaimed();
     let event = this.events.ofSameRequest(line) ?? this.open;
-    if (event && event === this.open && isUnbroken) event.addContinuations(between);
+    if (event && event === this.open && this.isUnbroken) event.addContinuations(between);
     // A Python traceback ends with its exception, so one whose start is out of sight is an event all the same.
-    if (!event && isPython) (event = this.events.begin(line)).offerTitle(line, UNNAMED);
-    event ??= this.beginAtLineBefore(line, between);
+    if (!event && isPython) {
+      event = this.events.begin(line);
+      event.addContinuations(
+        between.slice(-1).filter((last) => isBare(readAppLine(last.text)) && PYTHON_SOURCE.test(last.text)),
+      );
+      event.offerTitle(line, UNNAMED);
+    }
+    if (!isPython && !isCaret && (event?.clarity ?? 0) < Clarity.guess)
+      event = this.blameLineBefore(line, between, event);
     event?.add(line);
     this.setOpen(event);
     this.expects = isPython
@@ -109,13 +125,17 @@ export class DynoOutput {
   }
 
   /** Whatever stands just before a backtrace is its error, unless a logger gave it a lower level. */
-  private beginAtLineBefore(frame: LogLine, before: LogLine[]): GrowingEvent | undefined {
+  private blameLineBefore(
+    frame: LogLine,
+    before: LogLine[],
+    unnamed?: GrowingEvent,
+  ): GrowingEvent | undefined {
     const head = before.findLast(({ text }) => text.trim() !== '');
-    if (!head || timeOf(frame) - timeOf(head) > TOGETHER_MS) return undefined;
+    if (!head || timeOf(frame) - timeOf(head) > TOGETHER_MS) return unnamed;
     const { role, stated, message } = readAppLine(head.text);
-    if (role === 'routine' || stated) return undefined;
+    if (role === 'routine' || stated) return unnamed;
     head.level = 'error';
-    const event = this.events.eventFor(head, 'exception');
+    const event = unnamed ?? this.events.eventFor(head, 'exception');
     event.offerTitle(head, { kind: 'error', title: message, clarity: Clarity.guess });
     return event;
   }
@@ -129,8 +149,8 @@ export class DynoOutput {
 
   private isContinuation(line: LogLine, { role, hasPrefix, message }: AppLine): boolean {
     if (!this.open || hasPrefix || message === '' || role === 'routine' || role === 'outcome') return false;
-    if (CAUSED_BY.test(message) || !this.isUnbroken()) return false;
-    if (DETAIL.test(message)) return true;
+    if (CAUSED_BY.test(message) || !this.isUnbroken) return false;
+    if (DETAIL.test(message) || (role === 'plain' && PROPERTY.test(message))) return true;
     if (this.unclaimed.some(({ text }) => text.trim() !== '')) return false;
     if (role === 'notice') return false;
     if (this.expects === 'source' || this.openBrackets > 0) return true;
@@ -171,7 +191,8 @@ export class DynoOutput {
 
     const event =
       (endsTraceback ? open : (events.ofSameRequest(line) ?? events.crashNear(line))) ??
-      (addsToOpen && this.isUnbroken() ? open : events.eventFor(line, report));
+      (addsToOpen && this.isUnbroken ? open : events.eventFor(line, report));
+    const wasNamed = event.clarity >= Clarity.guess;
     line.level = 'error';
     event.offerTitle(line, naming, isCause);
     event.reports.add(report);
@@ -180,8 +201,8 @@ export class DynoOutput {
 
     // Another request's outcome may come in the middle of a backtrace.
     if (role === 'outcome' && open && open !== event && open.kind !== 'request') return;
-    // The lines before a notice stay unclaimed, since the reason for a crash may be among them.
-    if (role === 'exception' || role === 'error') this.unclaimed = [];
+    const before = this.takeUnclaimed();
+    if (!wasNamed) event.addLinesBefore(before);
     this.setOpen(event);
     if (message.endsWith(':') && !message.endsWith('):')) this.expects = 'message';
     if (/[{[]$/.test(message)) this.openBrackets = 1;
@@ -189,10 +210,7 @@ export class DynoOutput {
 }
 
 /** A bare line has no time, no level and no known shape, so it may be the rest of the line before it. */
-function isBare({ text }: LogLine): boolean {
-  const { role, hasPrefix, stated } = readAppLine(text);
-  return role === 'plain' && !hasPrefix && !stated;
-}
+const isBare = ({ role, hasPrefix, stated }: AppLine): boolean => role === 'plain' && !hasPrefix && !stated;
 
 function namingOf({ text }: LogLine, { role, message, title }: AppLine): Naming {
   if (title === '') return UNNAMED;

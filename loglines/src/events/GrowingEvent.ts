@@ -15,6 +15,7 @@ export interface Naming {
 const LONGEST_TITLE = 200;
 /** An event outlives the list as a finding's sample, so it keeps only this much of its text. */
 const MOST_LINES = 200;
+const MOST_LINES_BEFORE = 10;
 const MOST_CHARACTERS = 24_000;
 
 /** An event with what is needed to decide whether another line belongs to it. */
@@ -33,6 +34,8 @@ export class GrowingEvent implements LogEvent {
 
   clarity = -1;
   lastAt: number;
+  /** The ordinary lines just before its reason. If the dyno then crashes, they may be part of why. */
+  linesBefore: LogLine[] = [];
   /** A second report of a kind that it has, such as a second router line, belongs to another failure. */
   readonly reports = new Set<Report>();
   private characters = 0;
@@ -59,6 +62,10 @@ export class GrowingEvent implements LogEvent {
     }
   }
 
+  addLinesBefore(lines: readonly LogLine[]): void {
+    this.linesBefore = this.linesBefore.concat(lines).slice(-MOST_LINES_BEFORE);
+  }
+
   /** Takes this title if it is clearer than the present one, or as clear and `replacesEqual`. */
   offerTitle(line: LogLine, { kind, title, clarity }: Naming, replacesEqual = false): void {
     this.add(line);
@@ -77,6 +84,7 @@ export class GrowingEvent implements LogEvent {
 
   absorb(other: GrowingEvent): void {
     other.mergedInto = this;
+    if (this.clarity < Clarity.guess) this.addLinesBefore(other.linesBefore);
     for (const line of other.lines) this.add(line);
     this.offerTitle(other.cause, other);
   }

@@ -29,7 +29,7 @@ export class RecentEvents {
     if (line.source === 'app') event.severity = this.severity;
     if (!line.code) {
       event.requestId = requestIdOf(line);
-      if (this.events.push(event) > MOST_EVENTS) this.events.shift();
+      if (this.events.push(event) > MOST_EVENTS) this.events.shift()!.linesBefore = [];
     }
     this.onEvent(event);
     return event;

@@ -12,3 +12,8 @@ export function evidenceKind({ event, level, source, text }: LogLine): string | 
   if (level === 'trace') return 'trace';
   return source === 'platform' && !ROUTINE.test(text) ? 'platform' : undefined;
 }
+
+/** A request's lines are those that hold its id, and the rest of their events, such as a backtrace with no id. */
+export function belongsToRequest(line: LogLine, requestId: string): boolean {
+  return line.text.includes(requestId) || line.event?.requestId === requestId;
+}

@@ -26,7 +26,7 @@ const TAIL_LENGTH = 120;
 const OPENER = anyOf(
   /^(?:\+ Exception Group )?Traceback \(|^During handling of the above|^The above exception was/,
   // Node prints the place and the source line first.
-  /^(?:file:\/\/|node:|\/|internal\/)[\w@./+-]{1,200}:\d+$|^[\w-]{1,40}\.js:\d+$/,
+  /^(?:file:\/\/|node:|\/|internal\/)[\w@./+-]{1,200}:\d+$|^(?:[\w-]{1,40}\.js|undefined|<anonymous_script>):\d+$/,
   /^<--- (?:Last few GCs|JS stacktrace) --->/,
 );
 
@@ -38,7 +38,7 @@ const FRAME = anyOf(
   /^at (?:async |new )?[^\s(]{1,300}(?: \[as [^\]]{1,80}\])?(?: ?\(|:\d+(?::\d+)?(?: \{)?$)|^at <anonymous>|^at .*:\d+:\d+\)/,
   /^\.\.\. \d+ (?:more|common frames|lines matching)|^--- End of |^\d{1,3}: +(?:0x[\da-f]{6,16} |<?\w{1,40}::)/,
   // Python.
-  /^(?:\| +)?File "[^"]{1,300}", line \d|^[~^]+$/,
+  /^File "[^"]{1,300}", line \d|^[~^]+$/,
   // Go.
   /^goroutine \d+ .{0,60}\]:$|^\S{1,300}(?:\.go|\.s|>):\d+(?: \+0x[\da-f]+.*)?$|^created by \S+\.|^\[signal SIG/,
   /^[\w./*()%[\]-]{1,200}\((?:\{?0x[\da-f]|\.\.\.\)$)|^main\.\w{1,80}\(\)$/,
@@ -46,6 +46,7 @@ const FRAME = anyOf(
   /^#\d{1,3} +(?:\/|\{main\}|\[internal|phar:|\S{1,200} \()|^thrown in \/|^PHP +\d{1,3}\. |^(?:PHP )?[Ss]tack ?(?:back)?trace:?$|^\[stacktrace\]$/,
   // Elixir and Erlang.
   /^(?:\([\w .+-]{1,60}\) )?[\w./-]{1,200}\.(?:exs?|erl|h?eex):\d+: \S|^\([\w .+-]{1,60}\) [:A-Z][\w.]{1,120}\.[\w!?]{1,60}[(/]/,
+  /^:[a-z_]{1,30}\.\w{1,60}[(/]/,
 );
 
 /** A class's name, with its modules in the notation of any language. */
@@ -88,16 +89,16 @@ const REQUEST = /\b(?:method|path)[=:]/;
 
 /** These say that something failed, and leave the reason to another line. */
 const NOTICE = anyOf(
-  /^(?:npm (?:ERR!|error)|error Command failed|ELIFECYCLE|\S{1,40} aborted!$|bundler: failed to load command)/,
+  /^(?:npm (?:ERR!|error)(?! [Mm]issing script)|error Command failed|ELIFECYCLE|\S{1,40} aborted!$|bundler: failed to load command)/,
   /^(?:! Unable to start worker|Exception (?:in worker process|in ASGI application|on \/|in thread [^"])|Internal Server Error\b)/,
-  /^(?:\*\* \((?:exit|EXIT|stop)\b|Application run failed|APPLICATION FAILED TO START|app crashed|exit status [1-9])/,
+  /^(?:\*\* \((?:exit|EXIT|stop)\b.*:$|#<Thread:.* terminated with|Application run failed|APPLICATION FAILED TO START|app crashed|exit status [1-9])/,
   /^(?:gunicorn\.errors\.HaltServer|(?:\w{1,40}: )?Unhandled promise rejection\. This|Worker \(pid:\d+\) exited|Shutting down: Master)/,
   /^(?:Reason: )?(?:Worker|App) failed to (?:boot|load)|^Kernel pid terminated|^Crash dump is being written/,
 );
 
 /** A line with no level is an error if it opens with one of these words, or holds one of these phrases. */
 const FAILURE_OPENING =
-  /^[^\w"'({]{0,6}(?:\S{1,60}: ){0,3}(?:error\b(?!s|[\w ]{0,12}[:=] ?(?:null|nil|none|false|undefined|0)\b)|err:|fatal\b|panic\b|exception\b|uncaught|unhandled|fail(?:ed|ure)\b(?![\w ]{0,12}[:=] ?0)|cannot |can't |could(?: not|n't) |unable to |killed$|aborted\b|segmentation fault|illegal instruction)/i;
+  /^[^\w"'({]{0,6}(?:\S{1,60}: ){0,3}(?:error\b(?!s|[\w ]{0,12}[:=] ?(?:null|nil|none|false|undefined|0)\b)|err:|fatal\b|panic\b|exception\b|uncaught|unhandled|fail(?:ed|ure)\b(?![\w ]{0,12}[:=] ?0)|cannot |can't |\*\* \(|could(?: not|n't) |unable to |missing script|killed$|aborted\b|segmentation fault|illegal instruction)/i;
 const FAILURE_PHRASE = anyOf(
   /\b(?:error|exception|failed|failure)(?::(?!:| ?(?:null|nil|none|false|undefined|\d+\b))| (?:to|while|with|occurred|during)\b)|\bpanic(?:ked at| serving|:)/i,
   /: (?:command )?not found\b|no such file or directory|permission denied|connection refused|out of memory|core dumped|syntax error/,
@@ -110,7 +111,9 @@ const ROUTINE = anyOf(
   /^(?:Started [A-Z]{3,7} "|Processing by |Parameters: |Render(?:ed|ing) |Completed \d{3} |Redirected to |↳ |method=)/,
   /^(?:[\w:]{1,80} ){0,3}\([\d.]{1,9}ms\)|^(?:[\d.]{7,15} - |(?:GET|POST|PUT|PATCH|DELETE|HEAD|OPTIONS) \/)/,
   // What servers, buildpacks and package managers print at every start and stop.
-  /^(?:[>$*] |=> |- (?:Gracefully|Goodbye|Worker)|=== puma|Puma starting|Use Ctrl-C|Exiting$|yarn run v)/,
+  /^(?:[>$] (?!\d)|=> |- (?:Gracefully|Goodbye|Worker)|=== puma|Puma starting|Use Ctrl-C|Exiting$|yarn run v)/,
+  /^\* +(?:Listening|Running|Serving|Environment|Version|Puma|Ruby|M(?:in|ax|aster) |PID|Workers|Process|Preloading|Debug|Restart)/,
+  /^(?:\w{1,20} ){0,3}(?:[Ll]istening|running|started) (?:on|at) /,
   /^(?:\w{1,20} buildpack: |Picked up JAVA_|Setting JAVA_|Detected \d+ ?M|Recommending WEB_|Starting (?:php-fpm|httpd|nginx))/,
 );
 
@@ -124,7 +127,8 @@ export function readAppLine(text: string): AppLine {
   if (ROUTINE.test(message) && stated !== 'error') return as('routine');
   if (FRAME.test(message)) return as('frame');
   if (OPENER.test(message)) return as('opener');
-  if (NOTICE.test(message) ? stated !== 'info' : text.startsWith('npm ERR!')) return as('notice');
+  // The start of an npm line reads as a level, and is not in the message.
+  if (stated !== 'info' && NOTICE.test(text.startsWith('npm ') ? text : message)) return as('notice');
 
   const exception = leadingException(message, whole.slice(-TAIL_LENGTH));
   if (exception) return as('exception', exception);

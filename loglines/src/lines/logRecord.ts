@@ -32,7 +32,7 @@ const PLAIN_WORD =
 const PREFIX = new RegExp(
   `^(?:${
     anyOf(
-      /\s+/,
+      /\s+|\| /,
       /\[(?![^\]]{0,120}(?:Error\b|Exception\b|Errno|stacktrace|cause\]|signal SIG|SQL:|parameters:))[^[\]]{0,120}\]:?/,
       /\d{4}[-/]\d\d[-/]\d\d[T ]\d\d:\d\d:\d\d[\d.,]{0,10}(?:Z| ?[+-]\d\d:?\d\d| UTC)?(?::| -)?/,
       /\d\d:\d\d:\d\d[\d.,]{0,10}(?: -)?/,

@@ -69,7 +69,7 @@ export class Tallies {
   readonly marks: Mark[] = [];
   readonly memory = new Map<string, Memory>();
   /** The newest state that each dyno was logged in, other than `starting`. */
-  readonly states = new Map<string, { at: number; state: string }>();
+  readonly states = new Map<string, { at: number; timestamp: string; state: string }>();
   /** When each process type last wrote a line of its own. */
   readonly lastOutput = new Map<string, number>();
 
@@ -133,7 +133,7 @@ export class Tallies {
     return minute;
   }
 
-  private addPlatformLine({ process, text }: LogLine, at: number): void {
+  private addPlatformLine({ process, text, timestamp }: LogLine, at: number): void {
     const release = /^Release (v\d+) created/.exec(text)?.[1];
     if (release) this.marks.push({ at, kind: 'release', name: release });
     if (text === 'Restarting' || text === 'Cycling')
@@ -141,10 +141,14 @@ export class Tallies {
 
     const state = /^State changed from \w+ to (\w+)/.exec(text)?.[1];
     if (state && (this.memory.get(process)?.at ?? Infinity) <= at) this.memory.delete(process);
-    if (state && state !== 'starting') setIfNewer(this.states, stateKey(process), { at, state });
+    // Lines can come out of order within a second, so the whole stamps are compared.
+    if (state && state !== 'starting' && timestamp >= (this.states.get(stateKey(process))?.timestamp ?? '')) {
+      this.states.set(stateKey(process), { at, timestamp, state });
+    }
 
     const memory = memoryOf(text);
-    if (memory) setIfNewer(this.memory, process, { dyno: process, at, ...memory });
+    if (memory && at >= (this.memory.get(process)?.at ?? 0))
+      this.memory.set(process, { dyno: process, at, ...memory });
   }
 }
 
@@ -170,10 +174,6 @@ export function increase<Key>(counts: Map<Key, number>, key: Key, amount: number
 function include(period: Period, at: number): void {
   if (at < period.from) period.from = at;
   if (at > period.to) period.to = at;
-}
-
-function setIfNewer<Value extends { at: number }>(map: Map<string, Value>, key: string, value: Value): void {
-  if (value.at >= (map.get(key)?.at ?? 0)) map.set(key, value);
 }
 
 function memoryOf(text: string): Pick<Memory, 'usedMb' | 'quotaMb'> | undefined {
