@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ComponentType, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 import { toastFailure } from '../services/toast';
-import type { SheetProps } from './SlidingSheet';
+import type { SheetProps } from './SheetLayer';
 
 // The gesture and animation libraries are a third of the app's script, so the first screen does not wait for them.
 let loadedLayer: ComponentType<SheetProps> | undefined;

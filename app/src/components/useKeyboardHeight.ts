@@ -1,8 +1,7 @@
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useKeyboard } from './AboveKeyboard';
 
-/** How much of the window's foot the keyboard covers, for a screen that shortens itself by that. */
-export const useKeyboardHeight = (): number =>
-  useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+/** @deprecated The app ends at the keyboard. Use `useKeyboard().isOpen`. */
+export const useKeyboardHeight = (): number => Number(useKeyboard().isOpen);
 
-/** How far to lift something that floats at the window's foot. It differs only where a browser scrolls the page. */
-export const useKeyboardLift = useKeyboardHeight;
+/** @deprecated The app ends at the keyboard, so nothing needs lifting. */
+export const useKeyboardLift = (): number => 0;

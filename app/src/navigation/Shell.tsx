@@ -4,6 +4,7 @@ import { lazy, Suspense, useEffect, useState, type ReactElement, type ReactNode 
 import { View } from 'react-native';
 import { CrashBoundary } from '../components/CrashBoundary';
 import { EmptyState } from '../components/EmptyState';
+import { screensWithKeyRows, useCountedIn } from '../components/MountCount';
 import { OpenApp } from '../features/apps/OpenApp';
 import { UnsettledChanges } from '../features/changes/UnsettledChanges';
 import { AppDetailScreen } from '../screens/AppDetailScreen';
@@ -19,7 +20,7 @@ import { goTo, shellNavigation } from './goTo';
 import { HomePane } from './HomePane';
 import { screenShown } from './placeSlice';
 import { linkConfig, pathOfState, placeAt, stateForPath, type Place, type ShellRoutes } from './routes';
-import { useNavigationTheme } from './useNavigationTheme';
+import { useNavigationTheme, useScreenOptions } from './useNavigationTheme';
 
 const ConsoleScreen = lazy(async () => ({
   default: (await import('../screens/ConsoleScreen')).ConsoleScreen,
@@ -55,6 +56,7 @@ export function Shell(): ReactNode {
   const [initialState] = useState(() => stateForPath(path));
   const [place, setPlace] = useState(() => placeAt(path));
   const takesWholeWindow = short && (place?.name === 'Logs' || place?.name === 'Console');
+  useCountedIn(screensWithKeyRows, place?.name === 'Console');
 
   useEffect(
     () =>
@@ -89,10 +91,7 @@ export function Shell(): ReactNode {
           </View>
         )}
         <View style={styles.stackPane}>
-          <Stack.Navigator
-            screenLayout={guardScreen}
-            screenOptions={{ headerShown: false, headerBackButtonMenuEnabled: false }}
-          >
+          <Stack.Navigator screenLayout={guardScreen} screenOptions={useScreenOptions()}>
             <Stack.Screen name="Apps" component={AppsScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} options={{ animation: 'none' }} />
             <Stack.Screen

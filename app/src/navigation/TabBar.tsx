@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboard } from '../components/AboveKeyboard';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -19,6 +20,8 @@ export function TabBar({ activeTab }: { activeTab: TabName }): ReactNode {
   const palette = usePalette();
   const { short } = useLayout();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, short ? space.xs : space.sm);
+  // The search results need the room more.
+  if (useKeyboard().isOpen) return null;
   return (
     <View
       role="tablist"
