@@ -6,9 +6,11 @@ interface KeyboardSpace {
   isOpen: boolean;
   /** How much of the window the keyboard covers. This is 0 where a browser shortens the window itself. */
   overlap: number;
+  /** The window's height when the keyboard is closed. */
+  fullHeight: number;
 }
 
-const KeyboardContext = createContext<KeyboardSpace>({ isOpen: false, overlap: 0 });
+const KeyboardContext = createContext<KeyboardSpace>({ isOpen: false, overlap: 0, fullHeight: 0 });
 
 export const useKeyboard = (): KeyboardSpace => use(KeyboardContext);
 
@@ -16,13 +18,14 @@ export const useKeyboard = (): KeyboardSpace => use(KeyboardContext);
 export function AboveKeyboard({
   isOpen,
   overlap,
+  fullHeight,
   children,
 }: KeyboardSpace & { children: ReactNode }): ReactNode {
   // An iPad draws a window's controls in its top corner, where Back would be.
   const insets = useSafeAreaInsets({ cornerAdaptation: 'vertical' });
   // An open keyboard covers the home bar.
   const remainingInsets = useMemo(() => (isOpen ? { ...insets, bottom: 0 } : insets), [insets, isOpen]);
-  const keyboard = useMemo(() => ({ isOpen, overlap }), [isOpen, overlap]);
+  const keyboard = useMemo(() => ({ isOpen, overlap, fullHeight }), [isOpen, overlap, fullHeight]);
   return (
     <KeyboardContext value={keyboard}>
       <SafeAreaInsetsContext value={remainingInsets}>

@@ -18,10 +18,11 @@ export function KeyboardProvider({ children }: { children: ReactNode }): ReactNo
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);
 
-  const overlap = Math.max(0, Math.min(height, useWindowDimensions().height - top));
+  const fullHeight = useWindowDimensions().height;
+  const overlap = Math.max(0, Math.min(height, fullHeight - top));
   return (
     <Controller.KeyboardProvider>
-      <AboveKeyboard isOpen={overlap > 0} overlap={overlap}>
+      <AboveKeyboard isOpen={overlap > 0} overlap={overlap} fullHeight={fullHeight}>
         {children}
       </AboveKeyboard>
     </Controller.KeyboardProvider>

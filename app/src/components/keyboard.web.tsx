@@ -15,6 +15,7 @@ const isField = (element: unknown): element is HTMLElement =>
 export function KeyboardProvider({ children }: { children: ReactNode }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const [overlap, setOverlap] = useState(0);
+  const [fullHeight, setFullHeight] = useState(() => document.documentElement.clientHeight);
 
   useEffect(() => {
     const view = window.visualViewport!;
@@ -26,7 +27,9 @@ export function KeyboardProvider({ children }: { children: ReactNode }): ReactNo
       const visible = view.height * view.scale;
       const covered = Math.max(0, Math.floor(clientHeight - visible));
       const isTyping = navigator.maxTouchPoints > 0 && isField(document.activeElement);
-      setIsOpen(isTyping && tallest - visible >= SHORTEST_KEYBOARD);
+      const hasKeyboard = isTyping && tallest - visible >= SHORTEST_KEYBOARD;
+      setIsOpen(hasKeyboard);
+      setFullHeight(hasKeyboard ? tallest : clientHeight);
       setOverlap(covered);
       // Safari scrolls the header away to show the field, which the shortened app shows by itself.
       if (covered > 0 && view.scale === 1) window.scrollTo(0, 0);
@@ -40,7 +43,7 @@ export function KeyboardProvider({ children }: { children: ReactNode }): ReactNo
   useEffect(() => keepFocusedFieldInView(), []);
 
   return (
-    <AboveKeyboard isOpen={isOpen} overlap={overlap}>
+    <AboveKeyboard isOpen={isOpen} overlap={overlap} fullHeight={fullHeight}>
       {children}
     </AboveKeyboard>
   );

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
 const folder = (): Directory => new Directory(Paths.cache, 'shared');
 
@@ -15,4 +16,9 @@ export async function shareText(fileName: string, text: string): Promise<void> {
   const file = new File(folder(), fileName);
   await file.write(text);
   await shareAsync(file.uri, { mimeType: 'text/plain', UTI: 'public.plain-text' });
+}
+
+/** Shares a short text as a message, such as one for a chat. */
+export async function shareMessage(message: string): Promise<void> {
+  await Share.share({ message });
 }
