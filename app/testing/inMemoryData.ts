@@ -13,12 +13,16 @@ export const account = {
 };
 
 export const sizes: DynoSize[] = [
-  { name: 'Standard-1X', memoryGb: 0.5 },
-  { name: 'Standard-2X', memoryGb: 1 },
+  { name: 'Basic', memoryGb: 0.5, dollarsAMonth: 7 },
+  { name: 'Standard-1X', memoryGb: 0.5, dollarsAMonth: 25 },
+  { name: 'Standard-2X', memoryGb: 1, dollarsAMonth: 50 },
 ];
 
 export interface AppRecord extends Omit<AppDetail, 'currentRelease' | 'recentReleases'> {
   releases: Release[];
+  config: Record<string, string>;
+  stage?: string;
+  viewOnly?: boolean;
 }
 
 /** How a part of the in-memory backend answers its routes. `app` is there for a route whose path names one. */
@@ -71,6 +75,7 @@ export function makeApp(name: string, serial: number): AppRecord {
         updatedAt: moment,
       },
     ],
+    config: { RAILS_ENV: 'production' },
     releases: [10, 9, 8].map((version) =>
       makeRelease(id, version, `Deploy 1a2b3c${version}`, version === 10),
     ),

@@ -26,10 +26,12 @@ const grant = (level: 'read' | 'write'): App['access'] => ({
 export const defaultAccess = grant('write');
 const shared: App['access'] = { ...defaultAccess, [colleague.email]: 'write' };
 const byColleague = { userEmail: colleague.email };
+const faultless = { hasFaultyPages: false };
 
 export const exampleApps = {
   main: {
     name: 'storefront',
+    stage: 'production',
     access: shared,
     formation: [
       { type: 'web', quantity: 1 },
@@ -40,7 +42,7 @@ export const exampleApps = {
       { description: 'Enable Logplex', eligibleForRollback: false },
       { description: 'Attach DATABASE (@ref:postgresql-curved-48213)', eligibleForRollback: false },
       {},
-      { description: 'Set RAILS_MAX_THREADS config vars' },
+      { description: 'Set RAILS_MAX_THREADS config vars', sets: { RAILS_MAX_THREADS: '5' } },
       byColleague,
       { status: 'failed' },
       {},
@@ -49,20 +51,53 @@ export const exampleApps = {
     ],
     hoursSinceRelease: 0.7,
   },
-  /** Its newest release crashes on boot, so a restart does not help and a rollback does. */
-  crashing: { name: 'payment-webhooks', releases: [{}, {}, {}, { crashes: true }], hoursSinceRelease: 0.2 },
+  /** Its newest release lacks a config var. A restart does not help, and a rollback or setting the var does. */
+  crashing: {
+    ...faultless,
+    name: 'payment-webhooks',
+    stage: 'production',
+    releases: [{}, {}, {}, { ...byColleague, subject: 'Verify signatures', crashes: true }],
+    hoursSinceRelease: 0.2,
+  },
+  /** Restarting web.2 ends its H12s. */
+  timingOut: {
+    ...faultless,
+    name: 'checkout',
+    stage: 'production',
+    team: 'platform',
+    formation: [{ type: 'web', quantity: 3 }],
+    stuckDyno: 'web.2',
+    hoursSinceRelease: 52,
+  },
+  /** A larger size for the worker ends its R14s. */
+  outOfMemory: {
+    ...faultless,
+    name: 'image-resizer',
+    formation: [
+      { type: 'web', quantity: 1 },
+      { type: 'worker', quantity: 1 },
+    ],
+    workerMemoryMb: 610,
+    hoursSinceRelease: 75,
+  },
+  review: { ...faultless, name: 'checkout-pr-412', stage: 'review', team: 'platform' },
+  otherReview: { ...faultless, name: 'checkout-pr-418', stage: 'review', team: 'platform' },
   fir: {
     name: 'search-api',
+    stage: 'production',
     generation: 'fir',
     region: 'virginia',
     team: 'platform',
     space: { name: 'platform-fir', shield: false },
+    consoleTransport: 'ssh',
     formation: [{ type: 'web', quantity: 2 }],
     hoursSinceRelease: 27,
   },
   readOnly: { name: 'finance-reports', team: 'finance', access: grant('read'), hoursSinceRelease: 215 },
   eco: {
+    ...faultless,
     name: 'storefront-staging',
+    stage: 'staging',
     access: shared,
     formation: [
       { type: 'web', quantity: 1, size: 'Eco' },
@@ -72,6 +107,7 @@ export const exampleApps = {
   },
   releasePhase: {
     name: 'orders-api',
+    stage: 'production',
     region: 'eu',
     releasePhase: 'succeeds',
     formation: [
@@ -83,6 +119,7 @@ export const exampleApps = {
     hoursSinceRelease: 6,
   },
   sshConsole: {
+    ...faultless,
     name: 'customer-vault',
     region: 'frankfurt',
     team: 'compliance',
@@ -107,6 +144,8 @@ export const exampleApps = {
 export const exampleLogRates: Partial<Record<keyof typeof exampleApps, number>> = {
   main: 8,
   crashing: 1,
+  timingOut: 12,
+  outOfMemory: 3,
   fir: 4,
   eco: 0.5,
   releasePhase: 40,

@@ -19,8 +19,10 @@ import { OneOffs, type OneOffSettings } from './oneOff/oneOffs.ts';
 import { oneOffRoutes } from './oneOff/routes.ts';
 import { Apps } from './platform/apps.ts';
 import { appControls, type AppControls } from './platform/controls.ts';
+import { releaseRoutes } from './platform/releaseRoutes.ts';
 import { platformRoutes } from './platform/routes.ts';
 import { Runtime, type WriteLog } from './platform/runtime.ts';
+import { teamRoutes } from './platform/teamRoutes.ts';
 import { defaultTimings, Schedule, type Timings } from './timings.ts';
 
 export type { Account } from './auth/accounts.ts';
@@ -103,6 +105,8 @@ export async function startSandbox(options: SandboxOptions = {}): Promise<Sandbo
     requireToken(signedIn, credentials);
     accountRoutes(signedIn, credentials);
     platformRoutes(signedIn, apps, runtime);
+    releaseRoutes(signedIn, logHost, apps, runtime);
+    teamRoutes(signedIn, apps);
     logRoutes(signedIn, logHost, apps, logs);
     oneOffRoutes(signedIn, apps, runtime, oneOffs);
   });

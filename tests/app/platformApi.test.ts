@@ -142,7 +142,11 @@ describe.each([
       expect.objectContaining({ name: 'web.1', state: 'starting' }),
     );
 
-    expect(await api.listSizes({ app })).toContainEqual({ name: 'Standard-2X', memoryGb: 1 });
+    expect(await api.listSizes({ app })).toContainEqual({
+      name: 'Standard-2X',
+      memoryGb: 1,
+      dollarsAMonth: 50,
+    });
     await api.updateFormation({ app, body: { updates: [{ type: 'web', quantity: 3 }] } });
     expect((await api.getApp({ app })).formation).toContainEqual(
       expect.objectContaining({ type: 'web', quantity: 3, size: 'Standard-1X' }),

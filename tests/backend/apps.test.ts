@@ -1,13 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { routes } from '../../contract/src/index.ts';
-import { failedWith, testStack } from './fixtures.ts';
+import { failedWith, signedIn } from './fixtures.ts';
 
-async function signedIn(options?) {
-  const stack = await testStack(options);
-  const client = await stack.signIn();
-  stack.sandbox.journal.clear();
-  return { sandbox: stack.sandbox, client, stack };
-}
 const versions = (reply) => reply.body.map((release) => release.version);
 const countDown = (from, to) => Array.from({ length: from - to + 1 }, (_, n) => from - n);
 
@@ -96,6 +90,16 @@ describe('an app’s detail', () => {
     expect(body.dynos[9]).toMatchObject({ name: 'web.10', state: 'provisioning' });
   });
 
+  test('is given without releases where Heroku refuses those', async () => {
+    const { sandbox, client } = await signedIn();
+    const body = { id: 'forbidden', message: 'No.' };
+    sandbox.faults.add({ path: '/apps/*/releases', kind: 'error', status: 403, body });
+    expect((await client.get('/apps/storefront')).body).toMatchObject({
+      releasesRefused: true,
+      dynos: [{ state: 'up' }, { state: 'up' }],
+    });
+  });
+
   test('tells a missing app from a forbidden one', async () => {
     const { stack, sandbox } = await signedIn();
     const client = await stack.signIn(sandbox.accounts.colleague);
@@ -169,6 +173,17 @@ describe('scaling', () => {
     );
   });
 
+  test.each([
+    ['storefront', 'Standard-2X', 50],
+    ['storefront', 'Performance-L', 500],
+    ['storefront', 'Eco', 0],
+    ['customer-vault', 'Private-M', 540],
+  ])('on %s, %s is estimated at $%i a month', async (app, name, dollarsAMonth) => {
+    const { client } = await signedIn();
+    const { body } = await client.get(`/apps/${app}/sizes`);
+    expect(body).toContainEqual(expect.objectContaining({ name, dollarsAMonth }));
+  });
+
   test.each(['storefront', 'search-api'])(
     'the sizes of %s survive the loss of Heroku’s prototype endpoint',
     async (app) => {
@@ -223,6 +238,20 @@ describe('releases', () => {
     expect(await client.get('/apps/storefront/releases?before=v9')).toMatchObject(
       failedWith('invalid', /^before/),
     );
+  });
+
+  test.each([
+    ['takes a range that begins after a version', false, 1],
+    ['refuses such a range', true, 17],
+  ])('a page deep in 30,000 is right where Heroku %s', async (_, refuses, calls) => {
+    const { sandbox, client } = await signedIn();
+    sandbox.addReleases('storefront', 29_990);
+    const body = { id: 'bad_request', message: 'Invalid `Range` header.' };
+    if (refuses) sandbox.faults.add({ kind: 'error', status: 400, body });
+    expect(versions(await client.get('/apps/storefront/releases?before=15000'))).toEqual(
+      countDown(14_999, 14_950),
+    );
+    expect(sandbox.journal.count()).toBe(calls);
   });
 
   test('a rollback makes a new current release, and only to an eligible one', async () => {

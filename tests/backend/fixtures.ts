@@ -41,6 +41,14 @@ export async function testStack(options: StackOptions = {}): Promise<Stack> {
   return stack;
 }
 
+/** A stack with a signed-in client, and no call in the sandbox's journal yet. */
+export async function signedIn(options?: StackOptions) {
+  const stack = await testStack(options);
+  const client = await stack.signIn();
+  stack.sandbox.journal.clear();
+  return { sandbox: stack.sandbox, client, stack };
+}
+
 export async function testProxy(url: string): Promise<LinkProxy> {
   const proxy = await startProxy(url);
   onTestFinished(proxy.close);

@@ -48,6 +48,25 @@ describe('the official CLI against the sandbox', { timeout: 90_000 }, () => {
     expect(sandbox.logs.history('storefront').join('\n')).toContain('heroku[web.1]: Restarting');
   });
 
+  test('ps:restart and ps:stop of one dyno', async ({ sandbox, heroku }) => {
+    const results = await Promise.all([
+      heroku('ps:restart --dyno-name web.2 -a orders-api'),
+      heroku('ps:stop --dyno-name worker.1 -a orders-api'),
+    ]);
+    expect(results).toEqual([succeeded(/done/), succeeded(/done/)]);
+    const starting = sandbox.app('orders-api').dynos.filter(({ state }) => state === 'starting');
+    expect(starting.map(({ name }) => name)).toEqual(['web.2', 'worker.1']);
+  });
+
+  test('config:set, then config', async ({ heroku }) => {
+    expect(await heroku('config:set POOL=5 -a storefront')).toEqual(succeeded(/v11/));
+    expect(await heroku('config -a storefront')).toEqual(succeeded(/RAILS_ENV: +production\n[^]*POOL: +5\n/));
+  });
+
+  test('releases:output', async ({ heroku }) => {
+    expect(await heroku('releases:output v7 -a storefront')).toEqual(succeeded(/PG::NotNullViolation/));
+  });
+
   test('ps:scale', async ({ sandbox, heroku }) => {
     expect(await heroku('ps:scale web=3:standard-2x -a storefront')).toEqual(
       succeeded(/web at 3:Standard-2X/),

@@ -1,5 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { BOOT_FAILURE, type App, type Dyno } from '../platform/model.ts';
+import {
+  BOOT_FAILURE,
+  crashesAtBoot,
+  currentRelease,
+  isoTime,
+  type App,
+  type Dyno,
+} from '../platform/model.ts';
+import { findSize } from '../platform/sizes.ts';
+
+/** Heroku waits about this long before it starts a crashed dyno again. */
+const CRASH_RETRY_MS = 20 * 60_000;
+const BOOT_MS = 8000;
 
 let stampedAt = 0;
 let stampStart = '';
@@ -63,7 +75,7 @@ function whyUnserved(app: App, web: Dyno[]): string | undefined {
 }
 
 function request(app: App, at: number): string[] {
-  const roll = Math.random();
+  const roll = app.hasFaultyPages ? Math.random() : 1;
   const page = roll < 0.03 ? checkout : roll < 0.05 ? slowReport : pick(pages)!;
   const [id, record, client] = [randomUUID(), between(100, 9999), `203.0.113.${between(1, 254)}`];
   const path = page.path.replace(':id', String(record));
@@ -97,7 +109,7 @@ function request(app: App, at: number): string[] {
       ),
     );
   }
-  if (page === slowReport) {
+  if (page === slowReport || (dyno.name === app.stuckDyno && Math.random() < 2 / 3)) {
     const result = `dyno=${dyno.name} connect=1ms service=30000ms status=503 bytes=0`;
     return [...lines, router('at=error code=H12 desc="Request timeout"', result)];
   }
@@ -116,12 +128,18 @@ function request(app: App, at: number): string[] {
   return [...lines, router('at=info', result)];
 }
 
-function job({ name }: Dyno, at: number): string[] {
+function job(app: App, { name, size }: Dyno, at: number): string[] {
   const prefix = `pid=2 class=${pick(['ReceiptMailerJob', 'SyncInventoryJob'])} jid=${randomUUID().slice(-12)}`;
   const origin = `app[${name}]`;
-  if (Math.random() < 0.05) {
+  const quotaMb = findSize(app, size).memoryGb * 1024;
+  if (app.workerMemoryMb > quotaMb && Math.random() < 0.2) {
+    const usedMb = app.workerMemoryMb + between(0, 30);
     return [
-      logLine(`heroku[${name}]`, `Process running mem=${between(530, 560)}M(106.4%)`, at),
+      logLine(
+        `heroku[${name}]`,
+        `Process running mem=${usedMb}M(${((100 * usedMb) / quotaMb).toFixed(1)}%)`,
+        at,
+      ),
       logLine(`heroku[${name}]`, 'Error R14 (Memory quota exceeded)', at),
     ];
   }
@@ -131,11 +149,10 @@ function job({ name }: Dyno, at: number): string[] {
   ];
 }
 
-/** Heroku tries a crashed dyno again now and then. */
-function failedRestart({ name, command }: Dyno, at: number): string[] {
+function failedBoot({ name, command }: Dyno, stateBefore: string, at: number): string[] {
   const manager = (text: string): string => logLine(`heroku[${name}]`, text, at);
   return [
-    manager('State changed from crashed to starting'),
+    manager(`State changed from ${stateBefore} to starting`),
     manager(`Starting process with command \`${command}\``),
     ...BOOT_FAILURE.map((text) => logLine(`app[${name}]`, text, at)),
     manager('Process exited with status 1'),
@@ -151,19 +168,46 @@ function databaseSample(at: number): string[] {
 /** The lines of one thing that a Rails app in this state might do next. There is always at least one. */
 export function nextActivity(app: App, at = Date.now()): string[] {
   const roll = Math.random();
-  const crashed = roll < 0.08 && app.dynos.find(({ state }) => state === 'crashed');
-  if (crashed) return failedRestart(crashed, at);
+  const retried = app.dynos.find(
+    ({ state, updatedAt }) => state === 'crashed' && at - Date.parse(updatedAt) > CRASH_RETRY_MS,
+  );
+  if (retried && crashesAtBoot(app)) {
+    retried.updatedAt = isoTime(at);
+    return failedBoot(retried, 'crashed', at);
+  }
   const worker = roll < 0.12 && app.dynos.find(({ type, state }) => type === 'worker' && state === 'up');
-  if (worker) return job(worker, at);
+  if (worker) return job(app, worker, at);
   const lines = roll < 0.99 ? request(app, at) : [];
   return lines.length > 0 ? lines : databaseSample(at);
 }
 
-/** `count` lines of traffic, the last of them at about this moment. */
-export function pastActivity(app: App, count: number): string[] {
-  const LINE_GAP_MS = 400;
-  const now = Date.now();
+function activityUntil(app: App, until: number, count: number, lineGapMs = 400): string[] {
   const lines: string[] = [];
-  while (lines.length < count) lines.push(...nextActivity(app, now - (count - lines.length) * LINE_GAP_MS));
+  while (lines.length < count) lines.push(...nextActivity(app, until - (count - lines.length) * lineGapMs));
   return lines.slice(0, count);
+}
+
+/**
+ * `count` lines of traffic, the last of them at about this moment. An app whose release crashes logs its exception
+ * once, and then one H10 a second.
+ */
+export function pastActivity(app: App, count: number): string[] {
+  const now = Date.now();
+  const release = currentRelease(app);
+  const crashed = app.dynos.filter(({ state }) => state === 'crashed');
+  if (!release || crashed.length === 0 || !crashesAtBoot(app)) return activityUntil(app, now, count);
+
+  const releasedAt = Date.parse(release.createdAt);
+  const crashedAt = Math.min(now, releasedAt + BOOT_MS);
+  const healthy = { ...app, dynos: app.dynos.map((dyno) => ({ ...dyno, state: 'up' })) };
+  const announce = (text: string): string =>
+    logLine('app[api]', `${text} by user ${release.userEmail}`, releasedAt);
+  const lines = [
+    ...activityUntil(healthy, releasedAt, count),
+    announce(release.description),
+    announce(`Release v${release.version} created`),
+    ...crashed.flatMap((dyno) => failedBoot(dyno, 'up', crashedAt)),
+    ...activityUntil(app, now, Math.min(count, Math.floor((now - crashedAt) / 1000)), 1000),
+  ];
+  return lines.slice(lines.length - count);
 }

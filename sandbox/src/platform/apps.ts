@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
-import { callerOf } from '../auth/gate.ts';
+import { barOn, callerOf, forbidden } from '../auth/gate.ts';
 import { fail, HerokuError, notFound } from '../http/errors.ts';
-import { addDyno, addRelease, currentRelease, dynoName, isoTime } from './model.ts';
-import type { App, AppTraits, ProcessType, Release } from './model.ts';
+import { addDyno, addRelease, crashesAtBoot, dynoName, isoTime } from './model.ts';
+import type { App, AppTraits, ProcessType, ReleaseSpec } from './model.ts';
 
 const HOUR = 3_600_000;
 const commands: Record<string, string> = {
@@ -18,7 +18,7 @@ export interface AppSpec extends Partial<AppTraits> {
   /** One Standard-1X web dyno unless told. */
   formation?: (Pick<ProcessType, 'type' | 'quantity'> & Partial<ProcessType>)[];
   /** How many deploys, or each release from the oldest. Three deploys unless told. */
-  releases?: number | Partial<Release>[];
+  releases?: number | ReleaseSpec[];
   hoursSinceRelease?: number;
 }
 
@@ -42,7 +42,18 @@ function createApp(
     space: null,
     webUrl: `https://${traits.name}-${id.slice(-12)}.herokuapp.com/`,
     maintenance: false,
+    stage: null,
     access: { ...defaultAccess },
+    config: {
+      DATABASE_URL: `postgres://app:${randomUUID()}@db.example.com:5432/${traits.name}`,
+      LANG: 'en_US.UTF-8',
+      RAILS_ENV: 'production',
+      REDIS_URL: `rediss://:${randomUUID()}@cache.example.com:6380`,
+      SECRET_KEY_BASE: randomUUID().replaceAll('-', ''),
+    },
+    hasFaultyPages: true,
+    stuckDyno: null,
+    workerMemoryMb: 300,
     releasePhase: null,
     consoleTransport: 'rendezvous',
     hasLogStream: true,
@@ -64,7 +75,7 @@ function createApp(
   // Heroku cycles every dyno once a day.
   const bootedAt = isoTime(Date.now() - Math.min(hoursSinceRelease, 17) * HOUR);
   for (const { type, command, size, quantity } of app.formation) {
-    const state = type === 'web' && currentRelease(app)?.crashes ? 'crashed' : 'up';
+    const state = type === 'web' && crashesAtBoot(app) ? 'crashed' : 'up';
     for (let number = 1; number <= quantity; number += 1) {
       const name = dynoName(app, type, number);
       addDyno(app, { name, type, command, size, state, createdAt: bootedAt, updatedAt: bootedAt });
@@ -97,6 +108,12 @@ export class Apps {
     this.#all.splice(this.#all.indexOf(app), 1);
   }
 
+  rename(idOrName: string, name: string): void {
+    const app = this.get(idOrName);
+    this.#byIdOrName.delete(app.name);
+    this.#byIdOrName.set(name, Object.assign(app, { name }));
+  }
+
   find(idOrName: string): App | undefined {
     return this.#byIdOrName.get(idOrName);
   }
@@ -105,15 +122,19 @@ export class Apps {
     return this.find(idOrName) ?? fail(new Error(`The sandbox has no app ${idOrName}`));
   }
 
-  visibleTo(email: string): App[] {
-    return this.#all.filter(({ access }) => access[email]);
+  visibleTo(request: FastifyRequest): App[] {
+    const { email } = callerOf(request);
+    return this.#all.filter(({ access, team }) => access[email] && barOn(request, team) !== 'missing');
   }
 
-  /** The app in a request's path, if the caller may do that to it. Anything but a GET needs write access. */
+  /** The app in a request's path, if the caller may do that to it. Read access allows a GET, except of config vars. */
   of(request: FastifyRequest): App {
     const app = this.find((request.params as { app: string }).app) ?? fail(notFound('app'));
+    const bar = barOn(request, app.team);
+    if (bar) throw bar === 'missing' ? notFound('app') : forbidden();
     const access = app.access[callerOf(request).email];
-    if (access === 'write' || (access === 'read' && request.method === 'GET')) return app;
+    const onlyViews = request.method === 'GET' && !request.url.endsWith('/config-vars');
+    if (access && (access !== 'read' || onlyViews)) return app;
     const message = access
       ? `You need the deploy or operate permission on ${app.name} to do that.`
       : `You do not have access to the app ${app.name}.`;

@@ -1,6 +1,7 @@
 import type { Apps, AppSpec } from './apps.ts';
-import { addRelease, type App, type AppTraits, type Release } from './model.ts';
-import type { Runtime } from './runtime.ts';
+import { addRelease, type App, type AppTraits, type Release, type ReleaseSpec } from './model.ts';
+import { findDyno } from './routes.ts';
+import type { Runtime, ScaleUpdate } from './runtime.ts';
 
 /** `app` is a name or an id throughout. */
 export interface AppControls {
@@ -10,11 +11,15 @@ export interface AppControls {
   /** Adds `service-0001` and so on, and returns their names. */
   addApps: (count: number, spec?: Partial<AppSpec>) => string[];
   updateApp: (app: string, changes: Partial<Omit<AppTraits, 'name'>>) => void;
+  renameApp: (app: string, name: string) => void;
   removeApp: (app: string) => void;
+  crashDyno: (app: string, dyno: string) => void;
+  /** Scales as a colleague would. */
+  scale: (app: string, update: ScaleUpdate) => void;
   /** Lengthens the history, with no restart and no log lines. */
-  addReleases: (app: string, count: number, fields?: Partial<Release>) => void;
+  addReleases: (app: string, count: number, fields?: ReleaseSpec) => void;
   /** A release as a colleague would make it: logged, with its release phase and restart. */
-  deploy: (app: string, fields?: Partial<Release>) => Release;
+  deploy: (app: string, fields?: ReleaseSpec) => Release;
 }
 
 export function appControls(apps: Apps, runtime: Runtime): AppControls {
@@ -28,7 +33,10 @@ export function appControls(apps: Apps, runtime: Runtime): AppControls {
         return apps.add({ ...spec, name: `${name}-${String(added).padStart(4, '0')}` }).name;
       }),
     updateApp: (app, changes) => void Object.assign(apps.get(app), changes),
+    renameApp: (app, name) => apps.rename(app, name),
     removeApp: (app) => apps.remove(app),
+    crashDyno: (app, dyno) => runtime.setState(apps.get(app), findDyno(apps.get(app), dyno), 'crashed'),
+    scale: (app, update) => void runtime.scale(apps.get(app), [update], 'colleague@example.com'),
     addReleases(app, count, fields) {
       for (let index = 0; index < count; index += 1) addRelease(apps.get(app), fields);
     },

@@ -22,6 +22,15 @@ export interface Dyno {
   updatedAt: string;
 }
 
+/** Built code: a slug on Cedar, and an image on Fir. */
+export interface Build {
+  id: string;
+  commit: string;
+  description: string;
+}
+
+export type Config = Record<string, string>;
+
 export interface Release {
   id: string;
   version: number;
@@ -30,10 +39,17 @@ export interface Release {
   status: 'pending' | 'succeeded' | 'failed' | 'expired';
   current: boolean;
   eligibleForRollback: boolean;
-  /** Whether web dynos that run this release crash as they boot. */
+  /** Its code needs `MISSING_CONFIG_VAR`, and web dynos crash as they boot without it. */
   crashes: boolean;
+  build: Build | null;
+  config: Config;
+  /** What its release command has printed, if it has one. */
+  output: string | null;
   createdAt: string;
 }
+
+/** A release is a deploy unless it has a description. Its config vars are the app's, with `sets` applied. */
+export type ReleaseSpec = Partial<Release> & { subject?: string; sets?: Record<string, string | null> };
 
 /** What a test may set on an app, when adding it or later. */
 export interface AppTraits {
@@ -45,8 +61,16 @@ export interface AppTraits {
   space: { name: string; shield: boolean } | null;
   webUrl: string | null;
   maintenance: boolean;
-  /** By email. The first is the owner. */
-  access: Record<string, 'write' | 'read'>;
+  stage: 'review' | 'development' | 'staging' | 'production' | null;
+  /** By email. The first is the owner. A team's admin may write, although the app lists them with `view` alone. */
+  access: Record<string, 'write' | 'read' | 'admin'>;
+  config: Config;
+  /** A few requests in every hundred end in an exception or a timeout. */
+  hasFaultyPages: boolean;
+  /** Most requests to this dyno time out, until it restarts. */
+  stuckDyno: string | null;
+  /** A worker logs R14 while its size has less memory than this. */
+  workerMemoryMb: number;
   /** How the release command ends, where there is one. */
   releasePhase: 'succeeds' | 'fails' | null;
   consoleTransport: 'rendezvous' | 'ssh';
@@ -114,28 +138,70 @@ export function makeCurrent(app: App, release: Release): void {
   Object.assign(release, { status: 'succeeded', current: true });
 }
 
+const SUBJECTS = [
+  'Cache the product list for a minute',
+  'Retry a receipt that the mailer refused',
+  'Update Rails to 8.1.2',
+  'Index orders by customer',
+  'Show the tax before the last step',
+];
+
 /** Appends a release. One that has succeeded becomes the current one. */
-export function addRelease(app: App, fields: Partial<Release> = {}): Release {
+export function addRelease(app: App, { subject, sets, ...fields }: ReleaseSpec = {}): Release {
   const id = randomUUID();
+  const previous = currentRelease(app);
+  const version = (app.releases.at(-1)?.version ?? 0) + 1;
+  const commit = createHash('sha1').update(id).digest('hex');
+  const description = `* ${subject ?? SUBJECTS[version % SUBJECTS.length]}\n* Merge branch 'main'`;
+  const isDeploy = fields.description?.startsWith('Deploy') ?? true;
+  // Heroku changes the config vars at once, and leaves them changed if the release then fails.
+  const config = Object.entries({ ...(fields.config ?? app.config), ...sets });
+  if (sets || fields.config)
+    app.config = Object.fromEntries(config.filter(([, value]) => value !== null)) as Config;
+
   const release: Release = {
     id,
-    version: (app.releases.at(-1)?.version ?? 0) + 1,
-    description: `Deploy ${id.slice(0, 8)}`,
+    version,
+    description: `Deploy ${commit.slice(0, 8)}`,
     userEmail: Object.keys(app.access)[0] ?? 'deploy@example.com',
     status: 'succeeded',
     current: false,
     eligibleForRollback: (fields.status ?? 'succeeded') === 'succeeded',
-    crashes: false,
+    crashes: !isDeploy && previous?.crashes === true,
+    build: isDeploy ? { id: idFor(id), commit, description } : (previous?.build ?? null),
+    output: fields.status === 'failed' ? releaseOutput(false) : null,
     createdAt: isoTime(),
     ...fields,
+    config: app.config,
   };
   if (release.status === 'succeeded') makeCurrent(app, release);
   app.releases.push(release);
   return release;
 }
 
+export const releaseOutput = (succeeded: boolean): string =>
+  [
+    '== 20270104093000 AddCurrencyToOrders: migrating ==',
+    '-- add_column(:orders, :currency, :string, {null: false})',
+    ...(succeeded
+      ? ['== 20270104093000 AddCurrencyToOrders: migrated (0.0412s) ==']
+      : [
+          '\x1b[31mbin/rails aborted!\x1b[0m',
+          'PG::NotNullViolation: ERROR:  column "currency" of relation "orders" contains null values',
+          "/app/db/migrate/20270104093000_add_currency_to_orders.rb:3:in 'change'",
+        ]),
+    '',
+  ].join('\n');
+
+const MISSING_CONFIG_VAR = 'WEBHOOK_SIGNING_SECRET';
+
+export function crashesAtBoot(app: App): boolean {
+  const release = currentRelease(app);
+  return release !== undefined && release.crashes && !(MISSING_CONFIG_VAR in release.config);
+}
+
 /** What a web dyno prints when its release crashes at boot. */
 export const BOOT_FAILURE = [
-  '! Unable to load application: KeyError: key not found: "WEBHOOK_SIGNING_SECRET"',
+  `! Unable to load application: KeyError: key not found: "${MISSING_CONFIG_VAR}"`,
   "/app/config/initializers/webhooks.rb:3:in 'fetch'",
 ];

@@ -6,7 +6,7 @@ import type { Apps } from './apps.ts';
 import { isoTime, type App, type Dyno } from './model.ts';
 import type { Runtime, ScaleUpdate } from './runtime.ts';
 import { allSizes, sizesFor } from './sizes.ts';
-import { appView, dynoView, formationView, releaseView, sizeView } from './views.ts';
+import { appView, dynoView, formationView, sizeView } from './views.ts';
 
 const byId = { id: ({ id }: { id: string }): string => id };
 
@@ -19,11 +19,11 @@ function appRoutes(api: FastifyInstance, apps: Apps): void {
       appView(app, { sdk: wantsSdkVariant(reply.request) }),
     );
 
-  api.get('/apps', (request, reply) => list(reply, apps.visibleTo(callerOf(request).email)));
+  api.get('/apps', (request, reply) => list(reply, apps.visibleTo(request)));
   api.get('/users/~/apps', (request, reply) =>
     list(
       reply,
-      apps.visibleTo(callerOf(request).email).filter(({ team }) => !team),
+      apps.visibleTo(request).filter(({ team }) => !team),
     ),
   );
   api.get('/apps/:app', (request) => appView(apps.of(request), { sdk: wantsSdkVariant(request) }));
@@ -92,26 +92,6 @@ function dynoRoutes(api: FastifyInstance, apps: Apps, runtime: Runtime): void {
   }
 }
 
-function releaseRoutes(api: FastifyInstance, apps: Apps, runtime: Runtime): void {
-  api.get('/apps/:app/releases', (request, reply) => {
-    const app = apps.of(request);
-    const page = pageOf(reply, app.releases, { ...byId, version: (release) => release.version });
-    return page.map((release) => releaseView(app, release));
-  });
-  api.get<{ Params: { release: string } }>('/apps/:app/releases/:release', (request) => {
-    const app = apps.of(request);
-    const wanted = request.params.release;
-    const release = app.releases.find(({ id, version }) => id === wanted || String(version) === wanted);
-    return releaseView(app, release ?? fail(notFound('release')));
-  });
-  api.post<{ Body: { release?: unknown } }>('/apps/:app/releases', (request, reply) => {
-    const app = apps.of(request);
-    const release = runtime.rollBack(app, request.body.release, callerOf(request).email);
-    return reply.code(201).send(releaseView(app, release));
-  });
-}
-
 export function platformRoutes(api: FastifyInstance, apps: Apps, runtime: Runtime): void {
-  for (const register of [appRoutes, formationRoutes, dynoRoutes, releaseRoutes])
-    register(api, apps, runtime);
+  for (const register of [appRoutes, formationRoutes, dynoRoutes]) register(api, apps, runtime);
 }

@@ -4,14 +4,16 @@ import {
   addDyno,
   addRelease,
   BOOT_FAILURE,
+  crashesAtBoot,
   currentRelease,
   dynoName,
   isOneOff,
   isoTime,
   makeCurrent,
+  releaseOutput,
   removeDyno,
 } from './model.ts';
-import type { App, Dyno, ProcessType, Release } from './model.ts';
+import type { App, Dyno, ProcessType, Release, ReleaseSpec } from './model.ts';
 import { checkPlanLimits, findSize } from './sizes.ts';
 
 /** Writes one line, such as `heroku[web.1]` and `Restarting`, to an app's log. */
@@ -56,6 +58,7 @@ export class Runtime {
     for (const dyno of dynos.filter((each) => !isOneOff(each))) {
       this.#log(app, `heroku[${dyno.name}]`, 'Restarting');
       this.#leave(app, dyno, 'starting');
+      if (app.stuckDyno === dyno.name) app.stuckDyno = null;
       const { id, version } = currentRelease(app) ?? dyno.release;
       Object.assign(dyno, { release: { id, version }, createdAt: isoTime(), updatedAt: isoTime() });
       this.#boot(app, dyno);
@@ -82,15 +85,20 @@ export class Runtime {
   rollBack(app: App, releaseId: unknown, userEmail: string): Release {
     const target = app.releases.find(({ id }) => id === releaseId) ?? fail(notFound('release'));
     if (!target.eligibleForRollback) throw invalidParams(`Cannot roll back to v${target.version}.`);
-    return this.release(app, {
-      description: `Rollback to v${target.version}`,
-      userEmail,
-      crashes: target.crashes,
-    });
+    const { version, crashes, build, config } = target;
+    return this.release(app, { description: `Rollback to v${version}`, userEmail, crashes, build, config });
+  }
+
+  /** Sets config vars, and removes those that are null. Where nothing changes, there is no release. */
+  configure(app: App, sets: Record<string, string | null>, userEmail: string): void {
+    const changed = Object.keys(sets).filter((name) => sets[name] !== (app.config[name] ?? null));
+    const verb = changed.every((name) => sets[name] === null) ? 'Remove' : 'Set';
+    if (changed.length > 0)
+      this.release(app, { description: `${verb} ${changed.join(', ')} config vars`, userEmail, sets });
   }
 
   /** Makes a release, runs the release phase if there is one, and restarts the dynos on it. */
-  release(app: App, fields: Partial<Release>): Release {
+  release(app: App, fields: ReleaseSpec): Release {
     const release = addRelease(app, { ...fields, status: 'pending' });
     const announce = (text: string): void =>
       this.#log(app, 'app[api]', `${text} by user ${release.userEmail}`);
@@ -112,10 +120,12 @@ export class Runtime {
       app.formation.find(({ type }) => type === 'release') ?? {};
     const name = dynoName(app, 'release', 1000 + release.version);
     const dyno = addDyno(app, { name, type: 'release', command, size, state: 'up' });
+    release.output = '';
     announce(`Running release v${release.version} commands`);
     this.#transitions.after(this.#timings.releasePhaseMs, () => {
       const failed = app.releasePhase === 'fails';
       this.#log(app, `heroku[${name}]`, `Process exited with status ${failed ? 1 : 0}`);
+      release.output = releaseOutput(!failed);
       this.setState(app, dyno, 'complete');
       removeDyno(app, dyno);
       if (!failed) return deploy();
@@ -154,7 +164,7 @@ export class Runtime {
     this.#log(app, `heroku[${dyno.name}]`, `Starting process with command \`${dyno.command}\``);
 
     const finish = (): void => {
-      if (dyno.type === 'web' && currentRelease(app)?.crashes) {
+      if (dyno.type === 'web' && crashesAtBoot(app)) {
         BOOT_FAILURE.forEach(print);
         this.#log(app, `heroku[${dyno.name}]`, 'Process exited with status 1');
         return this.setState(app, dyno, 'crashed');

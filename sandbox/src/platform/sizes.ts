@@ -57,9 +57,7 @@ export const tooManyDynos = (limit: number, sizeName: string): HerokuError =>
 
 /** Refuses a formation that the app's plan does not allow, in Heroku's words. */
 export function checkPlanLimits(app: App, formation: ProcessType[]): void {
-  const rows = formation
-    .filter(({ type }) => type !== 'release')
-    .map(({ quantity, size: name }) => ({ quantity, ...findSize(app, name) }));
+  const rows = formation.map(({ quantity, size: name }) => ({ quantity, ...findSize(app, name) }));
   const [first] = rows;
   if (!first) return;
 

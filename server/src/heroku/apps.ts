@@ -22,6 +22,12 @@ export function listDynos(heroku: HerokuClient, app: string): Promise<Dyno[]> {
   return heroku.list(herokuPath`/apps/${app}/dynos`, WireDyno);
 }
 
-export function restartDynos(heroku: HerokuClient, app: string): Promise<void> {
-  return heroku.perform({ method: 'DELETE', path: herokuPath`/apps/${app}/dynos` });
+/** Restarts one dyno, one process type, or else every dyno. */
+export function restartDynos(
+  heroku: HerokuClient,
+  app: string,
+  { dyno, type }: { dyno?: string; type?: string } = {},
+): Promise<void> {
+  const target = dyno ? herokuPath`/dynos/${dyno}` : type ? herokuPath`/formations/${type}` : '/dynos';
+  return heroku.perform({ method: 'DELETE', path: herokuPath`/apps/${app}` + target });
 }

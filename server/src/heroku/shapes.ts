@@ -23,6 +23,7 @@ const appFields = z.object({
   maintenance: z.boolean(),
   released_at: optionalText,
   updated_at: shownText,
+  space,
 });
 
 export const WireApp = appFields.transform((app): App => ({
@@ -34,6 +35,7 @@ export const WireApp = appFields.transform((app): App => ({
   maintenance: app.maintenance,
   releasedAt: app.released_at,
   updatedAt: app.updated_at,
+  ...(app.space?.shield && { inShieldSpace: true }),
 }));
 
 /** What decides how an app's logs, one-off dynos and sizes work. */
@@ -47,8 +49,8 @@ export interface AppRuntime {
 }
 
 export const WireAppRuntime = appFields
-  .pick({ id: true, name: true, stack: true })
-  .extend({ generation: name, space })
+  .pick({ id: true, name: true, stack: true, space: true })
+  .extend({ generation: name })
   .transform(({ generation, space, ...app }): AppRuntime => ({
     ...app,
     generation: generation === 'fir' ? 'fir' : 'cedar',
@@ -82,6 +84,10 @@ export const WireDynoSize = z.object({
   memory: z.number().nullable().catch(null),
   generation: name,
   private_space_only: z.boolean().catch(false),
+  cost: z
+    .object({ cents: z.number().positive(), unit: z.literal('month') })
+    .nullable()
+    .catch(null),
 });
 
 export const WireDyno = z
@@ -114,11 +120,23 @@ export const WireRelease = z
     // Where Heroku does not say, it decides when it is asked.
     eligible_for_rollback: z.boolean().catch(true),
     created_at: shownText,
+    slug: reference,
+    artifacts: z.array(z.object({ type: z.string(), id: z.string() })).catch([]),
+    output_stream_url: optionalText,
   })
-  .transform(({ app, user, eligible_for_rollback, created_at, ...release }): Release => ({
-    ...release,
-    appId: app.id,
-    userEmail: user.email,
-    eligibleForRollback: eligible_for_rollback,
-    createdAt: created_at,
-  }));
+  .transform((release): Release => {
+    const image = release.artifacts.find(({ type }) => type === 'oci-image');
+    return {
+      id: release.id,
+      appId: release.app.id,
+      version: release.version,
+      description: release.description,
+      userEmail: release.user.email,
+      status: release.status,
+      current: release.current,
+      eligibleForRollback: release.eligible_for_rollback,
+      createdAt: release.created_at,
+      artifact: release.slug.id ? `slug:${release.slug.id}` : image && `image:${image.id}`,
+      hasOutput: release.output_stream_url !== null,
+    };
+  });
