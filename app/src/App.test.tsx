@@ -79,7 +79,7 @@ describe('the cache', () => {
     api.holdNext('listApps');
     await renderApp({ api });
     expect(await screen.findByText('Loading your apps')).toBeTruthy();
-    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+    expect(await AsyncStorage.getAllKeys()).toEqual(['installed']);
   });
 });
 

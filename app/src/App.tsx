@@ -8,6 +8,8 @@ import { ConfirmProvider } from './components/Confirm';
 import { KeyboardProvider } from './components/keyboard';
 import { SheetHost } from './components/Sheet';
 import { Toasts } from './components/Toasts';
+import { AppLock } from './features/lock/AppLock';
+import { LockOffer } from './features/lock/LockSetting';
 import { Shell } from './navigation/Shell';
 import { SignInStack } from './navigation/SignInStack';
 import type { Backends } from './services/api/PlatformApi';
@@ -44,20 +46,23 @@ function Window({ backends }: { backends: Backends }): ReactNode {
     <SchemeContext value={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <View style={{ flex: 1, backgroundColor: palettes[scheme].page }}>
-        {isReady &&
-          (session && owner ? (
-            <AccountScope backends={backends} session={session} owner={owner}>
+        <AppLock>
+          {isReady &&
+            (session && owner ? (
+              <AccountScope backends={backends} session={session} owner={owner}>
+                <Frame>
+                  <Shell />
+                  <LockOffer />
+                </Frame>
+              </AccountScope>
+            ) : (
               <Frame>
-                <Shell />
+                <SignInStack />
               </Frame>
-            </AccountScope>
-          ) : (
-            <Frame>
-              <SignInStack />
-            </Frame>
-          ))}
+            ))}
+          <Toasts />
+        </AppLock>
       </View>
-      <Toasts />
     </SchemeContext>
   );
 }

@@ -6,6 +6,7 @@ import {
   type Health,
   type LoginPage,
   type Session,
+  type SignedInDevice,
   type TwoFactorChallenge,
 } from '@heroku-management/contract';
 import { account, refuse, type Handlers } from './inMemoryData';
@@ -17,6 +18,9 @@ export class InMemorySignIns {
   readonly tokens = new Set<string>();
 
   newestToken = '';
+  /** The account that the next session belongs to. */
+  accountEmail = account.email;
+  readonly revokedOrphans: string[] = [];
 
   private issued = 0;
   private triesLeft = 0;
@@ -26,11 +30,26 @@ export class InMemorySignIns {
     health: () => this.health(),
     signIn: ({ body }) => this.begin(body),
     submitCode: ({ body }) => this.submitCode(body.code),
+    cancelChallenge: () => void (this.triesLeft = 0),
     startBrowserSignIn: ({ body }) => this.startInBrowser(body),
     finishBrowserSignIn: ({ body }) => this.finishInBrowser(body),
     signOut: (_, { token }) => void this.tokens.delete(token),
     signOutLate: ({ body }) => this.endByHash(body.tokenHash),
+    listDevices: (_, { token }) => this.listDevices(token),
+    signOutOtherDevices: (_, { token }) => {
+      this.tokens.clear();
+      this.tokens.add(token);
+    },
+    revokeOrphan: ({ body }) => void this.revokedOrphans.push(body.authorizationId),
   };
+
+  listDevices(ownToken: string): SignedInDevice[] {
+    return [...new Set([ownToken, ...this.tokens])].map((token) => ({
+      name: 'iOS app',
+      lastUsedAt: new Date(Date.now() - (token === ownToken ? 0 : 3.5 * 3_600_000)).toISOString(),
+      current: token === ownToken,
+    }));
+  }
 
   health(): Health {
     return { ok: true, version: '0.1.0', browserSignIn: this.browserSignIn };
@@ -51,7 +70,7 @@ export class InMemorySignIns {
 
   submitCode(code: string): Session {
     if (this.triesLeft <= 0) refuse('too_many_attempts', 'Too many wrong codes. Start again.');
-    if (code === account.code) return this.issue('oauth');
+    if (code === account.code) return this.issue('oauth', '2099-01-01T00:00:00Z');
     refuse('wrong_code', 'That code is not right.', { triesLeft: --this.triesLeft });
   }
 
@@ -78,9 +97,10 @@ export class InMemorySignIns {
     for (const token of this.tokens) if (sha256(token) === tokenHash) this.tokens.delete(token);
   }
 
-  private issue(tokenKind: Session['tokenKind']): Session {
+  private issue(tokenKind: Session['tokenKind'], expiresAt: string | null = null): Session {
     const token = (this.newestToken = `token-${++this.issued}`);
     this.tokens.add(token);
-    return { token, accountEmail: account.email, tokenKind, expiresAt: null };
+    const authorizationId = tokenKind === 'oauth' ? `authorization-${this.issued}` : undefined;
+    return { token, accountEmail: this.accountEmail, tokenKind, expiresAt, authorizationId };
   }
 }

@@ -10,6 +10,8 @@ import { keychain } from './secureStoreMock';
 beforeEach(async () => {
   keychain.clear();
   await AsyncStorage.clear();
+  // An empty AsyncStorage would mean a new install, which signs out what the keychain holds.
+  await AsyncStorage.setItem('installed', '{"version":1,"value":true}');
 });
 
 /** Draws the whole app on the in-memory backend, signed in unless told otherwise. */

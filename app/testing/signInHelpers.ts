@@ -9,7 +9,9 @@ export const type = async (label, text) => fireEvent.changeText(await screen.fin
 export const seeApps = () => screen.findByText('blog');
 
 export const asyncStorageText = async () =>
-  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  JSON.stringify(
+    await AsyncStorage.multiGet((await AsyncStorage.getAllKeys()).filter((key) => key !== 'installed')),
+  );
 
 export async function enterPassword() {
   await type('Email', account.email);
@@ -38,11 +40,12 @@ export function forgetListeners() {
 export const openLink = (url) =>
   act(async () => Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({ url })));
 
+export async function setAppState(state) {
+  AppState.currentState = state;
+  await act(async () => [...AppState.addEventListener.mock.calls].forEach(([, listener]) => listener(state)));
+}
+
 export async function leaveAndComeBack() {
-  for (const state of ['background', 'active']) {
-    AppState.currentState = state;
-    await act(async () =>
-      [...AppState.addEventListener.mock.calls].forEach(([, listener]) => listener(state)),
-    );
-  }
+  await setAppState('background');
+  await setAppState('active');
 }

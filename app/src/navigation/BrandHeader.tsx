@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Mark } from '../components/Mark';
 import { Text } from '../components/Text';
-import { ThemeSwitch } from '../features/settings/ThemeSwitch';
 import { space, TOUCH_TARGET } from '../theme';
 
 export function BrandHeader(): ReactNode {
@@ -12,7 +11,6 @@ export function BrandHeader(): ReactNode {
       <Text role="heading" aria-level={1} variant="heading" style={styles.name}>
         Heroku Management
       </Text>
-      <ThemeSwitch />
     </View>
   );
 }

@@ -1,34 +1,38 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { ActivityIndicator, Linking, View } from 'react-native';
 import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
-import { AddressForm } from '../session/AddressForm';
-import { CredentialForms, type Method } from '../session/CredentialForms';
-import { SignInCard } from '../session/SignInCard';
-import { SignInOffer } from '../session/SignInOffer';
-import { checkBackend } from '../session/signInThunks';
-import { useStepState } from '../session/useStepState';
+import { Text } from '../components/Text';
 import { canChangeBackend } from '../services/backendAddress';
-import { useInForeground } from '../services/foreground';
 import { secureStoreObstacle } from '../services/secureStore';
-import { useDeviceDispatch, useDeviceSelector } from '../session/store';
-import { space } from '../theme';
+import { continueInBrowser } from '../session/browserThunks';
+import { AddressForm } from '../session/forms/AddressForm';
+import { CredentialForms } from '../session/forms/CredentialForms';
+import { SignInCard } from '../session/forms/SignInCard';
+import { retryLockedStore } from '../session/restoreSession';
+import { noticeChanged, type SignInMethod } from '../session/sessionSlice';
+import { useDeviceDispatch, useDeviceSelector, useStepState, type DeviceState } from '../session/store';
+import { makeStyles, space, TOUCH_TARGET, useLayout, usePalette } from '../theme';
 
 const TITLE = 'Heroku Management';
 
+/** The method that worked last, or else the best that the backend has. It is undefined while the backend is asked. */
+function selectLikeliestMethod({ session }: DeviceState): SignInMethod | undefined {
+  const { method, browserSignIn, notice } = session;
+  if (method && method !== 'browser') return method;
+  if (browserSignIn === undefined && !notice?.cause) return undefined;
+  return browserSignIn ? 'browser' : 'password';
+}
+
 export function SignInScreen(): ReactNode {
-  const dispatch = useDeviceDispatch();
-  const { backendUrl, tokenKind } = useDeviceSelector((state) => state.session);
-  const reach = useDeviceSelector((state) => state.connectivity.reach);
-  const inForeground = useInForeground();
+  const styles = useStyles();
+  const backendUrl = useDeviceSelector((state) => state.session.backendUrl);
+  const likeliestMethod = useDeviceSelector(selectLikeliestMethod);
   const { disabled } = useStepState();
-  const [method, setMethod] = useState<Method>(tokenKind === 'apiKey' ? 'key' : 'password');
+  const [chosenMethod, setChosenMethod] = useState<SignInMethod>();
+  const method = chosenMethod ?? likeliestMethod;
   const [changingAddress, setChangingAddress] = useState(false);
   const asksAddress = changingAddress || !backendUrl;
-
-  useEffect(() => {
-    if (backendUrl && inForeground) void dispatch(checkBackend());
-  }, [dispatch, backendUrl, inForeground, reach]);
 
   if (secureStoreObstacle) {
     const why = <Banner tone="danger" title="This address is not secure" message={secureStoreObstacle} />;
@@ -43,7 +47,6 @@ export function SignInScreen(): ReactNode {
       look="link"
       disabled={disabled}
       onPress={() => setChangingAddress(true)}
-      style={styles.addressLink}
     />
   );
 
@@ -51,20 +54,85 @@ export function SignInScreen(): ReactNode {
     <SignInCard
       title={TITLE}
       subtitle={asksAddress ? 'Connect to your backend' : 'Sign in with your Heroku account'}
-      lead={!asksAddress && <SignInOffer onUseKey={() => setMethod('key')} />}
+      lead={!asksAddress && <ButtonsAboveForms method={method} onMethodChange={setChosenMethod} />}
       footer={addressLink}
     >
       {asksAddress && <AddressForm onDone={() => setChangingAddress(false)} />}
-      {/* Hidden, not removed, so that mending the address loses nothing that was typed. */}
+      {/* The forms stay mounted, so that mending the address loses nothing that was typed. */}
       <View style={asksAddress ? styles.hidden : styles.forms}>
-        <CredentialForms method={method} onMethodChange={setMethod} />
+        <CredentialForms method={method} onMethodChange={setChosenMethod} />
       </View>
     </SignInCard>
   );
 }
 
-const styles = StyleSheet.create({
+/** Offers the next step that the notice names, and the browser where the backend has it. */
+function ButtonsAboveForms({
+  method,
+  onMethodChange,
+}: {
+  method: SignInMethod | undefined;
+  onMethodChange: (method: SignInMethod) => void;
+}): ReactNode {
+  const styles = useStyles();
+  const palette = usePalette();
+  const dispatch = useDeviceDispatch();
+  const { notice, browserSignIn } = useDeviceSelector((state) => state.session);
+  const browserState = useStepState('browser', 'ticket');
+  const { short } = useLayout();
+  const resetUrl = notice?.resetUrl;
+  const isPasswordRefused = notice?.cause === 'browser_required' && method === 'password';
+
+  function switchToKey(): void {
+    dispatch(noticeChanged(undefined));
+    onMethodChange('key');
+  }
+
+  return (
+    <>
+      {!method && (
+        <ActivityIndicator aria-label="Reaching the backend" color={palette.muted} style={styles.waiting} />
+      )}
+      {notice?.cause === 'store_locked' && (
+        <Button label="Try again" look="plain" onPress={() => dispatch(retryLockedStore())} />
+      )}
+      {resetUrl !== undefined && (
+        <Button
+          label="Reset password"
+          icon="external-link"
+          look="plain"
+          onPress={() => Linking.openURL(resetUrl)}
+        />
+      )}
+      {isPasswordRefused && !browserSignIn && (
+        <Button label="Use an API key" icon="key" onPress={switchToKey} />
+      )}
+      {browserSignIn && (
+        <Button
+          label="Continue in browser"
+          icon="external-link"
+          look={method === 'browser' || isPasswordRefused ? 'primary' : 'plain'}
+          {...browserState}
+          onPress={() => dispatch(continueInBrowser())}
+        />
+      )}
+      {browserSignIn && !short && (
+        <View aria-hidden style={styles.divider}>
+          <View style={styles.rule} />
+          <Text variant="caption" color="muted">
+            or use
+          </Text>
+          <View style={styles.rule} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles((palette) => ({
   forms: { gap: space.md },
   hidden: { display: 'none' },
-  addressLink: { flexShrink: 1 },
-});
+  waiting: { height: TOUCH_TARGET },
+  divider: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginVertical: -space.xs },
+  rule: { flex: 1, height: 1, backgroundColor: palette.divider },
+}));

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Button } from '../components/Button';
 import { useDismissKey } from '../components/useDismissKey';
-import { CodeForm } from '../session/CodeForm';
-import { SignInCard } from '../session/SignInCard';
+import { CodeForm } from '../session/forms/CodeForm';
+import { SignInCard } from '../session/forms/SignInCard';
 import { abandonChallenge } from '../session/signInThunks';
 import { useDeviceDispatch, useDeviceSelector } from '../session/store';
 

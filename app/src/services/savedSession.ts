@@ -1,6 +1,6 @@
 import { Session } from '@heroku-management/contract';
 import * as z from 'zod';
-import { storedSecret, type SecretReading } from './storedSecret';
+import { storedSecret, succeeds, type SecretReading } from './storedSecret';
 import { storedValue } from './storedValue';
 
 /** The token is stored with the address of the backend that issued it, and goes to no other. */
@@ -11,8 +11,22 @@ export const SavedSession = Session.extend({
 });
 export type SavedSession = z.infer<typeof SavedSession>;
 
+export const issuedBy = (backendUrl: string, session: Session): SavedSession => ({
+  ...session,
+  version: 1,
+  backendUrl,
+  createdAt: new Date().toISOString(),
+});
+
+/** Names an account on a backend, as the owner of what the device stores for it. */
+export const ownerOf = ({
+  accountEmail,
+  backendUrl,
+}: Pick<SavedSession, 'accountEmail' | 'backendUrl'>): string =>
+  `${accountEmail.toLowerCase()} ${backendUrl}`;
+
 const stored = storedSecret('session', SavedSession);
-/** Set when the secure store would not delete a session, which must then never be restored. */
+/** This is set when the secure store would not delete a session, which must then never be restored. */
 const disowned = storedValue('sessionDisowned', 1, z.literal(true));
 
 export async function readSavedSession(): Promise<SecretReading<SavedSession>> {
@@ -36,10 +50,7 @@ export async function saveSession(session: SavedSession): Promise<boolean> {
 
 /** Says whether it is gone from the secure store. */
 export async function forgetSavedSession(): Promise<boolean> {
-  const isGone = await stored.clear().then(
-    () => true,
-    () => false,
-  );
+  const isGone = await succeeds(stored.clear());
   await (isGone ? disowned.clear() : disowned.write(true)).catch(() => {});
   return isGone;
 }

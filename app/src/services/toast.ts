@@ -3,7 +3,16 @@ import Toast from 'react-native-toast-message';
 
 const READING_MS_PER_CHARACTER = 60;
 
+let isAllowed = true;
+
+/** Toasts are about an account, so the end of its session removes the one on screen and drops any that come late. */
+export function allowToasts(allow: boolean): void {
+  isAllowed = allow;
+  if (!allow) Toast.hide();
+}
+
 function show(type: 'success' | 'error', message: string, shortestMs: number): void {
+  if (!isAllowed) return;
   Toast.show({
     type,
     text1: message,

@@ -2,10 +2,11 @@ import { BROWSER_RETURN_PATH } from '@heroku-management/contract';
 import { randomUUID } from 'expo-crypto';
 import { ApiError } from '../services/api/failure';
 import { openLoginPage, returnAddress } from '../services/loginBrowser';
+import { issuedBy } from '../services/savedSession';
 import { sha256 } from '../services/sha256';
 import type { DeviceThunk } from './store';
 import { notices } from './notices';
-import { keepPending, pendingSignIn } from './pendingSignIn';
+import { savePendingStep, pendingSignIn } from './unfinishedSignIn';
 import { noticeChanged } from './sessionSlice';
 import { beginSession } from './sessionThunks';
 import { runStep } from './signInThunks';
@@ -23,7 +24,7 @@ export const continueInBrowser = (): DeviceThunk => async (dispatch) => {
       const { url } = await client.startBrowserSignIn({
         body: { verifierHash: await sha256(verifier), returnTo: returnAddress },
       });
-      await dispatch(keepPending({ verifier })).catch(
+      await dispatch(savePendingStep({ verifier })).catch(
         failWith('This device’s secure storage refused to save the sign-in. Try again, or use an API key.'),
       );
       const path = await openLoginPage(url).catch(
@@ -58,11 +59,10 @@ export const finishInBrowser =
           dispatch(noticeChanged(notices.begunElsewhere));
           return;
         }
-        await dispatch(
-          beginSession(
-            await client.finishBrowserSignIn({ body: { ticket, verifier: pending.step.verifier } }),
-          ),
-        );
+        const session = await client.finishBrowserSignIn({
+          body: { ticket, verifier: pending.step.verifier },
+        });
+        await dispatch(beginSession(issuedBy(pending.backendUrl, session)));
       }),
     );
   };

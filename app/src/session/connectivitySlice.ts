@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-/** `backendDown` is a network without the backend. */
+/** `backendDown` means that the device has a network and the backend does not answer. */
 export type Reach = 'online' | 'offline' | 'backendDown';
 
 export const connectivitySlice = createSlice({

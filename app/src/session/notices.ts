@@ -1,5 +1,4 @@
-import type { Failure, FailureKind } from '../services/api/failure';
-import { describeFailure } from '../services/api/failure';
+import { describeFailure, type Failure, type FailureKind } from '../services/api/failure';
 
 /** The one message on the sign-in card. */
 export interface Notice {
@@ -7,8 +6,9 @@ export interface Notice {
   title?: string | undefined;
   message: string;
   cause?: FailureKind | 'store_locked' | 'backend_not_told';
-  /** Goes by itself once the backend answers. */
-  passing?: boolean;
+  clearsWhenBackendAnswers?: boolean;
+  /** The page that resets an expired password. */
+  resetUrl?: string;
 }
 
 export const notices = {
@@ -17,9 +17,17 @@ export const notices = {
     title: 'Session expired',
     message: 'Sign in again to go back to where you were.',
   },
+  lockNotPassed: {
+    tone: 'neutral',
+    title: 'Signed out',
+    message: 'Sign in again to go back to where you were.',
+  },
   stepExpired: { tone: 'caution', message: 'That sign-in has expired. Start again.' },
   codesUsedUp: { tone: 'danger', message: 'Too many wrong codes. Start again.' },
-  browserDenied: { tone: 'caution', message: 'Sign-in was cancelled on Heroku’s page.' },
+  browserDenied: {
+    tone: 'caution',
+    message: 'Sign-in was cancelled on Heroku’s page. Try again and allow access, or use an API key.',
+  },
   begunElsewhere: { tone: 'caution', message: 'That sign-in did not begin here. Start again.' },
   browserFailed: { tone: 'danger', message: 'Heroku could not finish that sign-in. Try again.' },
   noNetwork: {
@@ -27,6 +35,7 @@ export const notices = {
     title: 'No network',
     message: 'This device is offline. Connect it, and try again.',
   },
+  addressNotSaved: { tone: 'caution', message: 'This device could not save that address.' },
   storeDamaged: { tone: 'caution', message: 'The saved session could not be read. Sign in again.' },
   storeLocked: {
     tone: 'caution',
@@ -59,17 +68,19 @@ const titles: Partial<Record<FailureKind, string>> = {
   platform_unavailable: 'Sign-in is unavailable',
 };
 
-/** Sign-in concerns no app, so where the rest of the app has fixed words, the backend's own say more. */
+/** Prefers the backend's own words, because the app's fixed words for a failure are about Heroku apps. */
 export function noticeFor(failure: Failure): Notice {
-  const { kind, message } = failure;
+  const { kind, message, hint, resetUrl } = failure;
+  if (resetUrl) {
+    const wayOn = 'Reset it on Heroku’s page, and sign in with the new one.';
+    return { tone: 'caution', title: 'Your password has expired', message: wayOn, cause: kind, resetUrl };
+  }
+  if (kind === 'unreachable') {
+    const words = describeFailure({ ...failure, hint: hint ?? 'Check that it is running.' });
+    return { tone: 'danger', message: words, cause: kind, clearsWhenBackendAnswers: true };
+  }
   const title = kind === 'rate_limited' && message ? describeFailure(failure) : titles[kind];
-  return {
-    tone: 'danger',
-    title,
-    message: message || describeFailure(failure),
-    cause: kind,
-    passing: kind === 'unreachable',
-  };
+  return { tone: 'danger', title, message: message || describeFailure(failure), cause: kind };
 }
 
 /** Some notices depend on what is known only later: that the network is gone, or that the browser is on offer. */
@@ -77,11 +88,7 @@ export function inContext(
   notice: Notice,
   { offline, hasBrowser }: { offline: boolean; hasBrowser: boolean },
 ): Notice {
-  if (notice.cause === 'unreachable') {
-    return offline
-      ? notices.noNetwork
-      : { ...notice, message: `${notice.message} Check that it is running.` };
-  }
+  if (notice.cause === 'unreachable' && offline) return notices.noNetwork;
   if (notice.cause !== 'browser_required') return notice;
   const wayOn = hasBrowser
     ? 'Continue in the browser instead.'

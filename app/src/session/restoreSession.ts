@@ -1,19 +1,26 @@
 import { SIGN_IN_STEP_MS } from '@heroku-management/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+import * as z from 'zod';
+import { forgetLock } from '../features/lock/lockThunks';
 import { linkOpened } from '../navigation/placeSlice';
 import { readBackendUrl } from '../services/backendAddress';
 import { showInAddressBar } from '../services/links';
-import { readSavedSession } from '../services/savedSession';
-import type { DeviceThunk } from './store';
+import { forgetSavedSession, ownerOf, readSavedSession } from '../services/savedSession';
+import { succeeds } from '../services/storedSecret';
+import { storedValue } from '../services/storedValue';
 import { finishInBrowser, isBrowserReturn } from './browserThunks';
-import { notices } from './notices';
-import { dropPending, pendingSignIn } from './pendingSignIn';
-import { signedOut } from './sessionSlice';
+import { endOnBackend } from './endedSessions';
+import { notices, type Notice } from './notices';
+import { noticeChanged, signedOut, type SignedOutState } from './sessionSlice';
 import { enterSession } from './sessionThunks';
+import type { DeviceThunk } from './store';
+import { forgetPendingStep, interruptedSession, pendingSignIn } from './unfinishedSignIn';
 
 /** The keychain opens a moment after the screen is unlocked. */
 const LOCKED_PAUSES_MS = [100, 300, 600];
 
-async function readPatiently(): ReturnType<typeof readSavedSession> {
+async function readSessionWithRetries(): ReturnType<typeof readSavedSession> {
   let reading = await readSavedSession();
   for (const pauseMs of LOCKED_PAUSES_MS) {
     if (reading.fault !== 'locked') break;
@@ -23,30 +30,83 @@ async function readPatiently(): ReturnType<typeof readSavedSession> {
   return reading;
 }
 
+/** This value only keeps AsyncStorage from being empty. Release 0.1 lacks it, and has its list of apps there. */
+const installed = storedValue('installed', 1, z.literal(true));
+
+/** On iOS the keychain outlives a deleted app and AsyncStorage does not, so an empty one means a new install. */
+const signOutEarlierInstall = (): DeviceThunk => async (dispatch) => {
+  const keys = await AsyncStorage.getAllKeys().catch(() => undefined);
+  if (!keys || keys.includes('installed')) return;
+  if (keys.length === 0) {
+    const { value: saved } = await readSessionWithRetries();
+    if (saved) void dispatch(endOnBackend(saved));
+    await Promise.all([
+      forgetSavedSession(),
+      forgetPendingStep(),
+      succeeds(interruptedSession.clear()),
+      succeeds(dispatch(forgetLock())),
+    ]);
+  }
+  await succeeds(installed.write(true));
+};
+
+/** Shows Sign-in or the code screen as the user left it. */
+const resumeSignIn =
+  (isBackFromBrowser: boolean, storeNotice: Notice | undefined): DeviceThunk =>
+  async (dispatch, getState) => {
+    const backendUrl = await readBackendUrl();
+    const ofThisBackend = <Value extends { backendUrl: string }>({
+      value,
+    }: {
+      value?: Value;
+    }): Value | undefined => (value?.backendUrl === backendUrl ? value : undefined);
+    const [interrupted, pending] = await Promise.all([
+      interruptedSession.read().then((reading) => ofThisBackend(reading)),
+      pendingSignIn.read().then((reading) => ofThisBackend(reading)),
+    ]);
+
+    let state: SignedOutState = { backendUrl };
+    let path = interrupted?.path;
+    if (interrupted) {
+      const { accountEmail, method, reason } = interrupted;
+      state = { ...state, accountEmail, method, owner: ownerOf(interrupted), notice: notices[reason] };
+    }
+
+    const codeStep = pending && 'challenge' in pending.step && pending.step;
+    if (codeStep) state = { ...state, accountEmail: codeStep.email, method: 'password' };
+    if (codeStep && Date.now() - pending.startedAt > SIGN_IN_STEP_MS) {
+      state.notice = notices.stepExpired;
+      void forgetPendingStep();
+    } else if (pending && (codeStep || isBackFromBrowser)) {
+      path = pending.path;
+      state = {
+        ...state,
+        owner: pending.owner,
+        challenge: codeStep ? codeStep.challenge : undefined,
+        notice: undefined,
+      };
+    }
+
+    if (path) {
+      // A link that started the app counts for more than the screen that was left.
+      if (getState().place.path === '/') dispatch(linkOpened(path));
+      showInAddressBar(getState().place.path);
+    }
+    dispatch(signedOut({ ...state, notice: storeNotice ?? state.notice }));
+  };
+
 /** Goes on from where the app last was: in a session, part of the way into one, or at Sign-in. */
 export const restoreSession =
   (launchPath = ''): DeviceThunk =>
-  async (dispatch, getState) => {
-    const isReturn = isBrowserReturn(launchPath);
-    if (isReturn) showInAddressBar('/');
-    const { value: saved, fault } = await readPatiently();
+  async (dispatch) => {
+    const isBackFromBrowser = isBrowserReturn(launchPath);
+    if (isBackFromBrowser) showInAddressBar('/');
+    if (Platform.OS === 'ios') await dispatch(signOutEarlierInstall());
+    const { value: saved, fault } = await readSessionWithRetries();
     if (saved) return dispatch(enterSession(saved));
 
-    const [backendUrl, { value: pending }] = await Promise.all([readBackendUrl(), pendingSignIn.read()]);
     const notice = fault && (fault === 'locked' ? notices.storeLocked : notices.storeDamaged);
-
-    const step = pending?.backendUrl === backendUrl ? pending.step : undefined;
-    if (!pending || !step || ('verifier' in step && !isReturn)) {
-      dispatch(signedOut({ backendUrl, notice }));
-    } else if ('challenge' in step && Date.now() - pending.startedAt > SIGN_IN_STEP_MS) {
-      dispatch(signedOut({ backendUrl, accountEmail: step.email, notice: notices.stepExpired }));
-      await dropPending();
-    } else {
-      if (getState().place.path === '/') dispatch(linkOpened(pending.path));
-      showInAddressBar(getState().place.path);
-      const asked = 'challenge' in step && { challenge: step.challenge, accountEmail: step.email };
-      dispatch(signedOut({ backendUrl, owner: pending.owner, ...asked }));
-    }
+    await dispatch(resumeSignIn(isBackFromBrowser, notice));
     await dispatch(finishInBrowser(launchPath));
   };
 
@@ -54,8 +114,8 @@ export const restoreSession =
 export const retryLockedStore = (): DeviceThunk => async (dispatch, getState) => {
   const isWaiting = (): boolean => getState().session.notice?.cause === 'store_locked';
   if (!isWaiting()) return;
-  const { value: saved, fault } = await readPatiently();
+  const { value: saved, fault } = await readSessionWithRetries();
   if (fault === 'locked' || !isWaiting()) return;
-  dispatch(signedOut({ notice: fault && notices.storeDamaged }));
-  if (saved) dispatch(enterSession(saved));
+  dispatch(noticeChanged(undefined));
+  await dispatch(saved ? enterSession(saved) : resumeSignIn(false, fault && notices.storeDamaged));
 };

@@ -1,19 +1,21 @@
-import type { Session } from '@heroku-management/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Notice } from './notices';
 
-/** Each rests by itself after a 429, so that a limit on passwords blocks no other way in. */
-export type SignInStep = 'password' | 'key' | 'code' | 'browser' | 'ticket';
+export const SIGN_IN_METHODS = ['browser', 'password', 'key'] as const;
+export type SignInMethod = (typeof SIGN_IN_METHODS)[number];
+
+/** Each step rests by itself after a 429, so that a limit on passwords blocks no other way in. */
+export type SignInStep = SignInMethod | 'code' | 'ticket';
 
 /** The token is not here: it stays in the secure store and the API client. */
 interface SessionState {
   status: 'restoring' | 'signedOut' | 'signedIn';
   backendUrl: string;
-  /** Undefined until the address has answered as this backend. No credential goes to it before. */
+  /** This is undefined until the address has answered as this backend. No credential goes to it before that. */
   browserSignIn?: boolean | undefined;
-  /** Also while signed out, as the email that the form starts with. */
+  /** While signed out, these two are what the sign-in form starts with. */
   accountEmail?: string | undefined;
-  tokenKind?: Session['tokenKind'] | undefined;
+  method?: SignInMethod | undefined;
   /** Whose data the device holds: an account on a backend. It outlives an expired session. */
   owner?: string | undefined;
   challenge?: string | undefined;
@@ -21,7 +23,8 @@ interface SessionState {
   steps?: Partial<Record<SignInStep, 'running' | 'rateLimited'>>;
 }
 
-type SignedIn = Required<Pick<SessionState, 'backendUrl' | 'accountEmail' | 'tokenKind' | 'owner'>>;
+type SignedIn = Required<Pick<SessionState, 'backendUrl' | 'accountEmail' | 'method' | 'owner'>>;
+export type SignedOutState = Partial<Omit<SessionState, 'status'>>;
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -36,7 +39,7 @@ export const sessionSlice = createSlice({
       browserSignIn,
       ...payload,
     }),
-    signedOut: (state, { payload }: PayloadAction<Partial<Omit<SessionState, 'status'>>>) => ({
+    signedOut: (state, { payload }: PayloadAction<SignedOutState>) => ({
       ...state,
       status: 'signedOut',
       challenge: undefined,
@@ -47,12 +50,12 @@ export const sessionSlice = createSlice({
       Object.assign(state, {
         challenge: payload.challenge,
         accountEmail: payload.email,
-        tokenKind: undefined,
+        method: 'password',
       });
     },
     backendAnswered(state, { payload: browserSignIn }: PayloadAction<boolean>) {
       state.browserSignIn = browserSignIn;
-      if (state.notice?.passing) delete state.notice;
+      if (state.notice?.clearsWhenBackendAnswers) delete state.notice;
     },
     noticeChanged(state, { payload: notice }: PayloadAction<Notice | undefined>) {
       if (state.status === 'signedOut') state.notice = notice;

@@ -1,98 +1,114 @@
-import type { Session } from '@heroku-management/contract';
 import { clearAccountData } from '../account/storage';
-import { failureOf } from '../services/api/failure';
+import { forgetLock, loadLock } from '../features/lock/lockThunks';
 import { showInAddressBar } from '../services/links';
 import {
   forgetSavedSession,
+  ownerOf,
   readSavedSession,
   saveSession,
   type SavedSession,
 } from '../services/savedSession';
-import { toastFailure } from '../services/toast';
-import type { DeviceThunk } from './store';
-import { oweSignOut, settleSignOut } from './lateSignOuts';
+import { succeeds } from '../services/storedSecret';
+import { allowToasts, toastFailure } from '../services/toast';
+import { endOnBackend, revokeAtNextSignIn, revokeOrphans } from './endedSessions';
 import { notices, type Notice } from './notices';
-import { dropPending } from './pendingSignIn';
-import { accountForgotten, noticeChanged, signedIn, signedOut } from './sessionSlice';
+import { preferencesChanged } from './preferencesSlice';
+import { accountForgotten, noticeChanged, signedIn, signedOut, type SignInMethod } from './sessionSlice';
+import type { DeviceThunk } from './store';
+import { forgetPendingStep, interruptedSession } from './unfinishedSignIn';
 
-/** Kept out of the Redux state, since it holds the token. */
+/** This is kept out of the Redux state, since it holds the token. */
 let current: SavedSession | undefined;
 
 export const currentSession = (): SavedSession | undefined => current;
 
+/** Of the two kinds of OAuth session, only the password's has an end date. */
+function methodOf({ tokenKind, expiresAt }: SavedSession): SignInMethod {
+  if (tokenKind === 'apiKey') return 'key';
+  return expiresAt ? 'password' : 'browser';
+}
+
+/** Shows the account's screens. A user who has just signed in does not have to pass the app lock as well. */
 export const enterSession =
-  (session: SavedSession): DeviceThunk<void> =>
-  (dispatch, getState) => {
-    const { backendUrl, accountEmail, tokenKind } = session;
-    const owner = `${accountEmail.toLowerCase()} ${backendUrl}`;
+  (session: SavedSession, { isNew = false } = {}): DeviceThunk =>
+  async (dispatch, getState) => {
+    await dispatch(loadLock(isNew ? 'open' : 'locked'));
+    const { backendUrl, accountEmail } = session;
+    const owner = ownerOf(session);
     const previousOwner = getState().session.owner;
     if (previousOwner && previousOwner !== owner) {
       dispatch(accountForgotten());
       showInAddressBar('/');
     }
     current = session;
-    dispatch(signedIn({ backendUrl, accountEmail, tokenKind, owner }));
+    allowToasts(true);
+    dispatch(signedIn({ backendUrl, accountEmail, method: methodOf(session), owner }));
+    void dispatch(revokeOrphans(session));
   };
 
 /** A device that cannot save the session still gets to use it: its owner may be in the middle of an incident. */
 export const beginSession =
-  (session: Session): DeviceThunk =>
-  async (dispatch, getState) => {
-    const { backendUrl } = getState().session;
-    const saved: SavedSession = { ...session, version: 1, backendUrl, createdAt: new Date().toISOString() };
-    const [isSaved] = await Promise.all([saveSession(saved), dropPending()]);
-    dispatch(enterSession(saved));
+  (session: SavedSession): DeviceThunk =>
+  async (dispatch) => {
+    if ((await interruptedSession.read()).value?.reason === 'lockNotPassed') {
+      // The lock's credential may be gone for good, so the lock is offered afresh.
+      await succeeds(dispatch(forgetLock()));
+      dispatch(preferencesChanged({ wasLockOffered: false }));
+    }
+    const [isSaved] = await Promise.all([
+      saveSession(session),
+      forgetPendingStep(),
+      succeeds(interruptedSession.clear()),
+    ]);
+    await dispatch(enterSession(session, { isNew: true }));
     if (!isSaved)
       toastFailure('This device could not save the session. You will have to sign in again next time.');
   };
 
-export const returnToSignIn =
+const leaveSession =
   (notice?: Notice): DeviceThunk<void> =>
   (dispatch) => {
     current = undefined;
+    allowToasts(false);
     dispatch(signedOut({ notice }));
   };
 
-export const expireSession = (): DeviceThunk => async (dispatch, getState) => {
-  if (getState().session.status !== 'signedIn') return;
-  const expiredToken = current?.token;
-  dispatch(returnToSignIn(notices.sessionExpired));
-  // Another tab of the browser may have saved a newer session.
-  const { value: saved } = await readSavedSession();
-  if (!saved || saved.token === expiredToken) await forgetSavedSession();
-};
+/** Ends the session, and keeps what its account needs to sign in again and come back to the same screen. */
+export const interruptSession =
+  (reason: 'sessionExpired' | 'lockNotPassed'): DeviceThunk =>
+  async (dispatch, getState) => {
+    const session = current;
+    if (!session || getState().session.status !== 'signedIn') return;
+    const { backendUrl, accountEmail } = session;
+    const wayBack = { backendUrl, accountEmail, method: methodOf(session), path: getState().place.path };
+    dispatch(leaveSession(notices[reason]));
+    void (reason === 'sessionExpired' ? revokeAtNextSignIn(session) : dispatch(endOnBackend(session)));
 
-/** The device forgets at once. A backend that cannot be told now is told later. */
-export const signOut = (): DeviceThunk => async (dispatch, getState, backends) => {
-  // Undefined when the session expired just before, which leaves the account's data to forget.
-  const session = current;
-  const telling =
-    !session ||
-    backends
-      .connect(session)
-      .signOut()
-      .then(
-        () => true,
-        (error: unknown) => failureOf(error).kind === 'session_expired',
-      );
-  dispatch(returnToSignIn());
+    // The way back is stored before the session is deleted, so that a restart finds at least one of them.
+    await succeeds(interruptedSession.write({ version: 1, reason, ...wayBack }));
+    // Another tab of the browser may have saved a newer session.
+    const { value: saved } = await readSavedSession();
+    if (!saved || saved.token === session.token) await forgetSavedSession();
+  };
+
+/** The device forgets the account at once. A backend that cannot be told now is told later. */
+export const signOut = (): DeviceThunk => async (dispatch, getState) => {
+  // There is no session if it expired a moment ago, and the account's data must still be forgotten.
+  const ending = current && dispatch(endOnBackend(current));
+  dispatch(leaveSession());
   dispatch(accountForgotten());
   showInAddressBar('/');
 
-  const [isTokenGone, isCacheGone, tokenHash] = await Promise.all([
+  const erased = await Promise.all([
     forgetSavedSession(),
-    clearAccountData().then(
-      () => true,
-      () => false,
-    ),
-    // Noted before the answer comes, since the app may be closed first.
-    session && oweSignOut(session).catch(() => undefined),
+    succeeds(interruptedSession.clear()),
+    succeeds(clearAccountData()),
   ]);
-  if (!isTokenGone || !isCacheGone) dispatch(noticeChanged(notices.notErased));
+  if (erased.includes(false)) dispatch(noticeChanged(notices.notErased));
 
-  if (await telling) return tokenHash === undefined ? undefined : settleSignOut(tokenHash);
+  const backendLearns = (await ending) ?? 'now';
   const { notice } = getState().session;
-  if (!notice || notice.passing) {
-    dispatch(noticeChanged(tokenHash ? notices.backendNotTold : notices.backendNeverTold));
+  if (backendLearns !== 'now' && (!notice || notice.clearsWhenBackendAnswers)) {
+    dispatch(noticeChanged(backendLearns === 'later' ? notices.backendNotTold : notices.backendNeverTold));
   }
 };

@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { account } from '../../testing/inMemoryData';
+import { Linking } from 'react-native';
+import { account, refuse } from '../../testing/inMemoryData';
 import { InMemoryBackend } from '../../testing/inMemoryBackend';
 import { press, renderApp } from '../../testing/renderApp';
 import { keychain } from '../../testing/secureStoreMock';
@@ -138,6 +139,40 @@ describe('the code screen', () => {
     expect(screen.getByLabelText('Email').props.value).toBe(account.email);
   });
 
+  test('has the backend forget the password on Cancel', async () => {
+    const { api } = await challenged();
+    await press('Cancel');
+    await screen.findByLabelText('Email');
+    expect(count(api, 'cancelChallenge')).toBe(1);
+  });
+
+  test('signs out the session of a code that was cancelled while it was verified', async () => {
+    const { api } = await challenged();
+    const release = api.holdNext('submitCode');
+    api.failNext('cancelChallenge', 'unreachable');
+    await type('Code', account.code);
+    await waitFor(() => expect(api.calls).toContain('submitCode'));
+    await press('Cancel');
+    await screen.findByRole('button', { name: 'Sign in', disabled: false });
+
+    await act(async () => release());
+    await waitFor(() => expect(api.calls).toContain('signOut'));
+    await waitFor(() => expect([api.signIns.tokens.size, keychain.size]).toEqual([0, 0]));
+    expect(screen.getByLabelText('Email')).toBeTruthy();
+  });
+
+  test('stops saying that the backend is out of reach once it is back', async () => {
+    const { api, store } = await challenged();
+    api.intercept = () => refuse('unreachable', '');
+    await type('Code', account.code);
+    await screen.findByText(/Can't reach the backend/);
+    await waitFor(() => expect(store.getState().connectivity.reach).toBe('backendDown'));
+    api.intercept = (_, work) => work();
+    await waitFor(() => expect(screen.queryByText(/Can't reach the backend/)).toBeNull());
+    await press('Verify');
+    await seeApps();
+  });
+
   test('is left when no code can succeed, and kept after a passing fault', async () => {
     const { api } = await challenged();
     api.failNext('submitCode', 'timeout');
@@ -147,6 +182,28 @@ describe('the code screen', () => {
     await press('Verify');
     await screen.findByRole('button', { name: 'Use an API key' });
   });
+});
+
+test('an expired password is not called a locked account, and its reset page opens', async () => {
+  const resetUrl = 'https://id.example.com/account/password/reset';
+  const { api } = await renderApp({ signedIn: false });
+  api.failNext('signIn', 'account_locked', `Expired. See ${resetUrl}`, { resetUrl });
+  await enterPassword();
+  await press('Reset password');
+  expect(screen.getByText('Your password has expired')).toBeTruthy();
+  expect(screen.queryByText('Account locked')).toBeNull();
+  expect(Linking.openURL).toHaveBeenLastCalledWith(resetUrl);
+});
+
+test('a form that is being typed in stays open when the backend turns out to offer the browser', async () => {
+  const api = new InMemoryBackend();
+  api.signIns.browserSignIn = true;
+  api.failNext('health', 'not_this_backend');
+  await renderApp({ api, signedIn: false });
+  await type('Email', account.email);
+  await leaveAndComeBack();
+  await screen.findByRole('button', { name: 'Continue in browser' });
+  expect(screen.getByLabelText('Email').props.value).toBe(account.email);
 });
 
 describe('the backend’s address', () => {
@@ -178,6 +235,16 @@ describe('the backend’s address', () => {
     await enterAddress('other.example.com');
     await screen.findByText(words);
     expect(store.getState().session.backendUrl).toBe('https://backend.example.com');
+  });
+
+  test('whose certificate is not trusted is named as such, on both forms', async () => {
+    const api = new InMemoryBackend();
+    const hint = 'This device does not trust its certificate.';
+    api.intercept = () => refuse('unreachable', '', { hint });
+    await renderApp({ api, signedIn: false });
+    await screen.findByText(`Can't reach the backend. ${hint}`);
+    await enterAddress('other.example.com');
+    await screen.findByText(`Can't reach https://other.example.com. ${hint}`);
   });
 
   test('gets no password until it has answered as this backend', async () => {

@@ -2,10 +2,9 @@ import type { Credentials } from '@heroku-management/contract';
 import { failureOf, RATE_LIMIT_REST_MS, type Failure, type FailureKind } from '../services/api/failure';
 import type { PlatformApi } from '../services/api/PlatformApi';
 import { rememberBackendUrl } from '../services/backendAddress';
-import { toastFailure } from '../services/toast';
-import type { DeviceThunk } from './store';
+import { issuedBy } from '../services/savedSession';
+import { endOnBackend } from './endedSessions';
 import { noticeFor, notices, type Notice } from './notices';
-import { dropPending, keepPending } from './pendingSignIn';
 import {
   backendAnswered,
   challenged,
@@ -14,7 +13,9 @@ import {
   stepChanged,
   type SignInStep,
 } from './sessionSlice';
-import { beginSession, returnToSignIn } from './sessionThunks';
+import { beginSession } from './sessionThunks';
+import type { DeviceThunk } from './store';
+import { forgetPendingStep, savePendingStep } from './unfinishedSignIn';
 
 /** A client of the chosen backend, with no session. */
 const openClient = (): DeviceThunk<PlatformApi> => (_, getState, backends) =>
@@ -31,12 +32,7 @@ export const checkBackend = (): DeviceThunk => async (dispatch, getState) => {
   const { backendUrl } = getState().session;
   const failure = await dispatch(askBackend()).then(() => undefined, failureOf);
   if (failure && getState().session.backendUrl === backendUrl && !getState().session.notice) {
-    dispatch(
-      noticeChanged({
-        ...noticeFor(failure),
-        passing: true,
-      }),
-    );
+    dispatch(noticeChanged({ ...noticeFor(failure), clearsWhenBackendAnswers: true }));
   }
 };
 
@@ -46,9 +42,7 @@ export const changeBackend =
   async (dispatch, _, backends) => {
     const { browserSignIn } = await backends.connect({ backendUrl }).health();
     dispatch(signedOut({ backendUrl, browserSignIn }));
-    await rememberBackendUrl(backendUrl).catch(() =>
-      toastFailure('This device could not save that address.'),
-    );
+    await rememberBackendUrl(backendUrl).catch(() => dispatch(noticeChanged(notices.addressNotSaved)));
   };
 
 /**
@@ -58,17 +52,17 @@ export const changeBackend =
 export const runStep =
   (
     step: SignInStep,
-    request: (client: PlatformApi) => Promise<void>,
+    request: (client: PlatformApi, backendUrl: string) => Promise<void>,
   ): DeviceThunk<Promise<Failure | undefined>> =>
   async (dispatch, getState) => {
-    const { steps, browserSignIn, challenge } = getState().session;
+    const { steps, backendUrl, browserSignIn, challenge } = getState().session;
     if (steps?.[step]) return undefined;
     const release = (): void => void dispatch(stepChanged({ [step]: undefined }));
     dispatch(stepChanged({ [step]: 'running' }));
     dispatch(noticeChanged(undefined));
     try {
       if (browserSignIn === undefined) await dispatch(askBackend());
-      await request(dispatch(openClient()));
+      await request(dispatch(openClient()), backendUrl);
       release();
       return undefined;
     } catch (error) {
@@ -89,21 +83,26 @@ export const signIn =
   (credentials: Credentials): DeviceThunk<Promise<Failure | undefined>> =>
   (dispatch) =>
     dispatch(
-      runStep('apiKey' in credentials ? 'key' : 'password', async (client) => {
+      runStep('apiKey' in credentials ? 'key' : 'password', async (client, backendUrl) => {
         const answer = await client.signIn({ body: credentials });
-        if ('token' in answer) return dispatch(beginSession(answer));
+        if ('token' in answer) return dispatch(beginSession(issuedBy(backendUrl, answer)));
         const step = { challenge: answer.challenge, email: 'email' in credentials ? credentials.email : '' };
-        // Unsaved, the challenge still works for as long as the app runs.
-        await dispatch(keepPending(step)).catch(() => {});
+        // If it cannot be saved, the challenge still works for as long as the app runs.
+        await dispatch(savePendingStep(step)).catch(() => {});
         dispatch(challenged(step));
       }),
     );
 
+/** Goes back to Sign-in, and has the backend erase the password that waits for a code. */
 export const abandonChallenge =
   (notice?: Notice): DeviceThunk =>
-  (dispatch) => {
-    dispatch(returnToSignIn(notice));
-    return dropPending();
+  (dispatch, getState) => {
+    const { challenge = '' } = getState().session;
+    dispatch(signedOut({ notice }));
+    dispatch(stepChanged({ code: undefined }));
+    // If this call is lost, the challenge runs out within ten minutes.
+    void dispatch(openClient()).cancelChallenge({ body: { challenge } }).catch(failureOf);
+    return forgetPendingStep();
   };
 
 /** After these, no code can succeed. */
@@ -121,9 +120,11 @@ export const submitCode =
   async (dispatch, getState) => {
     const { challenge = '' } = getState().session;
     const failure = await dispatch(
-      runStep('code', async (client) => {
-        const session = await client.submitCode({ body: { challenge, code } });
-        if (getState().session.challenge === challenge) await dispatch(beginSession(session));
+      runStep('code', async (client, backendUrl) => {
+        const session = issuedBy(backendUrl, await client.submitCode({ body: { challenge, code } }));
+        const wasCancelled = getState().session.challenge !== challenge;
+        if (wasCancelled) void dispatch(endOnBackend(session));
+        else await dispatch(beginSession(session));
       }),
     );
     if (!failure) return undefined;

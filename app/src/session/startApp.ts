@@ -1,28 +1,30 @@
-import { watchConnectivity } from './watchConnectivity';
-import { restoreSession } from './restoreSession';
-import { restoring } from './sessionSlice';
-import { watchSession } from './watchSession';
-import { watchCrashReporting } from './watchCrashReporting';
+import { watchLock } from '../features/lock/lockThunks';
 import { linkOpened } from '../navigation/placeSlice';
 import type { Backends } from '../services/api/PlatformApi';
+import { sendCrashesTo } from '../services/crashReports';
 import { onLinkOpened, readLaunchPath } from '../services/links';
-import { toastFailure } from '../services/toast';
-import type { DeviceStore } from './store';
-import { Preferences, preferencesRestored } from './preferencesSlice';
 import { storedValue } from '../services/storedValue';
+import { toastFailure } from '../services/toast';
+import { Preferences, preferencesRestored } from './preferencesSlice';
+import { restoreSession } from './restoreSession';
+import { restoring } from './sessionSlice';
+import type { DeviceStore } from './store';
+import { watchConnectivity } from './watchConnectivity';
+import { watchSession } from './watchSession';
 
 const storedPreferences = storedValue('preferences', 1, Preferences);
 
-/** Restores what the device remembers, and starts all that runs as long as the app. Returns the way to stop it. */
+/** Restores what the device remembers, and starts the watchers. It returns a function that stops them, as each does. */
 export function startApp(store: DeviceStore, backends: Backends): () => void {
   // Android can make the activity anew while this store lives on. That start may bring a link, as the first can.
   store.dispatch(restoring());
   const stops = [
-    savePreferences(store),
+    watchPreferences(store),
     watchConnectivity(store, backends),
     watchCrashReporting(store, backends),
     onLinkOpened((path) => store.dispatch(linkOpened(path))),
     watchSession(store, backends),
+    watchLock(store),
   ];
   void restore(store);
   return () => stops.forEach((stop) => stop());
@@ -35,8 +37,8 @@ async function restore({ dispatch }: DeviceStore): Promise<void> {
   await dispatch(restoreSession(launchPath));
 }
 
-/** Returns the way to stop saving. */
-function savePreferences({ getState, subscribe }: DeviceStore): () => void {
+/** Saves the preferences whenever they change. */
+function watchPreferences({ getState, subscribe }: DeviceStore): () => void {
   let saved = getState().preferences;
   return subscribe(() => {
     const { preferences, session } = getState();
@@ -47,4 +49,22 @@ function savePreferences({ getState, subscribe }: DeviceStore): () => void {
     }
     saved = preferences;
   });
+}
+
+/** Turns crash reports on and off. The backend names the DSN, so that one setting serves every device. */
+function watchCrashReporting({ getState, subscribe }: DeviceStore, backends: Backends): () => void {
+  let askedUrl: string | undefined;
+
+  async function follow(): Promise<void> {
+    const { session, preferences, connectivity } = getState();
+    const isAllowed = session.status === 'signedIn' && preferences.analyticsEnabled;
+    const backendUrl = isAllowed && connectivity.reach === 'online' ? session.backendUrl : undefined;
+    if (backendUrl === askedUrl) return;
+    askedUrl = backendUrl;
+    const dsn = backendUrl && (await backends.connect({ backendUrl }).health()).sentryDsn;
+    if (backendUrl === askedUrl) await sendCrashesTo(dsn);
+  }
+
+  // The app works as well without a reporter, and the next change of connection tries again.
+  return subscribe(() => void follow().catch(() => {}));
 }

@@ -8,14 +8,15 @@ import {
 } from '@reduxjs/toolkit';
 import { createContext } from 'react';
 import { createDispatchHook, createSelectorHook, type ReactReduxContextValue } from 'react-redux';
+import { lockSlice } from '../features/lock/lockSlice';
 import { placeSlice } from '../navigation/placeSlice';
 import type { Backends } from '../services/api/PlatformApi';
 import { connectivitySlice, type Reach } from './connectivitySlice';
 import { preferencesSlice } from './preferencesSlice';
-import { sessionSlice } from './sessionSlice';
+import { sessionSlice, type SignInStep } from './sessionSlice';
 
 /** This store holds what belongs to the device. An account's data has its own, in `account/store.ts`. */
-const reducer = combineSlices(connectivitySlice, placeSlice, preferencesSlice, sessionSlice);
+const reducer = combineSlices(connectivitySlice, lockSlice, placeSlice, preferencesSlice, sessionSlice);
 
 export type DeviceState = ReturnType<typeof reducer>;
 export type DeviceDispatch = ThunkDispatch<DeviceState, Backends, UnknownAction>;
@@ -43,3 +44,21 @@ const offlineLabels: Record<Reach, string | undefined> = {
 /** Says why nothing can reach Heroku now, for a button's `blockedBy`. It is undefined when all is well. */
 export const useOfflineLabel = (): string | undefined =>
   useDeviceSelector((state) => offlineLabels[state.connectivity.reach]);
+
+/**
+ * Gives the state of sign-in steps as a Button's props. One step runs at a time. Being offline disables none, so
+ * that a press gets the reason in words.
+ */
+export function useStepState(...steps: SignInStep[]): {
+  busy: boolean;
+  blockedBy: string | undefined;
+  disabled: boolean;
+} {
+  const all = useDeviceSelector((state) => state.session.steps) ?? {};
+  const phases = steps.map((step) => all[step]);
+  return {
+    busy: phases.includes('running'),
+    blockedBy: phases.includes('rateLimited') ? 'Rate limited' : undefined,
+    disabled: Object.values(all).includes('running'),
+  };
+}

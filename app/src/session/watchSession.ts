@@ -3,16 +3,16 @@ import { onForegroundChange } from '../services/foreground';
 import { onLinkOpened } from '../services/links';
 import type { DeviceStore } from './store';
 import { finishInBrowser } from './browserThunks';
-import { sendLateSignOuts } from './lateSignOuts';
+import { sendLateSignOuts } from './endedSessions';
 import { retryLockedStore } from './restoreSession';
-import { currentSession, expireSession } from './sessionThunks';
+import { currentSession, interruptSession } from './sessionThunks';
 
 const LATE_SIGN_OUT_RETRY_MS = 15_000;
 
-/** Acts on all that happens to the session from outside. Returns the way to stop. */
+/** Reacts to links, expiry, and the return of the app or the network. Returns a function that stops watching. */
 export function watchSession({ dispatch, getState, subscribe }: DeviceStore, backends: Backends): () => void {
   let before = getState();
-  /** A link that came while the device's memory was still being read. */
+  /** A link that came while the session was still being restored. */
   let earlyLink = '';
 
   function followState(): void {
@@ -43,7 +43,7 @@ export function watchSession({ dispatch, getState, subscribe }: DeviceStore, bac
     backends.onOutcome(({ connection, failure }) => {
       // A late answer for an earlier session must not end this one.
       if (failure?.kind === 'session_expired' && connection.token === currentSession()?.token)
-        void dispatch(expireSession());
+        void dispatch(interruptSession('sessionExpired'));
     }),
   ];
   return () => stops.forEach((stop) => stop());

@@ -3,14 +3,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Fragment, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { Button } from '../components/Button';
-import { Segmented } from '../components/Segmented';
-import { useDeviceDispatch, useDeviceSelector } from './store';
+import { Button } from '../../components/Button';
+import { Segmented } from '../../components/Segmented';
+import { useDeviceDispatch, useDeviceSelector, useStepState } from '../store';
+import type { SignInMethod } from '../sessionSlice';
 import { ControlledField, SecretField } from './ControlledField';
-import { signIn } from './signInThunks';
-import { useStepState } from './useStepState';
-
-export type Method = 'password' | 'key';
+import { signIn } from '../signInThunks';
 
 const methods = [
   { value: 'password', label: 'Password' },
@@ -18,17 +16,18 @@ const methods = [
 ] as const;
 
 interface CredentialFormsProps {
-  method: Method;
-  onMethodChange: (method: Method) => void;
+  /** Neither form is open unless this is `password` or `key`. */
+  method: SignInMethod | undefined;
+  /** Typing in a form chooses it too, so that a late answer from the backend cannot close it. */
+  onMethodChange: (method: SignInMethod) => void;
 }
 
 /** Both forms live here, so that a look at the other tab loses nothing that was typed. */
-export function CredentialForms({ method, onMethodChange }: CredentialFormsProps): ReactNode {
+export function CredentialForms({ method = 'browser', onMethodChange }: CredentialFormsProps): ReactNode {
   const dispatch = useDeviceDispatch();
   const email = useDeviceSelector((state) => state.session.accountEmail) ?? '';
-  const hasBetterWay = useDeviceSelector(
-    ({ session }) =>
-      session.browserSignIn || (method === 'password' && session.notice?.cause === 'browser_required'),
+  const isPasswordRefused = useDeviceSelector(
+    ({ session }) => method === 'password' && session.notice?.cause === 'browser_required',
   );
   const state = useStepState(method);
   const passwordForm = useForm({
@@ -36,6 +35,8 @@ export function CredentialForms({ method, onMethodChange }: CredentialFormsProps
     defaultValues: { email, password: '' },
   });
   const keyForm = useForm({ resolver: zodResolver(KeyCredentials), defaultValues: { apiKey: '' } });
+
+  const keepOpen = (): void => onMethodChange(method);
 
   function send(credentials: Credentials): void {
     if (state.disabled) return;
@@ -48,8 +49,13 @@ export function CredentialForms({ method, onMethodChange }: CredentialFormsProps
 
   return (
     <>
-      <Segmented label="Way to sign in" options={methods} value={method} onChange={onMethodChange} />
-      {method === 'password' ? (
+      <Segmented<SignInMethod>
+        label="Way to sign in"
+        options={methods}
+        value={method}
+        onChange={onMethodChange}
+      />
+      {method === 'password' && (
         <Fragment key="password">
           <ControlledField
             control={passwordForm.control}
@@ -60,6 +66,7 @@ export function CredentialForms({ method, onMethodChange }: CredentialFormsProps
             enterKeyHint="next"
             submitBehavior="submit"
             blurOnSubmit={false}
+            onChangeText={keepOpen}
             onSubmitEditing={() => passwordForm.setFocus('password')}
           />
           <SecretField
@@ -67,11 +74,13 @@ export function CredentialForms({ method, onMethodChange }: CredentialFormsProps
             name="password"
             label="Password"
             autoComplete="current-password"
+            onChangeText={keepOpen}
             enterKeyHint="go"
             onSubmitEditing={submit}
           />
         </Fragment>
-      ) : (
+      )}
+      {method === 'key' && (
         <SecretField
           key="key"
           control={keyForm.control}
@@ -79,11 +88,14 @@ export function CredentialForms({ method, onMethodChange }: CredentialFormsProps
           label="API key"
           hint="Run “heroku authorizations:create”, or copy the key under Account settings in Heroku’s Dashboard."
           autoComplete="off"
+          onChangeText={keepOpen}
           enterKeyHint="go"
           onSubmitEditing={submit}
         />
       )}
-      <Button label="Sign in" look={hasBetterWay ? 'neutral' : 'primary'} {...state} onPress={submit} />
+      {method !== 'browser' && (
+        <Button label="Sign in" look={isPasswordRefused ? 'plain' : 'primary'} {...state} onPress={submit} />
+      )}
     </>
   );
 }

@@ -4,12 +4,11 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import * as z from 'zod';
-import { Button } from '../components/Button';
-import { useDeviceDispatch } from './store';
-import { MONO_FONT, space } from '../theme';
+import { Button } from '../../components/Button';
+import { useDeviceDispatch, useStepState } from '../store';
+import { MONO_FONT, space } from '../../theme';
 import { ControlledField } from './ControlledField';
-import { submitCode } from './signInThunks';
-import { useStepState } from './useStepState';
+import { submitCode } from '../signInThunks';
 
 /** A sixth digit that is typed, not pasted, may be the start of a recovery code, so a seventh gets time to come. */
 const NEXT_CHARACTER_MS = 700;
@@ -28,7 +27,7 @@ export function CodeForm(): ReactNode {
   const { control, handleSubmit, getValues, reset, setError, clearErrors, setFocus } = useForm({
     resolver: zodResolver(CodeFields),
     defaultValues: { code: '' },
-    // Half a code is no mistake yet.
+    // A code that is still being typed must not be marked as wrong.
     reValidateMode: 'onSubmit',
   });
   const code = tidyCode(useWatch({ control, name: 'code' }));
@@ -73,7 +72,7 @@ export function CodeForm(): ReactNode {
   return (
     <>
       <ControlledField
-        // A field that is made anew brings up its keyboard anew.
+        // A new key remounts the field, which brings up the keyboard that fits.
         key={String(choseRecovery)}
         control={control}
         name="code"

@@ -2,13 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
-import { Button } from '../components/Button';
-import { failureOf } from '../services/api/failure';
-import { BackendAddress } from '../services/backendAddress';
-import { useDeviceDispatch, useDeviceSelector } from './store';
+import { Button } from '../../components/Button';
+import { failureOf } from '../../services/api/failure';
+import { BackendAddress } from '../../services/backendAddress';
+import { useDeviceDispatch, useDeviceSelector } from '../store';
 import { ControlledField } from './ControlledField';
-import { noticeFor } from './notices';
-import { changeBackend } from './signInThunks';
+import { noticeFor } from '../notices';
+import { changeBackend } from '../signInThunks';
 
 const AddressFields = z.object({ address: BackendAddress });
 
@@ -25,7 +25,7 @@ export function AddressForm({ onDone }: { onDone: () => void }): ReactNode {
       const failure = failureOf(error);
       const message =
         failure.kind === 'unreachable'
-          ? `Can't reach ${address}. Check the address, and this device’s network.`
+          ? `Can't reach ${address}. ${failure.hint ?? 'Check the address, and this device’s network.'}`
           : noticeFor(failure).message;
       setError('address', { message });
     }),

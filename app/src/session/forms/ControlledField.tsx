@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { Field, type FieldProps } from '../components/Field';
-import { IconButton } from '../components/IconButton';
+import { Field, type FieldProps } from '../../components/Field';
+import { IconButton } from '../../components/IconButton';
 
 interface ControlledFieldProps<Values extends FieldValues> extends FieldProps {
   control: Control<Values>;

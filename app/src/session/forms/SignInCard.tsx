@@ -1,15 +1,15 @@
 import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Banner } from '../components/Banner';
-import { Card } from '../components/Card';
-import { KeyboardAwareScrollView } from '../components/keyboard';
-import { Mark } from '../components/Mark';
-import { Text } from '../components/Text';
-import { useColumnStyle } from '../components/useColumnStyle';
-import { useDeviceSelector } from './store';
-import { space, useLayout } from '../theme';
-import { ThemeSwitch } from '../features/settings/ThemeSwitch';
-import { inContext } from './notices';
+import { useKeyboard } from '../../components/AboveKeyboard';
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { KeyboardAwareScrollView } from '../../components/keyboard';
+import { Mark } from '../../components/Mark';
+import { Text } from '../../components/Text';
+import { useColumnStyle } from '../../components/useColumnStyle';
+import { useDeviceSelector } from '../store';
+import { space, useLayout } from '../../theme';
+import { inContext } from '../notices';
 
 /** Leaves the button beneath a field in view above the keyboard. */
 const KEYBOARD_CLEARANCE = 96;
@@ -23,13 +23,13 @@ interface SignInCardProps {
   subtitle: string;
   /** Follows the title and the notice, and stays with them when a phone on its side puts the form beside them. */
   lead?: ReactNode;
-  /** Beneath the card, beside the theme switch. */
   footer?: ReactNode;
   children?: ReactNode;
 }
 
 export function SignInCard({ title, subtitle, lead, footer, children }: SignInCardProps): ReactNode {
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const height = useKeyboard().fullHeight;
   const twoColumns = useLayout().short && width >= TWO_COLUMN_WIDTH;
   const tight = height < ROOMY_HEIGHT;
   const notice = useDeviceSelector((state) => state.session.notice);
@@ -81,10 +81,7 @@ export function SignInCard({ title, subtitle, lead, footer, children }: SignInCa
         </View>
         {children && <View style={column}>{children}</View>}
       </Card>
-      <View style={styles.footer}>
-        {footer}
-        <ThemeSwitch />
-      </View>
+      {footer}
     </KeyboardAwareScrollView>
   );
 }
@@ -99,5 +96,4 @@ const styles = StyleSheet.create({
   markAbove: { alignItems: 'center', gap: space.md },
   markBeside: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
   centred: { flexShrink: 1, textAlign: 'center' },
-  footer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
 });
