@@ -4,11 +4,14 @@ import type { SocketListener } from '../src/services/api/PlatformApi';
 import { InMemorySocket } from './inMemorySocket';
 
 const LOG_INTERVAL_MS = 100;
+const PING_INTERVAL_MS = 1000;
 
 /** The log streams of the in-memory backend. */
 export class InMemoryLogs {
   /** Set this to false to push a test's own lines through `sockets`. */
   emitsLines = true;
+  /** The history before the first line. Set this to undefined to push a test's own `earlier` frames. */
+  earlier: string[] | undefined = [];
   readonly sockets: InMemorySocket<LogFrame>[] = [];
   readonly queries: LogsQuery[] = [];
 
@@ -24,7 +27,14 @@ export class InMemoryLogs {
     allowed.then(
       () => {
         socket.push({ type: 'ready', history: true });
-        if (this.emitsLines && socket.open) emitTimedLines(socket, query.after);
+        if (query.earlier !== undefined && this.earlier) {
+          socket.push({ type: 'earlier', lines: this.earlier, done: true });
+        }
+        if (!socket.open) return;
+        const timer = this.emitsLines
+          ? emitTimedLines(socket, query.after)
+          : setInterval(() => socket.push({ type: 'ping' }), PING_INTERVAL_MS);
+        socket.onClose = () => clearInterval(timer);
       },
       (error: unknown) => socket.end(failureOf(error)),
     );
@@ -32,11 +42,13 @@ export class InMemoryLogs {
   }
 }
 
-function emitTimedLines(socket: InMemorySocket<LogFrame>, after: string | undefined): void {
-  let serial = Number(after ?? 0);
-  const timer = setInterval(() => {
+function emitTimedLines(
+  socket: InMemorySocket<LogFrame>,
+  after: string | undefined,
+): ReturnType<typeof setInterval> {
+  let serial = Number(after) || 0;
+  return setInterval(() => {
     const lines = [`${new Date().toISOString()} app[web.1]: Request ${++serial}`];
     socket.push({ type: 'lines', lines, cursor: String(serial) });
   }, LOG_INTERVAL_MS);
-  socket.onClose = () => clearInterval(timer);
 }

@@ -39,5 +39,6 @@ export const LogFrame = z.discriminatedUnion('type', [
   z.object({ type: z.literal('earlier'), lines: z.array(z.string()), done: z.boolean() }),
   // This is sent only when the backend's own link to Heroku stays down for a while, and again once it is back.
   z.object({ type: z.literal('link'), up: z.boolean() }),
+  z.object({ type: z.literal('ping'), asOf }),
 ]);
-export type LogFrame = z.infer<typeof LogFrame> | { type: 'ping'; asOf?: number };
+export type LogFrame = z.infer<typeof LogFrame>;

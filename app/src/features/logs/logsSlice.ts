@@ -1,31 +1,16 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Failure } from '../../services/api/failure';
-import { emptyBuffer, type LogBuffer } from './lines/entry';
+import type { LogState } from './stream/LogStream';
 
-export interface LogsState {
-  /** The one app whose log is open. */
-  appName: string | null;
-  status: 'connecting' | 'live' | 'ended';
-  /** Why the stream ended, where there is a reason. */
-  failure: Failure | undefined;
-  endedAt?: number;
-  /** False where Heroku keeps no past lines. */
-  history: boolean;
-  buffer: LogBuffer;
-}
-
-export const closedLogs: LogsState = {
-  appName: null,
-  status: 'connecting',
-  failure: undefined,
-  history: true,
-  buffer: emptyBuffer,
-};
-
+/** What each open app's LogStream last published, by the app's id. It is never stored on the device. */
 export const logsSlice = createSlice({
   name: 'logs',
-  initialState: closedLogs,
-  reducers: { logsChanged: (_, { payload }: PayloadAction<LogsState>) => payload },
+  initialState: {} as Record<string, LogState>,
+  reducers: {
+    logChanged: (logs, { payload }: PayloadAction<{ appId: string; log: LogState }>) => ({
+      ...logs,
+      [payload.appId]: payload.log,
+    }),
+  },
 });
 
-export const { logsChanged } = logsSlice.actions;
+export const { logChanged } = logsSlice.actions;

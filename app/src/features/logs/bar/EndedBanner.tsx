@@ -4,31 +4,28 @@ import { Banner } from '../../../components/Banner';
 import { describeFailure, RATE_LIMIT_REST_MS } from '../../../services/api/failure';
 import { useIsWithin } from '../../../services/time';
 import { useDeviceSelector } from '../../../session/store';
-import { useAccountSelector } from '../../../account/store';
 import { space } from '../../../theme';
-import { selectLogs } from '../stream/followLogs';
+import { useLog, useLogStream } from '../stream/useLog';
 
-interface EndedBannerProps {
-  appName: string;
-  onReconnect: () => void;
-}
-
-export const EndedBanner = memo(function EndedBanner({ appName, onReconnect }: EndedBannerProps): ReactNode {
-  const ended = useAccountSelector((state) => selectLogs(state, appName).status === 'ended');
-  const failure = useAccountSelector((state) => selectLogs(state, appName).failure);
-  const endedAt = useAccountSelector((state) => selectLogs(state, appName).endedAt);
+export const EndedBanner = memo(function EndedBanner(): ReactNode {
+  const { reconnect } = useLogStream();
+  const ended = useLog((log) => (log.status === 'ended' ? log : undefined));
+  const { failure, endedAt, history } = ended ?? {};
   const offline = useDeviceSelector((state) => state.connectivity.reach === 'offline');
   const resting = useIsWithin(RATE_LIMIT_REST_MS, failure?.kind === 'rate_limited' ? endedAt : undefined);
   if (!ended) return null;
 
-  const reason = failure ? describeFailure(failure) : 'Reconnect to go on from the last line.';
+  const wayOn = history
+    ? 'Reconnect to go on from the last line.'
+    : 'Reconnect for new lines. Heroku keeps none of those that you missed.';
+  const reason = failure ? describeFailure(failure) : wayOn;
   return (
     <Banner
       tone="caution"
       icon={offline ? 'wifi-off' : 'alert-triangle'}
       title="Stream ended"
       message={offline ? 'Offline' : reason}
-      action={{ label: 'Reconnect', onPress: onReconnect, disabled: offline || resting }}
+      action={{ label: 'Reconnect', onPress: reconnect, disabled: offline || resting }}
       style={styles.banner}
     />
   );
