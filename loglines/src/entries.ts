@@ -87,6 +87,10 @@ export interface LogEvent {
 
 export const timeOf = (line: LogLine): number => line.at ?? line.receivedAt;
 
+/** The failure that an entry is counted under. */
+export const eventOf = (entry: LogEntry): LogEvent | undefined =>
+  entry.kind === 'line' ? (entry.event?.mergedInto ?? entry.event) : undefined;
+
 const LOSS_CODES = ['L10', 'L11', 'L12', 'L13'];
 
 /** True for a gap, and for Heroku's own notice that it dropped lines. */

@@ -16,12 +16,19 @@ const twoDigits = (part: number): string => String(part).padStart(2, '0');
 
 export const startOfDay = (at: number): number => new Date(at).setHours(0, 0, 0, 0);
 
-/** The local time to the second, after its date if that is not the date of `now`. */
-export function describeTime(at: number, now: number): string {
+/** The local time, to the second. */
+export function clockTime(at: number): string {
   const date = new Date(at);
-  const time = [date.getHours(), date.getMinutes(), date.getSeconds()].map(twoDigits).join(':');
-  return startOfDay(at) === startOfDay(now) ? time : `${MONTHS[date.getMonth()]} ${date.getDate()} ${time}`;
+  return `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}:${twoDigits(date.getSeconds())}`;
 }
+
+/** The date that goes before a time, such as "Mar 14 ". It is empty on the day of `now`. */
+export function datePrefix(at: number, now: number): string {
+  const date = new Date(at);
+  return startOfDay(at) === startOfDay(now) ? '' : `${MONTHS[date.getMonth()]} ${date.getDate()} `;
+}
+
+export const describeTime = (at: number, now: number): string => datePrefix(at, now) + clockTime(at);
 
 export const describeMinute = (at: number, now: number): string => describeTime(at, now).slice(0, -3);
 

@@ -1,48 +1,44 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from '../components/keyboard';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { EndedBanner } from '../features/logs/bar/EndedBanner';
 import { LogBar } from '../features/logs/bar/LogBar';
-import { FilterChips, FocusChip, SearchRow } from '../features/logs/bar/Narrowing';
+import { ViewControls } from '../features/logs/bar/ViewControls';
+import { FilterSheet } from '../features/logs/filter/FilterSheet';
+import { LineSheet } from '../features/logs/LineSheet';
 import { LogLines } from '../features/logs/LogLines';
-import { LogSheets } from '../features/logs/sheets/LogSheets';
-import { useLogStream } from '../features/logs/stream/useLogStream';
+import { useLogStream } from '../features/logs/stream/useLog';
+import { SummarySheet } from '../features/logs/summary/SummarySheet';
 import { useLogView } from '../features/logs/useLogView';
 import type { ScreenProps } from '../navigation/routes';
 
-export function LogsScreen({ route }: ScreenProps<'Logs'>): ReactNode {
-  const { appName } = route.params;
-  return (
-    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.screen}>
-      <AppLogs key={appName} appName={appName} />
-    </KeyboardAvoidingView>
-  );
-}
+export function LogsScreen({ route, navigation }: ScreenProps<'Logs'>): ReactNode {
+  const stream = useLogStream();
+  const view = useLogView();
+  const { paused, filter, query, overlays, sheet, actions } = view;
+  const { buffer } = overlays.at(-1) ?? view;
 
-function AppLogs({ appName }: { appName: string }): ReactNode {
-  const reconnect = useLogStream(appName);
-  const view = useLogView(appName);
-  const { buffer, paused, filter, query, filtered, focused, actions } = view;
-  const searching = query !== undefined && !focused;
+  const { dyno, finding: findingKey } = route.params;
+  useLayoutEffect(() => {
+    if (!dyno && !findingKey) return;
+    const finding = stream.summarise().findings.find(({ key }) => key === findingKey);
+    if (dyno) actions.followDyno(dyno);
+    if (finding) actions.openFocus({ kind: 'finding', finding });
+    // The params are cleared, so that asking for the same dyno again narrows the list again.
+    navigation.setParams({ dyno: undefined, finding: undefined });
+  }, [dyno, findingKey, stream, actions, navigation]);
 
   return (
     <>
-      <LogBar appName={appName} held={paused ? buffer : undefined} searching={searching} actions={actions} />
-      <EndedBanner appName={appName} onReconnect={reconnect} />
-      {searching && <SearchRow query={query} matches={filtered.matches} onChange={actions.setQuery} />}
-      {focused ? (
-        <FocusChip
-          focus={focused.focus}
-          matches={focused.matches}
-          onClose={() => actions.setFocus(undefined)}
-        />
-      ) : (
-        <FilterChips filter={filter} actions={actions} />
-      )}
-      <LogLines appName={appName} view={view} />
-      <LogSheets appName={appName} view={view} />
+      <LogBar
+        pausedAt={paused ? buffer.received : undefined}
+        searching={query !== undefined && overlays.length === 0}
+        actions={actions}
+      />
+      <EndedBanner />
+      <ViewControls view={view} />
+      <LogLines view={view} />
+      {sheet?.kind === 'filter' && <FilterSheet filter={filter} actions={actions} />}
+      {sheet?.kind === 'summary' && <SummarySheet actions={actions} />}
+      {sheet?.kind === 'line' && <LineSheet key={sheet.id} line={sheet} actions={actions} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -79,7 +79,7 @@ const INNER_EXCEPTION = new RegExp(
 );
 
 const OUTCOME = anyOf(
-  /^Completed 5\d\d |^Sent 5\d\d in |^fail$/,
+  /^Completed 5\d\d\b|^Sent 5\d\d in |^fail$/,
   // Access logs, in the common format and in those of morgan, gin, uWSGI and Koa.
   /HTTP\/[\d.]{1,3}"? 5\d\d\b|\b(?:GET|POST|PUT|PATCH|DELETE|HEAD|OPTIONS) \/\S{0,300} (?:- |-> )?\(?5\d\d\b(?![.\d]| ?ms)/,
   /\b5\d\d (?:\|.{1,60}\| )?(?:GET|POST|PUT|PATCH|DELETE|HEAD|OPTIONS)\b/,

@@ -138,7 +138,7 @@ function readJson(text: string): LogRecord {
 
   let message = [kind ?? said, reason ?? (kind && said)].filter(Boolean).join(': ');
   if (stated !== 'error') message = said ?? '';
-  if (isRequest && Number(status) >= 500 && !reason) message = `Completed ${status} `;
+  if (isRequest && Number(status) >= 500 && !reason) message = `Completed ${status}`;
   else if (isRequest && Number(status) >= 500) return { stated: 'error', hasPrefix: true, message: reason! };
   return { stated, hasPrefix: true, message: message.split('\n', 1)[0]! };
 }

@@ -1,12 +1,24 @@
+import type { LogLine } from '@heroku-management/loglines';
 import { useMemo, useState } from 'react';
-import { useDeviceDispatch, useDeviceSelector } from '../../session/store';
 import { preferencesChanged } from '../../session/preferencesSlice';
-import { applyFilter, applyFocus, type Focus, type LogFilter, type Selection } from './filter/filter';
+import { useDeviceDispatch, useDeviceSelector } from '../../session/store';
+import { applyFilter, NO_FILTER, type LogFilter, type Selection } from './filter/filter';
+import { applyFocus, type Focus, type FocusedLines } from './filter/focus';
 import { parseSearch } from './filter/search';
-import type { LogBuffer, LogLine } from './lines/entry';
-import { useHeldBuffer, type Holds } from './stream/useHeldBuffer';
+import type { Repeats } from './list/repeats';
+import type { LogBuffer } from './stream/buffer';
+import { useLogStream } from './stream/useLog';
+import { usePause, useWithEarlier, type Pauses } from './usePause';
 
-export type OpenSheet = 'filter' | 'summary' | LogLine;
+export type OpenSheet = { kind: 'filter' } | { kind: 'summary' } | { kind: 'dyno'; name: string } | LogLine;
+
+/** A line's context opens over any other focus, so that closing it returns there. */
+type Layer = 'focus' | 'context';
+
+export interface Overlay extends FocusedLines {
+  layer: Layer;
+  buffer: LogBuffer;
+}
 
 /** None of these changes between renders. */
 export interface LogActions {
@@ -17,62 +29,83 @@ export interface LogActions {
   setQuery(query: string): void;
   changeFilter(change: Partial<LogFilter>): void;
   showEverything(): void;
-  setFocus(focus: Focus | undefined): void;
-  openFilter(): void;
-  openSummary(): void;
-  openLine(line: LogLine): void;
+  /** Follows one dyno from every source, and leaves the remembered source as it is. */
+  followDyno(name: string): void;
+  openFocus(focus: Focus): void;
+  closeOverlay(layer: Layer): void;
+  openRow(row: LogLine | Repeats): void;
+  openSheet(sheet: OpenSheet): void;
   closeSheet(): void;
 }
 
 export interface LogView {
   buffer: LogBuffer;
   paused: boolean;
+  pausedByButton: boolean;
   scrolledUp: boolean;
-  holds: Holds;
+  pauses: Pauses;
   filter: LogFilter;
-  /** Undefined while the search field is closed. */
+  /** It is undefined while the search field is closed. */
   query: string | undefined;
   terms: string[];
   filtered: Selection;
-  focused: (Required<Selection> & { focus: Focus }) | undefined;
+  /** These lists lie over the filtered one, and the last is in view. */
+  overlays: Overlay[];
   sheet: OpenSheet | undefined;
   actions: LogActions;
 }
 
-const NO_FILTER: LogFilter = { source: 'all', errorsOnly: false, process: undefined };
+interface OpenFocus {
+  focus: Focus;
+  /** This is the live buffer as it was when the focus opened. It is dropped when the user resumes. */
+  newest?: LogBuffer;
+}
 
-/** What the Logs screen shows of an app's buffer, and all that the user can do to change it. */
-export function useLogView(appName: string): LogView {
+/** Gives what the Logs screen shows of the open app's log, and all that the user can do to change it. */
+export function useLogView(): LogView {
   const dispatch = useDeviceDispatch();
-  const { buffer, reasons, holds } = useHeldBuffer(appName);
+  const stream = useLogStream();
+  const { buffer, reasons, pauses } = usePause();
   const source = useDeviceSelector((state) => state.preferences.logSourceFilter);
-  const [chosen, setChosen] = useState(NO_FILTER);
+  const [filter, setFilter] = useState<LogFilter>({ ...NO_FILTER, source });
   const [query, setQuery] = useState<string>();
-  const [focus, setFocus] = useState<Focus>();
+  const [layers, setLayers] = useState<Partial<Record<Layer, OpenFocus>>>({});
   const [sheet, setSheet] = useState<OpenSheet>();
 
   const actions = useMemo((): LogActions => {
-    // A line's sheet and the summary speak of the lines on screen, which must still be there afterwards.
     function showSheet(next: OpenSheet | undefined): void {
-      holds.set('sheet', next !== undefined && next !== 'filter');
+      // The line must still be on screen when its sheet closes.
+      pauses.set('sheet', next?.kind === 'line');
       setSheet(next);
     }
-    function showFocus(next: Focus | undefined): void {
-      holds.set('focus', next !== undefined);
-      holds.set('focusScroll', false);
-      setFocus(next);
+    function showLayer(layer: Layer, focus?: Focus): void {
+      const opened = focus && { focus, newest: stream.state.buffer };
+      pauses.set(layer, focus !== undefined);
+      pauses.set(`${layer}Scroll`, false);
+      setLayers((before) => ({ ...before, [layer]: opened }));
+      if (layer === 'focus') showLayer('context');
+    }
+    function openFocus(focus: Focus): void {
+      showLayer(focus.kind === 'context' ? 'context' : 'focus', focus);
+      showSheet(undefined);
     }
     function changeFilter(change: Partial<LogFilter>): void {
       if (change.source) dispatch(preferencesChanged({ logSourceFilter: change.source }));
-      setChosen((before) => ({ ...before, ...change }));
-      showFocus(undefined);
+      setFilter((before) => ({ ...before, ...change }));
+      showLayer('focus');
     }
     return {
-      pause: () => holds.set('button', true),
-      resume: holds.releaseAll,
+      pause: () => pauses.set('button', true),
+      resume() {
+        pauses.clear();
+        // Only a finding and a request can gain lines, so only they stay open.
+        setLayers(({ focus: open }) =>
+          open && open.focus.kind !== 'repeats' ? { focus: { focus: open.focus } } : {},
+        );
+      },
       openSearch() {
         setQuery((before) => before ?? '');
-        showFocus(undefined);
+        showLayer('focus');
       },
       closeSearch: () => setQuery(undefined),
       setQuery,
@@ -81,34 +114,51 @@ export function useLogView(appName: string): LogView {
         changeFilter(NO_FILTER);
         setQuery(undefined);
       },
-      setFocus(next) {
-        showFocus(next);
-        showSheet(undefined);
+      followDyno(process) {
+        pauses.clear();
+        setLayers({});
+        setSheet(undefined);
+        setQuery(undefined);
+        setFilter({ ...NO_FILTER, process });
       },
-      openFilter: () => showSheet('filter'),
-      openSummary: () => showSheet('summary'),
-      openLine: showSheet,
+      openFocus,
+      closeOverlay: (layer) => showLayer(layer),
+      openRow: (row) => (row.kind === 'line' ? showSheet(row) : openFocus(row)),
+      openSheet: showSheet,
       closeSheet: () => showSheet(undefined),
     };
-  }, [dispatch, holds]);
+  }, [dispatch, pauses, stream]);
 
-  const { entries } = buffer;
-  const filter = useMemo(() => ({ ...chosen, source }), [chosen, source]);
   const search = useMemo(() => parseSearch(query ?? ''), [query]);
-  const filtered = useMemo(() => applyFilter(entries, filter, search), [entries, filter, search]);
-  const focused = useMemo(() => focus && { ...applyFocus(entries, focus), focus }, [entries, focus]);
+  const filtered = useMemo(() => applyFilter(buffer.entries, filter, search), [buffer, filter, search]);
+  const focused = useOverlay('focus', layers.focus, buffer);
+  const context = useOverlay('context', layers.context, focused?.buffer ?? buffer);
+  const overlays = [focused, context].filter((overlay) => overlay !== undefined);
+  const top = overlays.at(-1);
 
   return {
     buffer,
     paused: reasons.length > 0,
-    scrolledUp: reasons.includes(focus ? 'focusScroll' : 'scroll'),
-    holds,
+    pausedByButton: reasons.includes('button'),
+    scrolledUp: reasons.includes(top ? `${top.layer}Scroll` : 'scroll'),
+    pauses,
     filter,
     query,
     terms: search.wanted,
     filtered,
-    focused,
+    overlays,
     sheet,
     actions,
   };
+}
+
+/** A focus reads the newest lines, unless those have moved past its line, which the paused list still has. */
+function useOverlay(layer: Layer, open: OpenFocus | undefined, beneath: LogBuffer): Overlay | undefined {
+  const newest = useWithEarlier(open?.newest);
+  return useMemo(() => {
+    if (!open) return undefined;
+    const { focus } = open;
+    const buffer = !newest || ('line' in focus && !newest.entries.includes(focus.line)) ? beneath : newest;
+    return { layer, buffer, ...applyFocus(buffer.entries, focus) };
+  }, [layer, open, newest, beneath]);
 }

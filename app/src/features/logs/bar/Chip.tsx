@@ -11,7 +11,7 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
   chosen?: boolean;
 }
 
-/** A small choice, inside a target of full size. */
+/** A chip looks small, and its touch target has the full size. */
 export function Chip({ label, icon, chosen, ...props }: ChipProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();

@@ -1,51 +1,63 @@
-import { memo, useMemo, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
+import { Pill } from '../../../components/Pill';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { useAccountSelector } from '../../../account/store';
-import { countErrors, type LogBuffer } from '../lines/entry';
-import { selectLogs } from '../stream/followLogs';
+import { Touchable } from '../../../components/Touchable';
+import { counted } from '../../../services/words';
+import { space, TOUCH_TARGET } from '../../../theme';
+import { useOpenApp } from '../../apps/OpenApp';
+import { useLogSummary } from '../summary/useLogSummary';
 import type { LogActions } from '../useLogView';
-import { ErrorCount } from './ErrorCount';
 import { StreamStatus } from './StreamStatus';
-import { useReadable } from './useReadable';
 
 interface LogBarProps {
-  appName: string;
-  /** The buffer on screen, while paused. */
-  held: LogBuffer | undefined;
+  /** How many lines had arrived when the view was paused. */
+  pausedAt: number | undefined;
   searching: boolean;
   actions: LogActions;
 }
 
-export const LogBar = memo(function LogBar({ appName, held, searching, actions }: LogBarProps): ReactNode {
+export const LogBar = memo(function LogBar({ pausedAt, searching, actions }: LogBarProps): ReactNode {
+  const paused = pausedAt !== undefined;
   return (
-    <ScreenHeader title={appName} subtitle={<StreamStatus appName={appName} pausedAt={held?.received} />}>
-      <ShownErrors appName={appName} held={held} actions={actions} />
+    <ScreenHeader title={useOpenApp().name} subtitle={<StreamStatus pausedAt={pausedAt} />}>
+      <ErrorCount onPress={() => actions.openSheet({ kind: 'summary' })} />
       <IconButton
         icon="search"
         label={searching ? 'Close search' : 'Search'}
         active={searching}
         onPress={searching ? actions.closeSearch : actions.openSearch}
       />
-      <IconButton icon="filter" label="Filter" onPress={actions.openFilter} />
+      <IconButton icon="filter" label="Filter" onPress={() => actions.openSheet({ kind: 'filter' })} />
       <IconButton
-        icon={held ? 'play' : 'pause'}
-        label={held ? 'Resume' : 'Pause'}
-        onPress={held ? actions.resume : actions.pause}
+        icon={paused ? 'play' : 'pause'}
+        label={paused ? 'Resume' : 'Pause'}
+        onPress={paused ? actions.resume : actions.pause}
       />
     </ScreenHeader>
   );
 });
 
-/** Reads the live buffer itself, so that a flood does not redraw the whole bar. */
-function ShownErrors({
-  appName,
-  held,
-  actions,
-}: Pick<LogBarProps, 'appName' | 'held' | 'actions'>): ReactNode {
-  const shown = useAccountSelector((state) => held ?? selectLogs(state, appName).buffer);
-  const recent = useReadable(shown);
-  const { entries } = held ?? recent;
-  const count = useMemo(() => countErrors(entries), [entries]);
-  return <ErrorCount count={count} onPress={actions.openSummary} />;
+function ErrorCount({ onPress }: { onPress: () => void }): ReactNode {
+  const { errors } = useLogSummary();
+  return (
+    <Touchable aria-label={`Summary, ${counted(errors, 'error')}`} onPress={onPress} style={styles.count}>
+      <Pill
+        label={errors < 1000 ? `${errors}` : `${Math.floor(errors / 1000)}k`}
+        icon="alert-circle"
+        tone={errors > 0 ? 'danger' : undefined}
+      />
+    </Touchable>
+  );
 }
+
+const styles = StyleSheet.create({
+  count: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginRight: space.xs,
+  },
+});

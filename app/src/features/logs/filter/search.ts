@@ -1,6 +1,6 @@
-import type { LogLine } from '../lines/entry';
+import { clockTime, type LogLine } from '@heroku-management/loglines';
 
-/** Folded terms. A line matches when it has each wanted one, and no unwanted one. */
+/** A line matches when it has each wanted term, and no unwanted one. The terms are normalised. */
 export interface Search {
   wanted: string[];
   unwanted: string[];
@@ -26,13 +26,13 @@ const LOOKALIKES: Record<string, string> = {
 const LOOKALIKE = new RegExp(`[${Object.keys(LOOKALIKES).join('')}]`, 'g');
 
 /** Evens out case and the punctuation that phone keyboards swap in. Every character keeps its position. */
-function fold(text: string): string {
+function normalise(text: string): string {
   return text.replace(LOOKALIKE, (character) => LOOKALIKES[character]!).toLowerCase();
 }
 
 export function parseSearch(query: string): Search {
   const search: Search = { wanted: [], unwanted: [] };
-  for (const [, minus, phrase, word] of fold(query).matchAll(TERM)) {
+  for (const [, minus, phrase, word] of normalise(query).matchAll(TERM)) {
     const term = phrase ?? word!;
     // A phrase still being typed must not empty the list.
     const typed = /^"[^"]*$/.test(term) ? term.slice(1) : term;
@@ -41,32 +41,45 @@ export function parseSearch(query: string): Search {
   return search;
 }
 
-export function displayedText({ time, process, text }: LogLine): string {
-  return process ? `${time} ${process} ${text}` : text;
+export function displayedText({ at, process, text }: LogLine): string {
+  return at === undefined ? text : `${clockTime(at)} ${process} ${text}`;
 }
 
-const foldedLines = new WeakMap<LogLine, string>();
+const normalisedLines = new WeakMap<LogLine, string>();
 
-function foldedText(line: LogLine): string {
-  let folded = foldedLines.get(line);
-  if (folded === undefined) foldedLines.set(line, (folded = fold(displayedText(line))));
-  return folded;
+function normalisedText(line: LogLine): string {
+  let text = normalisedLines.get(line);
+  if (text === undefined) normalisedLines.set(line, (text = normalise(displayedText(line))));
+  return text;
 }
 
 export function isEmptySearch({ wanted, unwanted }: Search): boolean {
   return wanted.length + unwanted.length === 0;
 }
 
-export function matchesSearch(line: LogLine, { wanted, unwanted }: Search): boolean {
-  const text = foldedText(line);
-  return wanted.every((term) => text.includes(term)) && !unwanted.some((term) => text.includes(term));
+/** A row shows `web.2` where the CLI prints `app[web.2]:`, so a term with a bracket is also tried on that form. */
+function matchesCliForm({ origin, process, text }: LogLine, term: string): boolean {
+  if (!process || !/\w\[|\[\w|\w\]/.test(term)) return false;
+  const source = `${origin}[${process}]:`;
+  const index = normalise(`${source} ${text.slice(0, term.length)}`).indexOf(term);
+  return index >= 0 && index < source.length;
 }
 
-/** Where the terms stand in the displayed text: in order, and merged where they touch. */
+export function matchesSearch(line: LogLine, { wanted, unwanted }: Search): boolean {
+  const text = normalisedText(line);
+  const has = (term: string): boolean => text.includes(term) || matchesCliForm(line, term);
+  return wanted.every(has) && !unwanted.some(has);
+}
+
+/** Returns where the terms stand in the displayed text, in order, and merged where they touch. */
 export function hitRanges(line: LogLine, terms: readonly string[]): Range[] {
   const hits: Range[] = [];
   for (const term of terms) {
-    const text = foldedText(line);
+    const text = normalisedText(line);
+    if (matchesCliForm(line, term)) {
+      const end = text.length - line.text.length - 1;
+      hits.push([end - line.process.length, end]);
+    }
     for (let at = text.indexOf(term); at >= 0; at = text.indexOf(term, at + term.length)) {
       hits.push([at, at + term.length]);
     }

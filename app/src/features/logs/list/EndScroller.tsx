@@ -1,23 +1,21 @@
-import { useImperativeHandle, useRef, type ReactNode } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
-import type { EndScrollerProps } from './scrollerProps';
+import type { EndScrollerProps, MeasuredProps } from './scrollerProps';
 
-/** The view is turned over, and its content turned back as one piece, which keeps the rows in reading order. */
+/** The view is flipped and its whole content is flipped back, which keeps the rows in reading order. */
 export function EndScroller({
   ref,
   label,
+  startAt,
   covered,
   onScroll,
   onTouch,
   children,
 }: EndScrollerProps): ReactNode {
   const view = useRef<ScrollViewInstance>(null);
+  const [contentOffset] = useState({ x: 0, y: startAt });
   const dragging = useRef(false);
-  useImperativeHandle(
-    ref,
-    () => ({ scrollToEnd: () => view.current?.scrollTo({ y: 0, animated: false }) }),
-    [],
-  );
+  useImperativeHandle(ref, () => ({ scrollTo: (y) => view.current?.scrollTo({ y, animated: false }) }), []);
 
   function setDragging(down: boolean): void {
     dragging.current = down;
@@ -34,6 +32,7 @@ export function EndScroller({
       aria-hidden={covered}
       style={[styles.flipped, covered && styles.covered]}
       contentContainerStyle={styles.fill}
+      contentOffset={contentOffset}
       {...scrollBarOnTheRight}
       scrollsToTop={false}
       keyboardShouldPersistTaps="handled"
@@ -50,7 +49,12 @@ export function EndScroller({
   );
 }
 
-// As FlatList's `inverted` does it: a flip of one axis can hang Android 13, so both are flipped there.
+/** It reports even while that is not needed, because a native view reports only when its layout changes. */
+export function Measured({ onHeight, children }: MeasuredProps): ReactNode {
+  return <View onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}>{children}</View>;
+}
+
+// Flipping one axis can hang Android 13. FlatList's `inverted` flips both there and moves the scroll bar back.
 const scrollBarOnTheRight = { isInvertedVirtualizedList: true };
 
 const styles = StyleSheet.create({

@@ -1,18 +1,35 @@
-import { useImperativeHandle, useRef, type CSSProperties, type PointerEvent, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type CSSProperties,
+  type PointerEvent,
+  type ReactNode,
+} from 'react';
 import { useScheme } from '../../../theme';
-import type { EndScrollerProps } from './scrollerProps';
+import type { EndScrollerProps, MeasuredProps } from './scrollerProps';
 
-/** A reversed column scrolls from its end with no transform, so the wheel, the keys and selection work as ever. */
+/** A reversed column scrolls from its end with no transform, so the wheel, the keys and selection work as usual. */
 export function EndScroller({
   ref,
   label,
+  startAt,
   covered,
   onScroll,
   onTouch,
   children,
 }: EndScrollerProps): ReactNode {
   const view = useRef<HTMLDivElement>(null);
-  useImperativeHandle(ref, () => ({ scrollToEnd: () => view.current?.scrollTo({ top: 0 }) }), []);
+  useImperativeHandle(
+    ref,
+    () => ({ scrollTo: (distance) => view.current?.scrollTo({ top: -distance }) }),
+    [],
+  );
+  const [firstDistance] = useState(startAt);
+  useLayoutEffect(() => void view.current?.scrollTo({ top: -firstDistance }), [firstDistance]);
 
   const onMouse = (down: boolean) => (event: PointerEvent) => event.pointerType !== 'touch' && onTouch(down);
   const lift = (): void => onTouch(false);
@@ -37,6 +54,22 @@ export function EndScroller({
       <div style={content}>{children}</div>
     </div>
   );
+}
+
+/** react-native-web's `onLayout` rounds to whole pixels, and cannot be switched off during a flood. */
+export function Measured({ needed, onHeight, children }: MeasuredProps): ReactNode {
+  const element = useRef<HTMLDivElement>(null);
+  const report = useEffectEvent(onHeight);
+  useEffect(() => {
+    if (!needed) return undefined;
+    // A screen that lies beneath another has no size, and its rows keep their last heights.
+    const observer = new ResizeObserver(
+      ([entry]) => entry!.contentRect.width && report(entry!.contentRect.height),
+    );
+    observer.observe(element.current!);
+    return () => observer.disconnect();
+  }, [needed]);
+  return <div ref={element}>{children}</div>;
 }
 
 const scroller: CSSProperties = {

@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, Text } from 'react-native';
 import { MONO_FONT, pressedStyle, usePalette } from '../../../theme';
-import { ROW } from './metrics';
-import { inkColours, levelColours, type LineRowProps } from './rowLook';
+import { inkColours, ROW, rowColours, type LineRowProps } from './rowLook';
 
-export function LineRow({ pieces, level, label, onPress }: LineRowProps): ReactNode {
+export function LineRow({ spans, level, marked, label, onPress }: LineRowProps): ReactNode {
   const palette = usePalette();
   return (
     <Pressable
       role="button"
       testID="log-line"
       aria-label={label}
+      aria-selected={marked}
       onPress={onPress}
-      style={({ pressed }) => [styles.row, levelColours(palette, level), pressed && pressedStyle]}
+      style={({ pressed }) => [styles.row, rowColours(palette, level, marked), pressed && pressedStyle]}
     >
       <Text style={styles.text}>
-        {pieces.map(({ text, ink }, index) => (
+        {spans.map(({ text, ink }, index) => (
           <Text key={index} style={inkColours(palette, ink)}>
             {text}
           </Text>

@@ -1,15 +1,21 @@
 import { useMemo, type CSSProperties, type ReactNode } from 'react';
 import { MONO_FONT, usePalette } from '../../../theme';
-import { ROW } from './metrics';
-import { inkColours, levelColours, type LineRowProps } from './rowLook';
+import { inkColours, ROW, rowColours, type LineRowProps } from './rowLook';
 
-/** Plain elements: in a flood, react-native-web's Pressable and Text take most of each frame. */
-export function LineRow({ pieces, level, label, onPress }: LineRowProps): ReactNode {
+/** This uses plain elements, because in a flood react-native-web's Pressable and Text take most of each frame. */
+export function LineRow({ spans, level, marked, label, onPress }: LineRowProps): ReactNode {
   const palette = usePalette();
-  const style = useMemo(() => ({ ...row, ...levelColours(palette, level) }), [palette, level]);
+  const style = useMemo(() => ({ ...row, ...rowColours(palette, level, marked) }), [palette, level, marked]);
   return (
-    <button type="button" data-testid="log-line" aria-label={label} onClick={onPress} style={style}>
-      {pieces.map(({ text, ink }, index) => (
+    <button
+      type="button"
+      data-testid="log-line"
+      aria-label={label}
+      aria-current={marked || undefined}
+      onClick={onPress}
+      style={style}
+    >
+      {spans.map(({ text, ink }, index) => (
         <span
           key={index}
           data-testid={ink === 'hit' ? 'search-hit' : undefined}

@@ -1,38 +1,103 @@
-import { counted } from '../../../services/words';
-import { clockTime } from '../lines/parseLine';
-import type { CodeSummary, Summary } from './summarise';
+import {
+  counted,
+  describeAllClear,
+  describeDuration,
+  describeDynos,
+  describeImpact,
+  describeMinute,
+  describeOnset,
+  describeServiceTime,
+  describeShare,
+  describeTime,
+  type Finding,
+  type Mark,
+  type Memory,
+  type PathFigures,
+  type Traffic,
+} from '@heroku-management/loglines';
+import { capitalised } from '../../../services/words';
+import type { Tone } from '../../../theme';
+import type { LiveSummary } from './useLogSummary';
 
-export function duration(ms: number): string {
-  const seconds = Math.round(ms / 1000);
-  if (seconds < 120) return `${seconds} s`;
-  if (seconds < 120 * 60) return `${Math.round(seconds / 60)} min`;
-  const hours = Math.round(seconds / 3600);
-  return hours < 48 ? `${hours} h` : `${Math.round(hours / 24)} days`;
+const SHARED_FINDINGS = 3;
+const LISTED_MARKS = 3;
+
+/** Says in one sentence how the app is doing. Only the all-clear is green. */
+export function describeState(summary: LiveSummary): { tone?: Tone; words: string } {
+  const { isLive, awaitsEarlier, allClear, errors, findings, hasGap } = summary;
+  if (!isLive) return { tone: 'caution', words: 'The log is not live, so newer errors may be missing' };
+  if (allClear) return { tone: 'healthy', words: describeAllClear(allClear) };
+  const impact = describeImpact(summary);
+  if (impact || errors > 0) return { tone: 'danger', words: impact ?? counted(errors, 'recent error') };
+  if (awaitsEarlier) return { words: 'Reading earlier lines' };
+  const none = findings.some(({ severity }) => severity === 'error') ? 'No recent errors' : 'No errors';
+  return { words: `${none} in ${hasGap ? 'the lines that arrived' : 'these lines'}` };
 }
 
-/** Such as "H12 on web.2, 90 s after v214". */
-export function describeCode({ code, dynos, began, mayBeOlder, after }: CodeSummary): string {
-  const named = dynos.length > 2 ? `${dynos[0]} and ${dynos.length - 1} more` : dynos.join(' and ');
-  const where = named ? `${code} on ${named}` : code;
-  if (began === undefined) return where;
-  if (!after) return `${where}, ${mayBeOlder ? 'already there at' : 'from'} ${clockTime(began)}`;
-  const when = `${duration(began - after.at)} after ${after.release ?? 'a restart'}`;
-  return `${where}, ${mayBeOlder ? 'already there ' : ''}${when}`;
+export function describePeriod({ period, now }: LiveSummary): string {
+  if (!period) return 'No lines yet';
+  return `Lines from ${describeMinute(period.from, now)} to ${describeMinute(period.to, now)}`;
 }
 
-export function describeSpan({ lines, span }: Summary): string {
-  const count = counted(lines, 'line');
-  return span ? `${count} over ${duration(span.to - span.from + 1000)}, to ${clockTime(span.to)}` : count;
+/** Such as "Crashed web.1 · began 8 s after v4 · last 3 s ago". */
+export function describeFinding(finding: Finding, now: number): string {
+  const { count, crashed, lastAt, isRecent } = finding;
+  const dynos = describeDynos(finding);
+  const last = isRecent ? `${describeDuration(now - lastAt)} ago` : describeMinute(lastAt, now);
+  const parts = [
+    dynos && `${crashed ? 'crashed' : 'on'} ${dynos}`,
+    describeOnset(finding, now),
+    (count > 1 || finding.after) && `last ${last}`,
+  ];
+  return capitalised(parts.filter(Boolean).join(' · '));
 }
 
-/** Never rounds to none or to all when that is not so. */
-export function describeShare(part: number, whole: number): string {
-  if (whole === 0) return '–';
-  const percent = Math.round((1000 * part) / whole) / 10;
-  return `${part > 0 && part < whole ? Math.min(99.9, Math.max(0.1, percent)) : percent}%`;
+/** A figure that the app's log does not give is left out. */
+export function figuresOf({ requests, failed, p95Ms }: Traffic): [label: string, value: string][] {
+  const figures: [string, string][] = [
+    ['Requests', `${requests}`],
+    ['5xx', describeShare(failed / requests)],
+  ];
+  return p95Ms === undefined ? figures : [...figures, ['p95 response', describeServiceTime(p95Ms)]];
 }
 
-export function describeServiceTime(ms: number | undefined): string {
-  if (ms === undefined) return '–';
-  return ms < 1000 ? `${ms} ms` : `${(ms / 1000).toFixed(1)} s`;
+export const describePath = ({ failed, requests, meanMs }: PathFigures): string =>
+  failed > 0 ? `${failed} of ${requests} failed` : `${describeServiceTime(meanMs)} on average`;
+
+export const describeMemory = ({ usedMb, quotaMb }: Memory): string =>
+  `${Math.round(usedMb)} MB${quotaMb ? `, ${Math.round((100 * usedMb) / quotaMb)}% of quota` : ''}`;
+
+export const recentMarks = ({ marks, period, now }: LiveSummary): Mark[] =>
+  marks.filter(({ at }) => at >= (period?.from ?? now)).slice(-LISTED_MARKS);
+
+export const describeMark = ({ kind, name }: Mark): string =>
+  ({ release: `Release ${name}`, restart: 'Restart', action: capitalised(name) })[kind];
+
+/** Gives the Summary as a few lines for a chat. Its reader may be in another time zone, and is not "you". */
+export function summaryText(appName: string, summary: LiveSummary): string {
+  const { now, findings, traffic, memory, hasGap } = summary;
+  const inFirstPerson = (text: string): string => text.replace(/(^|after |since )you /i, '$1I ');
+  const hours = -new Date(now).getTimezoneOffset() / 60;
+  const zone = hours === 0 ? 'UTC' : `UTC${hours > 0 ? '+' : ''}${hours}`;
+  return [
+    `${appName}: ${inFirstPerson(describeState(summary).words)}`,
+    ...findings
+      .slice(0, SHARED_FINDINGS)
+      .map(
+        (finding) => `- ${finding.title} × ${finding.count}. ${inFirstPerson(describeFinding(finding, now))}`,
+      ),
+    traffic &&
+      figuresOf(traffic)
+        .map((figure) => figure.join(' '))
+        .join(', '),
+    traffic?.worstPaths[0] &&
+      `Worst path: ${traffic.worstPaths[0].route}, ${describePath(traffic.worstPaths[0])}`,
+    memory[0] && `Most memory: ${memory[0].dyno}, ${describeMemory(memory[0])}`,
+    ...recentMarks(summary).map(
+      (mark) => `${describeTime(mark.at, now)} ${inFirstPerson(describeMark(mark))}`,
+    ),
+    `${describePeriod(summary)} (${zone})${hasGap ? ', with a gap' : ''}`,
+  ]
+    .filter(Boolean)
+    .join('\n');
 }

@@ -1,14 +1,14 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Row';
 import { Segmented } from '../../../components/Segmented';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { Toggle } from '../../../components/Toggle';
 import { Chip } from '../bar/Chip';
-import { sourceNames, type LogFilter } from '../filter/filter';
+import { useLogStream } from '../stream/useLog';
 import type { LogActions } from '../useLogView';
+import { processChoices, sourceNames, type LogFilter } from './filter';
 
 const sources = Object.entries(sourceNames).map(([value, label]) => ({
   value: value as LogFilter['source'],
@@ -17,15 +17,14 @@ const sources = Object.entries(sourceNames).map(([value, label]) => ({
 
 interface FilterSheetProps {
   filter: LogFilter;
-  /** Undefined stands for any. */
-  processes: (string | undefined)[];
-  onShare: () => void;
   actions: LogActions;
 }
 
-export const FilterSheet = memo(function FilterSheet(props: FilterSheetProps): ReactNode {
-  const { filter, processes, onShare } = props;
-  const { changeFilter, closeSheet } = props.actions;
+export const FilterSheet = memo(function FilterSheet({ filter, actions }: FilterSheetProps): ReactNode {
+  const { changeFilter, closeSheet } = actions;
+  const stream = useLogStream();
+  // The choices are listed once, so that a new dyno does not move them under a finger.
+  const [processes] = useState(() => processChoices(stream.state.buffer.entries, filter.process));
 
   return (
     <Sheet title="Filter" onClose={closeSheet}>
@@ -46,7 +45,7 @@ export const FilterSheet = memo(function FilterSheet(props: FilterSheetProps): R
       <View>
         <Text variant="label">Process</Text>
         <Row role="radiogroup" aria-label="Process" style={styles.processes}>
-          {processes.map((process) => {
+          {processes.map(({ process, label }) => {
             const chosen = process === filter.process;
             return (
               <Chip
@@ -55,14 +54,13 @@ export const FilterSheet = memo(function FilterSheet(props: FilterSheetProps): R
                 aria-checked={chosen}
                 chosen={chosen}
                 icon={chosen ? 'check' : undefined}
-                label={process ?? 'Any'}
+                label={label}
                 onPress={() => changeFilter({ process })}
               />
             );
           })}
         </Row>
       </View>
-      <Button look="plain" icon="share" label="Share the lines in view" onPress={onShare} />
     </Sheet>
   );
 });

@@ -1,29 +1,35 @@
+import { describeTime, MINUTE, SECOND, type Mark, type Traffic } from '@heroku-management/loglines';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { makeStyles, space } from '../../../theme';
-import { clockTime } from '../lines/parseLine';
-import type { Mark, Summary } from '../summary/summarise';
-import { duration } from '../summary/wording';
 
 /** Two labels nearer than this share of the width would overlap. */
 const LABEL_ROOM = 0.16;
 
-const nameOf = ({ release }: Mark): string => release ?? 'restart';
+const labelOf = ({ kind, name }: Mark): string =>
+  ({ release: name, restart: 'restart', action: 'you' })[kind];
 
-/** Requests over time, with the 5xx at the foot of each bar, and a line at each release and restart. */
-export function RequestChart({ summary, from }: { summary: Summary; from: number }): ReactNode {
+interface RequestChartProps {
+  traffic: Traffic;
+  marks: Mark[];
+  now: number;
+}
+
+/** Draws requests over time, with the 5xx at the foot of each bar, and a line at each mark. */
+export function RequestChart({ traffic, marks: allMarks, now }: RequestChartProps): ReactNode {
   const styles = useStyles();
-  const { buckets, bucketMs, marks } = summary;
+  const { buckets, bucketMs, from, to } = traffic;
+  const marks = allMarks.filter(({ at }) => at >= from && at <= to);
   const spanMs = buckets.length * bucketMs;
   const most = Math.max(1, ...buckets.map(({ requests }) => requests));
   const heightOf = (count: number): `${number}%` => `${(100 * count) / most}%`;
-  const caption = `Requests per ${duration(bucketMs)}, at most ${most}`;
-  const events = marks.map((mark) => `${nameOf(mark)} at ${clockTime(mark.at)}`);
+  const [unit, unitMs] = most * SECOND >= bucketMs ? ['second', SECOND] : ['minute', MINUTE];
+  const caption = `Requests a ${unit} (peak ${Math.round((most * unitMs) / bucketMs)})`;
 
   return (
-    <View accessible role="img" aria-label={[caption, ...events].join('. ')} style={styles.chart}>
+    <View accessible role="img" aria-label={caption} style={styles.chart}>
       <Row spread>
         <Text variant="caption" color="muted">
           {caption}
@@ -43,13 +49,13 @@ export function RequestChart({ summary, from }: { summary: Summary; from: number
           </View>
         ))}
         {marks.map((mark, index) => {
-          const share = (mark.at - from + 500) / spanMs;
+          const share = (mark.at - from) / spanMs;
           const crowded = (marks[index + 1]?.at ?? Infinity) - mark.at < LABEL_ROOM * spanMs;
           return (
             <View key={index} style={[styles.mark, { left: `${100 * share}%` }]}>
               {!crowded && (
                 <Text variant="caption" style={[styles.label, share > 0.9 && styles.labelAtEnd]}>
-                  {nameOf(mark)}
+                  {labelOf(mark)}
                 </Text>
               )}
             </View>
@@ -57,9 +63,9 @@ export function RequestChart({ summary, from }: { summary: Summary; from: number
         })}
       </View>
       <Row spread>
-        {[from, from + spanMs].map((at) => (
+        {[from, to].map((at) => (
           <Text key={at} variant="caption" color="muted">
-            {clockTime(at)}
+            {describeTime(at, now)}
           </Text>
         ))}
       </Row>

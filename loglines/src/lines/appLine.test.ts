@@ -1,4 +1,5 @@
-import { appLevel } from './appLevel';
+import { expect, test } from 'vitest';
+import { levelOf, readAppLine } from './appLine.ts';
 
 // Model-labelled lines, in the shapes of the libraries that print them.
 const lines = {
@@ -45,5 +46,5 @@ const lines = {
 
 test.each(Object.entries(lines).flatMap(([level, texts]) => texts.map((text) => [text, level])))(
   '%s is %s',
-  (text, level) => expect(appLevel(text)).toBe(level),
+  (text, level) => expect(levelOf(readAppLine(text))).toBe(level),
 );
