@@ -55,6 +55,13 @@ test.each(['sse', 'plain'])('starts from the last 100 lines and goes on live, in
   await expect.poll(() => logs.openStreams()).toBe(0);
 });
 
+test('invalid UTF-8 is replaced, also where a line ends inside a character', async () => {
+  const { logs, open } = await start({}, { cedarFormat: 'plain' });
+  const socket = await open();
+  logs.emitBytes(CEDAR, Buffer.from('a\xffb\ncut \xe6\xb3\n\xc3\xa9\n', 'latin1'));
+  await expectShown(socket, ['a\ufffdb', 'cut \ufffd', 'é']);
+});
+
 describe('going on from a cursor', () => {
   test('shows no gap anywhere within the history, on any instance', async () => {
     const started = await start();

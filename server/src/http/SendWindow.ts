@@ -1,7 +1,7 @@
 import type { FrameSocket } from './frameSocket.ts';
 
 const LARGEST_WINDOW = 4 * 1024 * 1024;
-const LARGEST_FRAME = 128 * 1024;
+const LARGEST_FRAME = 512 * 1024;
 
 /** The window grows at most this many times in one round trip. */
 const GROWTH = 4;

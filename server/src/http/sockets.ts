@@ -54,8 +54,13 @@ export async function createSockets(
       // Above the limit, so that a frame somewhat too large is told why. Beyond this, the close code tells.
       maxPayload: 4 * MAX_FRAME_BYTES,
       handleProtocols: (offered) => offered.has(BEARER_SUBPROTOCOL) && BEARER_SUBPROTOCOL,
-      // On log lines, higher levels take over twice the time and save a tenth of the bytes.
-      perMessageDeflate: { zlibDeflateOptions: { level: 2 } },
+      perMessageDeflate: {
+        // On log lines, the default level takes over twice the time to save a sixth of the bytes. Each chunk of
+        // output waits for a turn of the event loop, so one chunk holds a whole frame.
+        zlibDeflateOptions: { level: 2, chunkSize: 128 * 1024 },
+        // Each socket compresses one frame at a time. A limit across sockets would starve them in a busy process.
+        concurrencyLimit: 10_000,
+      },
     },
   });
 

@@ -1,5 +1,5 @@
+import { isUtf8 } from 'node:buffer';
 import type { LogFrame } from '@heroku-management/contract';
-import { forSending } from '../byteText.ts';
 import type { FrameSocket } from '../http/frameSocket.ts';
 import { SendWindow } from '../http/SendWindow.ts';
 import type { LogTiming } from './timing.ts';
@@ -9,7 +9,7 @@ import { UnsentLines } from './UnsentLines.ts';
 const MOST_UNSENT_BYTES = 4 * 1024 * 1024;
 
 /** This much is sent without waiting for the rest of its batch. */
-const BATCH_BYTES = 128 * 1024;
+const BATCH_BYTES = 512 * 1024;
 
 /** The first 100 lines of a usual log fit in this much, so they need not wait for the link to be measured. */
 const OPENING_BYTES = 32 * 1024;
@@ -70,14 +70,15 @@ export class Outbox {
     // Lines are skipped as late as possible, since the link may recover first.
     if (window.isLinkFull && (window.hasRoom || unsent.bytes > MOST_UNSENT_BYTES)) {
       const deadline = performance.now() - this.#timing.patienceMs - window.roundTripMs;
-      unsent.skipOverdue(deadline, MOST_UNSENT_BYTES / 2, Math.min(window.size, MOST_UNSENT_BYTES / 8));
+      const clearableBytes = Math.max(MOST_UNSENT_BYTES / 2, 2 * window.size);
+      unsent.skipOverdue(deadline, clearableBytes, Math.min(window.size, MOST_UNSENT_BYTES / 8));
     }
 
     // The first line after a quiet spell goes at once, and so does a backlog.
     const isDue = !this.#batchTimer || unsent.bytes >= Math.min(BATCH_BYTES, window.size);
     while (isDue && window.hasRoom && unsent.oldestReadAt !== undefined) {
       this.#send(unsent.takeFrame(window.frameBytes));
-      this.#batchTimer = this.#batchTimer?.refresh() ?? setTimeout(this.#endBatch, this.#timing.batchMs);
+      this.#batchTimer ??= setTimeout(this.#endBatch, this.#timing.batchMs);
     }
     while (this.#earlier && window.hasRoom && unsent.bytes < window.frameBytes)
       this.#sendEarlier(this.#earlier);
@@ -105,9 +106,9 @@ export class Outbox {
       frame.asOf = Math.round((this.#unsent.oldestReadAt ?? performance.now()) - this.#readyAt);
       this.#idle.refresh();
     }
-    // Lines are UTF-8 bytes already, which JSON's escaping leaves alone.
-    const json = JSON.stringify(frame);
-    this.#socket.sendJson(forSending(json));
+    // Lines are UTF-8 bytes already, which JSON's escaping leaves alone. A client closes on invalid UTF-8.
+    const json = Buffer.from(JSON.stringify(frame), 'latin1');
+    this.#socket.sendJson(isUtf8(json) ? json : json.toString());
     this.#window.add(json.length);
   }
 }

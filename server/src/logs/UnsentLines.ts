@@ -6,7 +6,6 @@ import {
   type LogEvent,
   type LogLine,
 } from '@heroku-management/loglines';
-import { decoded } from '../byteText.ts';
 import { placeAfter, toCursor } from './cursor.ts';
 
 /** The newest lines are never skipped, so that a burst is followed by its own last lines. */
@@ -105,7 +104,8 @@ export class UnsentLines {
     // Newer lines can show that an overdue one matters, as when a dyno crashes just after it.
     for (const item of [...this.#lastTaken, ...items]) {
       if (item.type === 'line' && !item.parsed) {
-        this.#grouper.add((item.parsed = parseLine(decoded(item.text), 0, Date.now())));
+        item.parsed = parseLine(Buffer.from(item.text, 'latin1').toString(), 0, Date.now());
+        this.#grouper.add(item.parsed);
       }
     }
     for (const [kind, keptAt] of this.#keptAtByKind) {

@@ -1,12 +1,12 @@
 import { createParser } from 'eventsource-parser';
-import { wellFormed } from '../../byteText.ts';
 
 /** Heroku cuts lines at 10,000 bytes, so a stream that holds this much with no line end is not a log. */
 const LONGEST_UNFINISHED = 1024 * 1024;
 
 /**
- * Takes the next bytes of a log stream, and returns the lines that they complete. Both are held one byte to a
- * character. It returns an empty array for a heartbeat, and nothing if the bytes complete neither.
+ * Takes the next bytes of a log stream, and returns the lines that they complete. It returns an empty array for
+ * a heartbeat, and nothing if the bytes complete neither. Text is held one byte to a character and may be invalid
+ * UTF-8, since decoding it only to encode it again for the phone would double the backend's work.
  */
 export type LineDecoder = (chunk: string) => string[] | undefined;
 
@@ -31,7 +31,7 @@ export function createLineDecoder(contentType: string): LineDecoder {
     }
     const finished = unfinished + text.slice(0, end);
     unfinished = text.slice(end);
-    return (split ??= splitterFor(finished))(wellFormed(finished));
+    return (split ??= splitterFor(finished))(finished);
   }
 
   return (chunk) => {
@@ -47,7 +47,7 @@ export function createLineDecoder(contentType: string): LineDecoder {
 
 /** Recognises Heroku's notice that it skipped lines for this one reader. The notice is not in the app's history. */
 export function isTailOverflow(line: string): boolean {
-  return line.includes('(Tail buffer overflow)') && /^\S+ heroku\[logplex\]: (Error )?L11 /.test(line);
+  return line.startsWith('heroku[logplex]', line.indexOf(' ') + 1) && /^\S+ \S+ (Error )?L11 /.test(line);
 }
 
 function splitLines(text: string): string[] {

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import http, { type IncomingMessage } from 'node:http';
 import https from 'node:https';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import * as z from 'zod';
 import { ApiError } from '../../errors.ts';
 import { getAppRuntime } from '../apps.ts';
@@ -114,6 +114,8 @@ export class LogSessions {
         for await (const chunk of response.setEncoding('latin1')) {
           const lines = decode(chunk);
           if (lines) await listener(lines);
+          // Otherwise a flood is read megabytes at a time, while compression and other callers wait.
+          await nextTurn();
         }
       },
     };
