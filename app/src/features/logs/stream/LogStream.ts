@@ -69,6 +69,8 @@ export class LogStream {
   private socket: FrameSocket | undefined;
   /** When the socket's `ready` frame would have come over an empty link, by `performance.now()`. */
   private readyAt = Infinity;
+  private reachesHeroku = true;
+  private isBehind = false;
   private earlierLines: string[] = [];
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private behindTimer: ReturnType<typeof setTimeout> | undefined;
@@ -157,10 +159,12 @@ export class LogStream {
         // Without a cursor, the backend could not tell that a log with no line yet has had a break.
         this.progress.cursor ??= START_CURSOR;
         this.readyAt = performance.now();
-        this.checkLag(0);
-        return this.update({ status: 'live', history: frame.history });
+        this.reachesHeroku = true;
+        this.update({ history: frame.history });
+        return this.checkLag(0);
       case 'link':
-        return this.update({ status: frame.up ? 'live' : 'reconnecting' });
+        this.reachesHeroku = frame.up;
+        return this.setBehind(this.isBehind);
       case 'ping':
         return this.readyAt < Infinity ? this.checkLag(frame.asOf) : undefined;
       case 'lines':
@@ -181,7 +185,8 @@ export class LogStream {
     progress.linesPassed += lines.length;
     progress.firstTimestamp ??= lines[0]?.timestamp;
     progress.analysis.add(lines);
-    this.update({ buffer: withLines(this.state.buffer, lines) });
+    const buffer = withLines(this.state.buffer, lines);
+    this.update({ buffer, awaitsEarlier: this.state.awaitsEarlier && !buffer.hasDroppedOldest });
   }
 
   private addGap({ dropped, errors, requests, cursor }: Extract<LogFrame, { type: 'gap' }>): void {
@@ -221,8 +226,9 @@ export class LogStream {
   }
 
   private setBehind(isBehind: boolean): void {
-    const [from, to] = isBehind ? (['live', 'behind'] as const) : (['behind', 'live'] as const);
-    if (this.state.status === from) this.update({ status: to });
+    this.isBehind = isBehind;
+    const status = !this.reachesHeroku ? 'reconnecting' : isBehind ? 'behind' : 'live';
+    if (status !== this.state.status) this.update({ status });
   }
 
   private update(changes: Partial<LogState>): void {
