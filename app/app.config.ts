@@ -52,6 +52,8 @@ const config: ExpoConfig = {
     ),
   },
   web: { output: 'single' },
+  // Code that two lazy screens share would otherwise be part of the first load.
+  experiments: { chunking: { mode: 'granular' } },
   plugins: [
     // Its rules also keep the token and the cache out of a transfer between phones, which allowBackup does not stop.
     ['expo-secure-store', { faceIDPermission }],

@@ -4,7 +4,7 @@ import { configure } from '@testing-library/react-native';
 configure({ asyncUtilTimeout: 10_000 });
 
 // These libraries update themselves on their own timers, which no test can wrap in act().
-const selfUpdating = /^(BottomSheet|Portal|VirtualizedList|Icon)/;
+const selfUpdating = /^(BottomSheet|Portal|VirtualizedList)/;
 const logError = console.error;
 console.error = (message, ...details) => {
   if (!(String(message).includes('not wrapped in act') && selfUpdating.test(details[0])))

@@ -6,7 +6,7 @@ import { webRoot } from '../../scripts/lib/webBuild.ts';
 
 /** The build's files that the page has fetched so far, itself included. */
 export async function listLoadedFiles(page: Page): Promise<string[]> {
-  await page.evaluate(() => Promise.all([...document.fonts].map((font) => font.load().then(() => {}))));
+  await page.evaluate(() => document.fonts.ready.then(() => {}));
   const urls = await page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
   const paths = urls.map((url) => decodeURIComponent(new URL(url).pathname));
   const files = paths.filter((file) => !isWebAppPath(file) && path.extname(file) !== '');

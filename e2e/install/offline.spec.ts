@@ -7,7 +7,8 @@ import { appCard, button, expect, listCachedPaths, shownText, test, waitUntilIns
 
 test('the app opens with no network, on any of its paths', async ({ page, sandbox, link, openSignedIn }) => {
   const app = `/app/${sandbox.apps.main}`;
-  await openSignedIn(app);
+  await openSignedIn();
+  await appCard(page, sandbox.apps.main).click();
   await expect(button(page, 'Restart')).toBeEnabled();
   await waitUntilInstalled(page);
   await expect.poll(() => page.evaluate(() => JSON.stringify({ ...localStorage }))).toContain('formation');

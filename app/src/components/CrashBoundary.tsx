@@ -3,10 +3,12 @@ import { Component, type ReactNode } from 'react';
 import { reportCrash } from '../services/crashReports';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { ScreenHeader } from './ScreenHeader';
 
 /** Keeps a screen that failed to load or draw from taking the rest of the app with it. */
-export class CrashBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
+export class CrashBoundary extends Component<
+  { header?: ReactNode; children: ReactNode },
+  { crashed: boolean }
+> {
   override state = { crashed: false };
 
   static getDerivedStateFromError(): { crashed: boolean } {
@@ -21,7 +23,7 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
     if (!this.state.crashed) return this.props.children;
     return (
       <>
-        <ScreenHeader title="Something went wrong" />
+        {this.props.header}
         <EmptyState
           icon="alert-triangle"
           title="This screen couldn't be shown"

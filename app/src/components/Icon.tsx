@@ -1,8 +1,9 @@
-import Feather from '@expo/vector-icons/Feather';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Feather.json';
 import type { ReactNode } from 'react';
-import { usePalette } from '../theme';
+import { Text } from 'react-native';
+import { ICON_FONT, usePalette } from '../theme';
 
-export type IconName = keyof typeof Feather.glyphMap;
+export type IconName = keyof typeof glyphs;
 
 interface IconProps {
   name: IconName;
@@ -10,8 +11,26 @@ interface IconProps {
   color?: string;
 }
 
-/** Decoration: the control or text beside it carries the name. */
+/**
+ * An icon is decoration, so the control or text beside it carries the name. The library's own component would add
+ * its font loader to the web app's first download.
+ */
 export function Icon({ name, size = 18, color }: IconProps): ReactNode {
   const palette = usePalette();
-  return <Feather aria-hidden name={name} size={size} color={color ?? palette.text} />;
+  return (
+    <Text
+      aria-hidden
+      selectable={false}
+      allowFontScaling={false}
+      style={{
+        minWidth: size,
+        fontFamily: ICON_FONT,
+        fontSize: size,
+        fontWeight: 'normal',
+        color: color ?? palette.text,
+      }}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
 }

@@ -1,18 +1,13 @@
 import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy, Suspense, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { CrashBoundary } from '../components/CrashBoundary';
-import { EmptyState } from '../components/EmptyState';
 import { screensWithKeyRows, useCountedIn } from '../components/MountCount';
+import { ScreenHeader } from '../components/ScreenHeader';
 import { OpenApp } from '../features/apps/OpenApp';
 import { UnsettledChanges } from '../features/changes/UnsettledChanges';
-import { AppDetailScreen } from '../screens/AppDetailScreen';
 import { AppsScreen } from '../screens/AppsScreen';
-import { LogsScreen } from '../screens/LogsScreen';
-import { ReleasesScreen } from '../screens/ReleasesScreen';
-import { ScaleScreen } from '../screens/ScaleScreen';
-import { SettingsScreen } from '../screens/SettingsScreen';
 import { onLinkOpened } from '../services/links';
 import { useDeviceDispatch, useDeviceSelector } from '../session/store';
 import { makeStyles, useLayout } from '../theme';
@@ -20,11 +15,8 @@ import { goTo, shellNavigation } from './goTo';
 import { HomePane } from './HomePane';
 import { screenShown } from './placeSlice';
 import { linkConfig, pathOfState, placeAt, stateForPath, type Place, type ShellRoutes } from './routes';
+import { screens, useScreensLoadedAhead } from './screens';
 import { useNavigationTheme, useScreenOptions } from './useNavigationTheme';
-
-const ConsoleScreen = lazy(async () => ({
-  default: (await import('../screens/ConsoleScreen')).ConsoleScreen,
-}));
 
 const Stack = createNativeStackNavigator<ShellRoutes>();
 
@@ -43,8 +35,11 @@ const APP_NAME = 'Heroku Management';
 
 function guardScreen({ route, children }: { route: object; children: ReactNode }): ReactElement {
   const { params } = route as Place;
-  const screen = <Suspense fallback={<EmptyState title="Loading" />}>{children}</Suspense>;
-  return <CrashBoundary>{params ? <OpenApp {...params}>{screen}</OpenApp> : screen}</CrashBoundary>;
+  return (
+    <CrashBoundary header={<ScreenHeader title="Something went wrong" />}>
+      {params ? <OpenApp {...params}>{children}</OpenApp> : children}
+    </CrashBoundary>
+  );
 }
 
 /** The signed-in app: one stack, mounted once, with the app list beside it where there is room. */
@@ -56,6 +51,7 @@ export function Shell(): ReactNode {
   const [initialState] = useState(() => stateForPath(path));
   const [place, setPlace] = useState(() => placeAt(path));
   const takesWholeWindow = short && (place?.name === 'Logs' || place?.name === 'Console');
+  useScreensLoadedAhead();
   useCountedIn(screensWithKeyRows, place?.name === 'Console');
 
   useEffect(
@@ -93,16 +89,16 @@ export function Shell(): ReactNode {
         <View style={styles.stackPane}>
           <Stack.Navigator screenLayout={guardScreen} screenOptions={useScreenOptions()}>
             <Stack.Screen name="Apps" component={AppsScreen} />
-            <Stack.Screen name="Settings" component={SettingsScreen} options={{ animation: 'none' }} />
+            <Stack.Screen name="Settings" component={screens.Settings} options={{ animation: 'none' }} />
             <Stack.Screen
               name="AppDetail"
-              component={AppDetailScreen}
+              component={screens.AppDetail}
               options={{ animation: regular ? 'none' : 'default' }}
             />
-            <Stack.Screen name="Logs" component={LogsScreen} />
-            <Stack.Screen name="Console" component={ConsoleScreen} />
-            <Stack.Screen name="Scale" component={ScaleScreen} />
-            <Stack.Screen name="Releases" component={ReleasesScreen} />
+            <Stack.Screen name="Logs" component={screens.Logs} />
+            <Stack.Screen name="Console" component={screens.Console} />
+            <Stack.Screen name="Scale" component={screens.Scale} />
+            <Stack.Screen name="Releases" component={screens.Releases} />
           </Stack.Navigator>
         </View>
       </View>

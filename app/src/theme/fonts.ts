@@ -1,6 +1,6 @@
-import Feather from '@expo/vector-icons/Feather';
+import iconFont from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Feather.ttf';
 import monoFont from '../../assets/JetBrainsMono-NoLigatures.ttf';
-import { MONO_FONT } from './measures';
+import { ICON_FONT, MONO_FONT } from './measures';
 
-/** React Native drops the style that turns ligatures off, so the usual font would draw `!=` as one sign. */
-export const fonts = { ...Feather.font, [MONO_FONT]: monoFont };
+/** React Native drops the style that turns ligatures off, so the usual JetBrains Mono would draw `!=` as one sign. */
+export const fonts = { [ICON_FONT]: iconFont, [MONO_FONT]: monoFont };

@@ -10,6 +10,7 @@ export const TOUCH_TARGET = 44;
 export const MAX_CONTENT_WIDTH = 1040;
 
 export const MONO_FONT = 'JetBrainsMono';
+export const ICON_FONT = 'feather';
 
 export const typography = {
   figure: { fontSize: 24, lineHeight: 30, fontWeight: '700' },
