@@ -1,6 +1,7 @@
 import type { Session, SignedInDevice } from '@heroku-management/contract';
 import { ApiError, sessionExpired } from '../errors.ts';
 import type { Account, Grant } from '../heroku/auth/authorizations.ts';
+import { hintForRefusal } from '../heroku/auth/refusalHints.ts';
 import { HerokuClient } from '../heroku/client.ts';
 import type { Services } from '../services.ts';
 import { newSecret, SealedRecord, type RecordKind } from '../store/sealed.ts';
@@ -217,6 +218,7 @@ export class Sessions {
     return new HerokuClient(this.#services.transport, {
       // A stream keeps its client for days, while other calls replace the token.
       authorization: async () => BEARER + (grant.refreshToken ? await latest() : grant).accessToken,
+      hintFor: (refusal, call) => hintForRefusal(grant, refusal, call),
       onUnauthorized: async (authorization = '', isLastTry) => {
         const refusedToken = authorization.slice(BEARER.length);
         if (grant.refreshToken && !isLastTry) {
