@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { failedWith, newKey, testStack } from '../backend/fixtures.ts';
+import { HEROKU_HOST, throughHerokuRouter } from '../support/herokuRouter.ts';
 import { Client } from '../support/client.ts';
 import { oauthStack, origins, sha256, skipAhead } from './fixtures.ts';
 
@@ -58,6 +59,24 @@ describe('the way back', () => {
     });
     expect((await start('https://manager.example.com/sign-in')).reply.status).toBe(200);
     expect((await start(`${stack.url}/sign-in`)).reply.status).toBe(400);
+  });
+
+  test('behind Heroku’s router is the app’s own name, with no PUBLIC_URL', async () => {
+    const { url } = await testStack({
+      env: {
+        HEROKU_ROUTER: 'on',
+        HOST: '127.0.0.1',
+        ALLOWED_ACCOUNTS: '*',
+        HEROKU_OAUTH_ID: 'id',
+        HEROKU_OAUTH_SECRET: 'secret',
+      },
+    });
+    const client = await throughHerokuRouter(url);
+    const start = (origin) =>
+      client.post('/session/browser', { verifierHash: '0'.repeat(64), returnTo: `${origin}/sign-in` });
+    expect((await start(`https://${HEROKU_HOST}`)).status).toBe(200);
+    for (const other of [`http://${HEROKU_HOST}`, 'https://other.herokuapp.com', url])
+      expect((await start(other)).status).toBe(400);
   });
 
   test('needs a state that is known, unused and fresh', async () => {

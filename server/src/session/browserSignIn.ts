@@ -9,10 +9,11 @@ import {
 } from '@heroku-management/contract';
 import * as z from 'zod';
 import type { Backend } from '../backend.ts';
-import { isPublic, type Config } from '../config.ts';
+import type { Config } from '../config.ts';
 import { ApiError } from '../errors.ts';
 import type { Tokens } from '../heroku/auth/authorizations.ts';
 import { authorizeCode, loginPageUrl } from '../heroku/auth/oauth.ts';
+import { ownOrigins } from '../http/ownAddress.ts';
 import { newSecret, SealedRecord } from '../store/sealed.ts';
 import { DENIED_PAGE, EXPIRED_PAGE } from './callbackPages.ts';
 import { sha256 } from './record.ts';
@@ -52,16 +53,6 @@ function ticketRecord(
   return new SealedRecord(store, ticketKind, `${verifierHash} ${ticket}`);
 }
 
-function returnAddresses({ config, publicUrl }: Backend, host: string): string[] {
-  // A backend that is not public answers only under loopback names, and each of those is its own.
-  const origins = [
-    publicUrl(),
-    ...config.corsOrigins,
-    ...(isPublic(config.publicUrl) ? [] : [`http://${host}`]),
-  ];
-  return [BROWSER_RETURN_LINK, ...origins.map((origin) => origin + BROWSER_RETURN_PATH)];
-}
-
 export async function startBrowserSignIn(
   backend: Backend,
   start: BrowserStart,
@@ -69,11 +60,10 @@ export async function startBrowserSignIn(
 ): Promise<LoginPage> {
   const { config, store, tuning } = backend;
   const { id } = oauthClient(config);
-  if (!returnAddresses(backend, host).includes(start.returnTo)) {
-    throw new ApiError(
-      'invalid',
-      `Sign-in through the browser works only in the app, or at ${backend.publicUrl()}.`,
-    );
+  const origins = [...ownOrigins(config, host), ...config.corsOrigins];
+  const returnAddresses = [BROWSER_RETURN_LINK, ...origins.map((origin) => origin + BROWSER_RETURN_PATH)];
+  if (!returnAddresses.includes(start.returnTo)) {
+    throw new ApiError('invalid', `Sign-in through the browser works only in the app, or at ${origins[0]}.`);
   }
   const state = newSecret();
   await new SealedRecord(store, stateKind, state).add(start, tuning.challengeMs);
