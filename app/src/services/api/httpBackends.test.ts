@@ -24,3 +24,19 @@ test.each([
     .health();
   expect(await call.catch(failureOf)).toMatchObject({ kind });
 });
+
+test.each([
+  ['java.security.cert.CertPathValidatorException: Trust anchor for certification path not found.', true],
+  ['Hostname backend.example.com not verified:\n    certificate: sha256/AAAA', true],
+  ['Failed to connect to backend.example.com', false],
+])('the system’s error “%s” is put down to the certificate: %s', async (response, isCertificate) => {
+  mockRequest.mockRejectedValue(Object.assign(new Error('Network Error'), { request: { response } }));
+  const { hint = '', outcome } = await createHttpBackends(() => 'key')
+    .connect({ backendUrl: 'https://backend.example.com' })
+    .signOut()
+    .catch(failureOf);
+  expect([hint.includes('certificate'), outcome]).toEqual([
+    isCertificate,
+    isCertificate ? undefined : 'unknown',
+  ]);
+});

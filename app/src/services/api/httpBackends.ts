@@ -10,7 +10,7 @@ import {
   routes,
   type Route,
 } from '@heroku-management/contract';
-import { create } from 'axios';
+import { create, type AxiosError } from 'axios';
 import type * as z from 'zod';
 import { ApiError, failureOfKind, type Failure, type FailureKind } from './failure';
 import { openFrameSocket } from './frameSocket';
@@ -29,6 +29,13 @@ const http = create({ timeout: REQUEST_TIMEOUT_MS, validateStatus: null, maxRedi
 
 /** Android reports a time-out as any other network error, so one is told by the wait. Timers can be a little early. */
 const TIMED_OUT_AFTER_MS = REQUEST_TIMEOUT_MS - 100;
+
+const UNTRUSTED_CERTIFICATE =
+  'This device does not trust its certificate. Use one from a public authority, because Android apps ignore those that you install.';
+
+/** React Native puts the system's own words in the failed request's `response`. A browser gives no reason. */
+const isCertificateFault = ({ request }: AxiosError): boolean =>
+  /CertPath|certificate|Chain validation/i.test(String(request?.response));
 
 /** Makes one call, and checks its answer against the contract. Only a write has a `writeKey`. */
 async function callRoute(
@@ -59,7 +66,10 @@ async function callRoute(
       },
     })
     // Axios's error holds the request, with its token and password, so it goes no further.
-    .catch(() => undefined);
+    .catch((error: AxiosError) => (isCertificateFault(error) ? ('untrusted' as const) : undefined));
+  // The handshake failed, so nothing was sent.
+  if (response === 'untrusted')
+    return { failure: { ...failureOfKind('unreachable'), hint: UNTRUSTED_CERTIFICATE } };
   if (!response) {
     return { failure: unanswered(Date.now() - sentAt >= TIMED_OUT_AFTER_MS ? 'timeout' : 'unreachable') };
   }
