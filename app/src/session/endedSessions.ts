@@ -34,6 +34,9 @@ function owedCalls<Entry>(
 /** Sign-outs that their backends have not confirmed. A token's hash can end its session, and cannot use it. */
 const lateSignOuts = owedCalls('lateSignOuts', z.object({ backendUrl: z.string(), tokenHash: z.string() }));
 
+/** Challenges that were cancelled while the backend was out of reach. A code may have made a session from one. */
+const lateCancels = owedCalls('lateCancels', z.object({ backendUrl: z.string(), challenge: z.string() }));
+
 /**
  * Authorizations that may still be on Heroku, since a backend whose store was wiped has forgotten them.
  * The owner is hashed so that no email stays on a device that has signed out.
@@ -77,7 +80,23 @@ export const endOnBackend =
     return 'now';
   };
 
+const sendCancel =
+  (backendUrl: string, challenge: string): DeviceThunk<Promise<boolean>> =>
+  (_dispatch, _getState, backends) =>
+    succeeds(backends.connect({ backendUrl }).cancelChallenge({ body: { challenge } }));
+
+/** Has the backend erase the password that waits for a code, and end the session if a code has made one. */
+export const cancelOnBackend =
+  (backendUrl: string, challenge: string): DeviceThunk =>
+  async (dispatch) => {
+    if (!(await dispatch(sendCancel(backendUrl, challenge))))
+      await lateCancels.add({ backendUrl, challenge });
+  };
+
 export const sendLateSignOuts = (): DeviceThunk => async (dispatch, getState, backends) => {
+  for (const late of await lateCancels.read()) {
+    if (await dispatch(sendCancel(late.backendUrl, late.challenge))) await lateCancels.remove(late);
+  }
   for (const late of await lateSignOuts.read()) {
     const { backendUrl, tokenHash } = late;
     if (!(await succeeds(backends.connect({ backendUrl }).signOutLate({ body: { tokenHash } })))) continue;

@@ -84,11 +84,13 @@ export const interruptSession =
     dispatch(leaveSession(notices[reason]));
     void (reason === 'sessionExpired' ? revokeAtNextSignIn(session) : dispatch(endOnBackend(session)));
 
-    // The way back is stored before the session is deleted, so that a restart finds at least one of them.
-    await succeeds(interruptedSession.write({ version: 1, reason, ...wayBack }));
-    // Another tab of the browser may have saved a newer session.
+    // Another tab of the browser may have saved a newer session, and this tab or another may have signed out.
     const { value: saved } = await readSavedSession();
-    if (!saved || saved.token === session.token) await forgetSavedSession();
+    if (saved && saved.token !== session.token) return;
+    const hasSignedOut = !saved || !getState().session.owner;
+    // The way back is stored before the session is deleted, so that a restart finds at least one of them.
+    if (!hasSignedOut) await succeeds(interruptedSession.write({ version: 1, reason, ...wayBack }));
+    await forgetSavedSession();
   };
 
 /** The device forgets the account at once. A backend that cannot be told now is told later. */

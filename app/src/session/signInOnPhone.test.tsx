@@ -161,6 +161,15 @@ describe('the code screen', () => {
     expect(screen.getByLabelText('Email')).toBeTruthy();
   });
 
+  test('sends a Cancel again that the link lost', async () => {
+    const { api } = await challenged();
+    api.failNext('cancelChallenge', 'timeout');
+    await press('Cancel');
+    await waitFor(() => expect([...keychain.keys()]).toEqual(['lateCancels']));
+    await leaveAndComeBack();
+    await waitFor(() => expect([count(api, 'cancelChallenge'), keychain.size]).toEqual([2, 0]));
+  });
+
   test('stops saying that the backend is out of reach once it is back', async () => {
     const { api, store } = await challenged();
     api.intercept = () => refuse('unreachable', '');

@@ -3,7 +3,7 @@ import { failureOf, RATE_LIMIT_REST_MS, type Failure, type FailureKind } from '.
 import type { PlatformApi } from '../services/api/PlatformApi';
 import { rememberBackendUrl } from '../services/backendAddress';
 import { issuedBy } from '../services/savedSession';
-import { endOnBackend } from './endedSessions';
+import { cancelOnBackend, endOnBackend } from './endedSessions';
 import { noticeFor, notices, type Notice } from './notices';
 import {
   backendAnswered,
@@ -93,15 +93,13 @@ export const signIn =
       }),
     );
 
-/** Goes back to Sign-in, and has the backend erase the password that waits for a code. */
 export const abandonChallenge =
   (notice?: Notice): DeviceThunk =>
   (dispatch, getState) => {
-    const { challenge = '' } = getState().session;
+    const { backendUrl, challenge = '' } = getState().session;
     dispatch(signedOut({ notice }));
     dispatch(stepChanged({ code: undefined }));
-    // If this call is lost, the challenge runs out within ten minutes.
-    void dispatch(openClient()).cancelChallenge({ body: { challenge } }).catch(failureOf);
+    void dispatch(cancelOnBackend(backendUrl, challenge));
     return forgetPendingStep();
   };
 

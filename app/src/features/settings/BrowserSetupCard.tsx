@@ -20,7 +20,7 @@ const healthRead = routeRead('health');
 export function BrowserSetupCard(): ReactNode {
   const styles = useStyles();
   const callbackUrl = useDeviceSelector((state) => state.session.backendUrl) + BROWSER_CALLBACK_PATH;
-  const health = useRead(healthRead, undefined).value;
+  const health = useRead(healthRead, undefined, { reuseMs: 0 }).value;
   const [showsSteps, setShowsSteps] = useState(false);
   if (!health || health.browserSignIn) return null;
 

@@ -11,8 +11,8 @@ import { useDeviceSelector } from '../store';
 import { space, useLayout } from '../../theme';
 import { inContext } from '../notices';
 
-/** Leaves the button beneath a field in view above the keyboard. */
-const KEYBOARD_CLEARANCE = 96;
+/** Keeps a field's error, hint and button in view above the keyboard. A phone on its side has no room for them. */
+const KEYBOARD_CLEARANCE = 152;
 const TWO_COLUMN_WIDTH = 560;
 const ROOMY_HEIGHT = 720;
 /** The card hangs from a fixed top, so that its tabs stay under the finger when the form changes height. */
@@ -30,7 +30,8 @@ interface SignInCardProps {
 export function SignInCard({ title, subtitle, lead, footer, children }: SignInCardProps): ReactNode {
   const { width } = useWindowDimensions();
   const height = useKeyboard().fullHeight;
-  const twoColumns = useLayout().short && width >= TWO_COLUMN_WIDTH;
+  const { short } = useLayout();
+  const twoColumns = short && width >= TWO_COLUMN_WIDTH;
   const tight = height < ROOMY_HEIGHT;
   const notice = useDeviceSelector((state) => state.session.notice);
   const offline = useDeviceSelector((state) => state.connectivity.reach === 'offline');
@@ -50,7 +51,7 @@ export function SignInCard({ title, subtitle, lead, footer, children }: SignInCa
     <KeyboardAwareScrollView
       ref={page}
       role="main"
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={short ? space.xl : KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         useColumnStyle(),
