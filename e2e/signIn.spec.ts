@@ -1,5 +1,6 @@
 import { turnOnOAuth } from '../tests/support/oauth.ts';
 import { appCard, button, enterApiKey, expect, expectAccessible, sizes, test } from './support/fixtures.ts';
+import { keyboardModes, openKeyboard } from './support/keyboard.ts';
 import { enterPassword, field, readSecrets, readWebStorage } from './support/signInSteps.ts';
 
 const codesSent = (sandbox) =>
@@ -151,7 +152,9 @@ test.describe('too many tries', () => {
     await field(page, 'Email').waitFor();
     await page.clock.pauseAt(Date.now() + 120_000);
     await enterPassword(page, account);
-    await expect(page.getByRole('alert')).toContainText(/Rate limited, try again shortly.*Too many tries/);
+    await expect(page.getByRole('alert')).toContainText(
+      /Rate limited, try again shortly.*Too many wrong passwords/,
+    );
     await page.clock.runFor(9000);
     await expect(button(page, 'Sign in, Rate limited')).toBeDisabled();
     await page.clock.runFor(1100);
@@ -179,7 +182,7 @@ test('a page over plain http from another host says why it cannot sign in', asyn
   await expect(page.getByRole('textbox')).toHaveCount(0);
 });
 
-test('both screens are accessible, and fit a small phone and one on its side', async ({
+test('both screens have one main button, are accessible, and fit a small phone and one on its side', async ({
   page,
   stack,
   sandbox,
@@ -193,6 +196,14 @@ test('both screens are accessible, and fit a small phone and one on its side', a
   const account = sandbox.accounts.twoFactor;
   await turnOnOAuth(stack);
   await page.goto('/');
+  const ACCENT = 'rgb(5, 230, 242)';
+  await expect(button(page, 'Continue in browser')).toHaveCSS('background-color', ACCENT);
+  await expect(page.getByRole('button')).toHaveCount(1);
+  await expectAccessible(page);
+
+  await page.getByRole('tab', { name: 'Password' }).click();
+  await expect(button(page, 'Sign in')).toHaveCSS('background-color', ACCENT);
+  await expect(button(page, 'Continue in browser')).not.toHaveCSS('background-color', ACCENT);
   await expectToFit('Continue in browser', 'Sign in');
   await expect(field(page, 'Email')).toHaveAttribute('autocomplete', 'username');
   await expect(field(page, 'Password')).toHaveAttribute('autocomplete', 'current-password');
@@ -207,3 +218,38 @@ test('both screens are accessible, and fit a small phone and one on its side', a
   await expectToFit('Verify', 'Cancel');
   await expectAccessible(page);
 });
+
+for (const mode of keyboardModes) {
+  test(`each field and its button stay in view when the keyboard ${mode}`, async ({
+    page,
+    stack,
+    sandbox,
+  }) => {
+    async function typeAbove(name, text, ...others) {
+      await field(page, name).fill(text);
+      const keyboard = await openKeyboard(page, mode);
+      await keyboard.expectAbove(field(page, name), ...others);
+      return keyboard;
+    }
+    const account = sandbox.accounts.twoFactor;
+    await turnOnOAuth(stack);
+    await page.goto('/');
+    await page.getByRole('tab', { name: 'API key' }).click();
+    await (await typeAbove('API key', 'HRKU-', button(page, 'Sign in'))).close();
+
+    await page.getByRole('tab', { name: 'Password' }).click();
+    let keyboard = await typeAbove('Email', account.email);
+    await page.keyboard.press('Enter');
+    await expect(field(page, 'Password')).toBeFocused();
+    await keyboard.expectAbove(field(page, 'Password'), button(page, 'Sign in'));
+    await page.keyboard.insertText(account.password);
+    await page.keyboard.press('Enter');
+    await keyboard.close();
+
+    keyboard = await typeAbove('Code', '1', button(page, 'Verify'));
+    await field(page, 'Code').fill(account.wrongCode());
+    await keyboard.expectAbove(page.getByText('4 tries left'), field(page, 'Code'), button(page, 'Verify'));
+    await button(page, 'Use a recovery code').click();
+    await keyboard.expectAbove(field(page, 'Recovery code'), button(page, 'Verify'));
+  });
+}

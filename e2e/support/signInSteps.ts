@@ -28,7 +28,7 @@ export async function signInThroughBrowser(page: Page, account: Account): Promis
 export async function signOut(page: Page): Promise<void> {
   await page.goto('/settings');
   await button(page, 'Sign out').click();
-  await button(page, 'Sign in').waitFor();
+  await page.getByRole('tab', { name: 'API key' }).waitFor();
 }
 
 /** What the secure store holds, decrypted as only the page's own scripts can, and as it lies on disk. */

@@ -249,6 +249,10 @@ test('neither the store nor the log holds a secret, a query or a user’s text',
   const client = await signIn();
   await client.get('/apps/storefront/releases?before=planted');
   await client.get('/planted?planted');
+  const updates = [{ name: 'planted_name', value: 'planted value' }];
+  expect((await client.patch('/apps/storefront/config-vars', { updates }, newKey())).status).toBe(204);
+  const { body } = await client.get('/apps/storefront/config-vars/value?name=planted_name');
+  expect(body).toEqual({ value: 'planted value' });
   const socket = await client.socket(`${ECHO}?q=planted`, { asBrowser: true });
   socket.send({ type: 'throw', text: 'planted\n    at planted' });
   expect((await socket.frame('end')).error).toEqual({
