@@ -156,6 +156,13 @@ describe('the signed-in devices', () => {
     expect([...api.signIns.tokens]).toEqual([api.signIns.newestToken]);
   });
 
+  test('are counted past the tenth', async () => {
+    const api = new InMemoryBackend();
+    for (let count = 0; count < 999; count++) api.signIns.begin({ apiKey: account.apiKey });
+    await renderApp({ api, path: '/settings' });
+    await screen.findByText('990 more, last used 3 h ago or earlier');
+  });
+
   test('are read again after a lost answer, which is not called a success', async () => {
     const api = await withLostPhone();
     api.scriptNext('signOutOtherDevices', (work) => work() ?? refuse('timeout', '', { outcome: 'unknown' }));

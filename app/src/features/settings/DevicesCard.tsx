@@ -13,6 +13,9 @@ import { formatAge, useNow } from '../../services/time';
 import { toastFailure, toastSuccess } from '../../services/toast';
 import { useOfflineLabel } from '../../session/store';
 
+/** A script that signs in on each run can leave hundreds of sessions, which would bury the button. */
+const MAX_ROWS = 10;
+
 const devicesRead = routeRead('listDevices');
 
 const signOutOthers =
@@ -32,6 +35,7 @@ export function DevicesCard(): ReactNode {
   const now = useNow();
   // The backend answers from its own store, so this read costs none of Heroku's rate limit.
   const read = useRead(devicesRead, undefined, { everyMs: POLL_MS, isUrgent: true });
+  const unlisted = read.value?.slice(MAX_ROWS) ?? [];
   const [isSigningOut, setSigningOut] = useState(false);
 
   async function askAndSignOut(): Promise<void> {
@@ -51,12 +55,15 @@ export function DevicesCard(): ReactNode {
   return (
     <Card title="Signed-in devices">
       {!read.value && <NothingLoaded read={read} subject="your devices" />}
-      {read.value?.map(({ name, lastUsedAt, current }, index) => (
+      {read.value?.slice(0, MAX_ROWS).map(({ name, lastUsedAt, current }, index) => (
         <Row key={index} spread accessible>
           <Text variant="label">{name}</Text>
           <Text color="muted">{current ? 'This device' : `Last used ${formatAge(lastUsedAt, now)}`}</Text>
         </Row>
       ))}
+      {unlisted[0] && (
+        <Text color="muted">{`${unlisted.length} more, last used ${formatAge(unlisted[0].lastUsedAt, now)} or earlier`}</Text>
+      )}
       {/* The button is always there, because a device of release 0.1 is not listed until it is next used. */}
       <Button
         label="Sign out other devices"
