@@ -7,9 +7,9 @@ export const MAX_CODE_TRIES = 5;
 /** How long a sign-in may wait for its code, or for Heroku's login page. */
 export const SIGN_IN_STEP_MS = 10 * 60_000;
 
-/** Where Heroku sends the browser: the OAuth client's registered address is the backend's, and this. */
+/** Heroku sends the browser to this path on the backend. It is the OAuth client's registered callback. */
 export const BROWSER_CALLBACK_PATH = '/session/browser/callback';
-/** Where the backend then sends it, with `?ticket=` or `?error=`: this path of the web app, or the phone app's link. */
+/** The backend then sends the browser to this path of the web app, or to the link, with `?ticket=` or `?error=`. */
 export const BROWSER_RETURN_PATH = '/sign-in';
 export const BROWSER_RETURN_LINK = `heroku-management:/${BROWSER_RETURN_PATH}`;
 
@@ -100,7 +100,7 @@ export type Session = z.infer<typeof Session>;
 export const SignedInDevice = z.object({
   /** Such as "Safari on iPhone". */
   name: z.string(),
-  /** Up to a minute early. */
+  /** This can be up to a minute before the real last use. */
   lastUsedAt: z.string(),
   /** Whether this is the device that asks. */
   current: z.boolean(),

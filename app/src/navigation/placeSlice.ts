@@ -10,7 +10,7 @@ export const placeSlice = createSlice({
     screenShown(state, { payload: path }: PayloadAction<string>) {
       state.path = path;
     },
-    /** For links that arrive before the shell is there to follow them. */
+    /** Keeps a link that arrives before the signed-in screens are there to follow it. */
     linkOpened(state, { payload: path }: PayloadAction<string>) {
       if (placeAt(path)) state.path = path;
     },

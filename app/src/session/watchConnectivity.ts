@@ -9,8 +9,8 @@ import { reachChanged, type Reach } from './connectivitySlice';
 const RETRY_MS = 3000;
 
 /**
- * Keeps `connectivity.reach` true to life. NetInfo and failed calls only raise a doubt: the backend's
- * own answer settles it, so a false "offline" never blocks an action. Returns the way to stop.
+ * Keeps `connectivity.reach` up to date. NetInfo and failed calls only start a probe of the backend, whose answer
+ * decides, so a false "offline" never blocks an action. Returns a function that stops watching.
  */
 export function watchConnectivity(store: DeviceStore, backends: Backends): () => void {
   let hasNetwork = true;

@@ -13,7 +13,7 @@ const passwordRefusals = {
 
 export interface AccountSpec {
   email: string;
-  /** Random unless told, as is `apiKey`. */
+  /** This and `apiKey` are random unless they are given. */
   password?: string;
   apiKey?: string;
   twoFactor?: boolean;
@@ -26,9 +26,9 @@ export interface Account extends AccountSpec {
   id: string;
   password: string;
   apiKey: string;
-  /** Those not yet used. */
+  /** The recovery codes that have not been used yet. */
   recoveryCodes: string[];
-  /** For an authenticator app. */
+  /** An authenticator app can be set up with this. */
   totpUri: string;
   currentCode: () => string;
   /** Six digits that are not accepted now, nor in the next minutes. */

@@ -49,7 +49,7 @@ export function identityRoutes(host: FastifyInstance, accounts: Accounts, oauth:
     },
   );
 
-  // Not Heroku's: it stands in for the user's authenticator app. The password is still needed.
+  // Heroku has no such route. It stands in for the user's authenticator app. The password is still needed.
   host.get<{ Params: { email: string } }>('/code/:email', ({ params }, reply) => {
     const account = accounts.find(params.email) ?? fail(notFound('account'));
     return reply.headers({ refresh: '5', 'cache-control': 'no-store' }).send(`${account.currentCode()}\n`);

@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 
-/** Where Heroku does not document which scope a call takes. The defaults are the stricter choices. */
+/** Heroku does not document which scope these calls take. The defaults are the stricter choices. */
 export interface ScopeSettings {
   readCoversReleases: boolean;
   readCoversLogs: boolean;

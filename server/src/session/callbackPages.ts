@@ -1,6 +1,6 @@
 import { BROWSER_RETURN_LINK, BROWSER_RETURN_PATH } from '@heroku-management/contract';
 
-/** For a browser that comes back from Heroku without a `state` that says which app began the sign-in. */
+/** This page is for a browser that comes back from Heroku without a `state` that says which app began the sign-in. */
 const page = (title: string, text: string, query = ''): string => `<!DOCTYPE html>
 <html lang="en">
 <meta charset="utf-8">

@@ -8,7 +8,7 @@ const Ending = z.object({ sessionId: z.string(), reason: z.enum(['signed_out', '
 export type EndReason = z.infer<typeof Ending>['reason'];
 export type EndListener = (reason: EndReason) => void | Promise<void>;
 
-/** Longer than any request that began before its session ended. */
+/** An ending is remembered for longer than any request that began before it can run. */
 const REMEMBER_MS = 60_000;
 
 /** Tells whatever holds a session open, such as a socket or a console, that the session has ended. */
@@ -20,7 +20,10 @@ export class SessionEndings {
 
   constructor(services: Services) {
     this.#services = services;
-    this.#checks = setInterval(() => void this.#checkHeld(), services.tuning.sessionCheckMs).unref();
+    this.#checks = setInterval(
+      () => void this.#checkListenedSessions(),
+      services.tuning.sessionCheckMs,
+    ).unref();
     services.store.onBroadcast(async (message) => {
       const ending = Ending.safeParse(parseJson(message)).data;
       if (ending) await this.#endHere(ending.sessionId, ending.reason);
@@ -31,7 +34,7 @@ export class SessionEndings {
     clearInterval(this.#checks);
   }
 
-  /** Known on every instance as soon as the ending is announced, while the record may still be in the store. */
+  /** Every instance knows this as soon as the ending is announced, although the record may still be in the store. */
   hasEnded(sessionId: string): boolean {
     return this.#recent.has(sessionId);
   }
@@ -40,7 +43,7 @@ export class SessionEndings {
     const listeners = this.#listeners.get(sessionId) ?? new Set();
     this.#listeners.set(sessionId, listeners.add(listener));
     const reason = this.#recent.get(sessionId);
-    if (reason) queueMicrotask(() => void this.#tell(sessionId, reason));
+    if (reason) queueMicrotask(() => void this.#callListeners(sessionId, reason));
 
     return () => {
       listeners.delete(listener);
@@ -61,7 +64,7 @@ export class SessionEndings {
   }
 
   /** Catches an ending whose broadcast was missed, and counts an open socket as use. A store fault ends nothing. */
-  async #checkHeld(): Promise<void> {
+  async #checkListenedSessions(): Promise<void> {
     const { store, tuning } = this.#services;
     for (const sessionId of [...this.#listeners.keys()]) {
       const record = await store.renew(sessionId, tuning.sessionIdleMs).catch(() => 'unknown');
@@ -73,10 +76,10 @@ export class SessionEndings {
     if (this.#recent.has(sessionId)) return;
     this.#recent.set(sessionId, reason);
     setTimeout(() => this.#recent.delete(sessionId), REMEMBER_MS).unref();
-    await this.#tell(sessionId, reason);
+    await this.#callListeners(sessionId, reason);
   }
 
-  async #tell(sessionId: string, reason: EndReason): Promise<void> {
+  async #callListeners(sessionId: string, reason: EndReason): Promise<void> {
     const { log, tuning } = this.#services;
     const listeners = [...(this.#listeners.get(sessionId) ?? [])];
     this.#listeners.delete(sessionId);

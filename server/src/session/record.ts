@@ -5,7 +5,7 @@ import { SealedRecord, type RecordKind } from '../store/sealed.ts';
 import type { Store } from '../store/store.ts';
 
 const StoredSession = Grant.extend({
-  /** Lets no request in, while consoles are stopped and the grant is revoked, which may take a refresh. */
+  /** Once this is set, no request is let in. The record stays because stopping its consoles may need a refresh. */
   signedOutAt: z.number().optional(),
 });
 export type StoredSession = z.infer<typeof StoredSession>;
@@ -15,6 +15,6 @@ const sessionKind: RecordKind<StoredSession> = { name: 'session', schema: Stored
 
 export const sha256 = (text: string): string => hash('sha256', text);
 
-/** Sealed under the token's hash, so that a device that has forgotten the token can still end the session. */
+/** The record is sealed under the token's hash, so a device that has forgotten the token can still end it. */
 export const sessionRecord = (store: Store, tokenHash: string): SessionRecord =>
   new SealedRecord(store, sessionKind, tokenHash);

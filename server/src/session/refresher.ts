@@ -11,7 +11,7 @@ const SAVE_RETRY_MS = 500;
 
 interface Refresh {
   answer: Promise<Grant | undefined>;
-  /** Outlasts the answer while the new token waits for the store to come back. */
+  /** This settles later than `answer` when the store is down, because the new token must still be saved. */
   finished: Promise<void>;
 }
 

@@ -17,7 +17,7 @@ const BEARER = 'Bearer ';
 
 /** A session as a request sees it. A stream or a console may keep it for as long as it runs. */
 export interface ActiveSession {
-  /** The same for every request of the session, and no secret. */
+  /** This is the same for every request of the session, and is not a secret. */
   id: string;
   account: Account;
   /** Gives each call its own deadline. Heroku's `401 unauthorized` ends the session, unless a refresh mends it. */
@@ -189,7 +189,7 @@ export class Sessions {
     return noted;
   }
 
-  /** A repeat must not revoke while the first still stops consoles, but does finish what a crash cut short. */
+  /** A second sign-out does nothing while the first is stopping consoles. Later, it finishes what a crash cut short. */
   async #signOut(record: SessionRecord): Promise<void> {
     const workMs = 2 * this.#services.tuning.hooksMs;
     let isUnderWay = false;

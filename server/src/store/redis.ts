@@ -35,7 +35,7 @@ function describeFailure({ message }: Error): string {
 }
 
 async function connect(url: string, log: Log, verifiesCertificate: boolean): Promise<Redis> {
-  // Loaded here, since most backends use SQLite and need not pay for it at each start.
+  // The library is loaded only here, since most backends use SQLite and need not pay for it at each start.
   const { Redis } = await import('ioredis');
   const redis = new Redis(url, {
     lazyConnect: true,

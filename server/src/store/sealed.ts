@@ -25,7 +25,7 @@ export interface RecordKind<T> {
  * derived from the secret, which is never stored. A record that does not open counts as absent.
  */
 export class SealedRecord<T> {
-  /** Where it is in the store. Tells nothing of the secret. */
+  /** The record's key in the store. The secret cannot be worked out from it. */
   readonly id: string;
   readonly #key: Buffer;
   readonly #store: Store;
@@ -65,7 +65,7 @@ export class SealedRecord<T> {
     }
   }
 
-  /** Like `update`, but creates the record where there is none, and gives it a new life of `ttlMs`. */
+  /** Like `update`, but creates the record where there is none, and makes it expire `ttlMs` from now. */
   async upsert(change: (current: T | undefined) => T, ttlMs: number): Promise<T> {
     for (;;) {
       const sealed = await this.#store.renew(this.id, ttlMs);

@@ -2,14 +2,14 @@ import { ApiError } from '../errors.ts';
 
 export interface Counter {
   count: number;
-  /** What is left of the counter's life. */
+  /** The time until the counter expires. */
   ttlMs: number;
 }
 
 /** All that the backend remembers. Every key expires, and every method is atomic, also between instances. */
 export interface Store {
   get(key: string): Promise<string | undefined>;
-  /** Reads a key and gives it a new life of `ttlMs`. */
+  /** Reads a key and makes it expire `ttlMs` from now. */
   renew(key: string, ttlMs: number): Promise<string | undefined>;
   /** Reads a key and deletes it, so that only one caller gets its value. */
   take(key: string): Promise<string | undefined>;

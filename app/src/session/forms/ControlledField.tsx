@@ -33,7 +33,7 @@ export function ControlledField<Values extends FieldValues>({
   );
 }
 
-/** Hides what is typed until asked, since a long secret is easy to mistype on glass. */
+/** Hides what is typed until asked, since a long secret is easy to mistype on a touch screen. */
 export function SecretField<Values extends FieldValues>(props: ControlledFieldProps<Values>): ReactNode {
   const [shown, setShown] = useState(false);
   return (

@@ -18,9 +18,9 @@ export const Grant = z.object({
   account: Account,
   accessToken: z.string(),
   expiresAt: z.string().nullable(),
-  /** Only where the backend made the authorization, and so may revoke it. */
+  /** This is set only where the backend made the authorization, and so may revoke it. */
   authorizationId: z.string().optional(),
-  /** Only from the browser flow, whose access tokens last eight hours. */
+  /** Only the browser flow gives this, because its access tokens last eight hours. */
   refreshToken: z.string().optional(),
 });
 export type Grant = z.infer<typeof Grant>;

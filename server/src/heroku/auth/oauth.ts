@@ -27,7 +27,7 @@ const tokenCall = (secret: string, fields: object): HerokuCall => ({
   harmless: true,
 });
 
-/** A refusal that asking again cannot change. */
+/** Says whether asking again would get the same refusal. */
 const isFinal = (error: unknown): boolean =>
   error instanceof HerokuRefusal && error.detail.kind !== 'rate_limited' && error.id !== 'suspended';
 
@@ -64,7 +64,7 @@ export async function authorizeCode(
   return { ...tokens, account, expiresAt: null };
 }
 
-/** Undefined where Heroku will give no further token. A passing fault is thrown. */
+/** Gives undefined when Heroku will issue no further token. A passing fault is thrown. */
 export async function refreshTokens(
   transport: HerokuTransport,
   secret: string,
