@@ -3,6 +3,8 @@
 export interface TerminalSize {
   cols: number;
   rows: number;
+  /** The type size that the columns were counted for. Another client of the backend may not have given one. */
+  fontSize?: number | undefined;
 }
 
 export interface TerminalLook {
@@ -25,8 +27,7 @@ export interface TerminalModes {
 
 export type ToPage =
   | { type: 'look'; look: TerminalLook }
-  /** `fontSize` is the type size that the columns were counted for, where this device knows it. */
-  | { type: 'open'; size: TerminalSize; fontSize?: number }
+  | { type: 'open'; size: TerminalSize }
   /** With `replay`, the terminal does not answer the queries in `data`. */
   | { type: 'write'; data: string; offset?: number; replay: boolean }
   | { type: 'follow' }

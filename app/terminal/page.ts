@@ -63,7 +63,8 @@ function fit(): void {
   const width = scroller.clientWidth - 2 * PADDING;
   if (chosenFontSize === undefined || width <= 0) return;
   longestSide = Math.max(longestSide, scroller.clientWidth, scroller.clientHeight);
-  post({ type: 'measured', size: sizeFor({ width, longestSide }, cellAt(chosenFontSize)) });
+  const size = sizeFor({ width, longestSide }, cellAt(chosenFontSize));
+  post({ type: 'measured', size: { ...size, fontSize: chosenFontSize } });
 
   const fontSize = Math.floor(chosenFontSize * scaleToFit(width, openedWidth) * 10) / 10;
   terminal.options.fontSize = fontSize;
@@ -91,7 +92,7 @@ function write(data: string, replay: boolean, written?: () => void): void {
   terminal.write(data, written);
 }
 
-function open({ cols, rows }: TerminalSize, fontSize: number | undefined): void {
+function open({ cols, rows, fontSize }: TerminalSize): void {
   write(RESET, true, () => {
     terminal.options.scrollback = Math.floor(SCROLLBACK_CELLS / cols);
     terminal.resize(cols, rows);
@@ -119,7 +120,7 @@ function handle(message: ToPage): void {
     case 'look':
       return applyLook(message.look);
     case 'open':
-      return open(message.size, message.fontSize);
+      return open(message.size);
     case 'write': {
       const { data, replay, offset } = message;
       return write(data, replay, () => offset !== undefined && post({ type: 'drawn', offset }));

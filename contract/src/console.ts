@@ -16,6 +16,8 @@ export type DetachedRunRequest = z.infer<typeof DetachedRunRequest>;
 export const ConsoleRequest = DetachedRunRequest.extend({
   cols: z.int().min(1).max(1000),
   rows: z.int().min(1).max(1000),
+  /** The type size that the columns were counted for. The backend only hands it to later views. */
+  fontSize: z.number().min(1).max(100).optional(),
   /** Whether the backend may put a temporary SSH key on the account. `false` is refused wherever one may be needed. */
   allowSshKey: z.boolean().optional(),
 });
@@ -49,6 +51,7 @@ export const ConsoleSession = z.object({
   /** Heroku fixes the terminal's size when the dyno starts, so every later view must keep it. */
   cols: z.int(),
   rows: z.int(),
+  fontSize: z.number().optional(),
   /** When the dyno's time limit ends it. */
   expiresAt: z.string(),
   /** A command is running, or the backend cannot tell that none is. */
@@ -74,6 +77,15 @@ export const CONSOLE_SOCKET_PATH = '/apps/:id/console/:consoleId';
 /** What a program prints to ask the terminal where its cursor is. */
 export const CURSOR_QUERY = '\x1b[6n';
 
+/** Only Return and Ctrl-C are sure to leave the program's line empty. */
+export const leavesLineInUse = (keys: string): boolean => !['\r', '\n', '\x03'].includes(keys.slice(-1));
+
+/** Whether a command is known to show a prompt before it does anything else. */
+export const isInteractiveCommand = (command: string): boolean =>
+  /(^|[\s/])((irb|pry|psql)(\s(?!.*(-[cef]\b|[<|;&])).*)?|rails (c|console|db|dbconsole)(\s+-[^<|;&]*)?|console|bash|sh|node|python3?)$/.test(
+    command,
+  );
+
 export const ConsoleQuery = z.object({ from: z.coerce.number().int().min(0).default(0) });
 
 /** What a console socket sends, besides the ping and end frames of every socket. */
@@ -86,6 +98,8 @@ export const ConsoleFrame = z.discriminatedUnion('type', [
     awaitsCursor: z.boolean().optional(),
     /** The `id` of the last input that was passed to the dyno, over any socket. */
     lastInput: z.string().optional(),
+    /** The program's line may hold text that was typed or recalled, which any further input would join. */
+    lineInUse: z.boolean().optional(),
   }),
   z.object({ type: z.literal('activity'), busy: z.boolean() }),
   z.object({ type: z.literal('output'), data: z.string(), offset: z.int() }),

@@ -10,6 +10,8 @@ export class ConsolePage {
   readonly page: Page;
   readonly sandbox: Sandbox;
   readonly input: Locator;
+  /** The field of the script preview. */
+  readonly script: Locator;
   readonly frame: FrameLocator;
   /** The rows that xterm.js has drawn. */
   readonly screen: Locator;
@@ -19,6 +21,7 @@ export class ConsolePage {
     this.page = page;
     this.sandbox = sandbox;
     this.input = page.getByRole('textbox', { name: 'Console input' });
+    this.script = page.getByRole('textbox', { name: 'Script' });
     this.frame = page.frameLocator('iframe[title=Terminal]');
     this.screen = this.frame.locator('.xterm-rows');
     this.scroller = this.frame.locator('#scroller');
@@ -39,9 +42,9 @@ export class ConsolePage {
     return (await this.frame.locator('#text').textContent()) ?? '';
   }
 
-  async request(command: string): Promise<void> {
+  async request(command: string, startButton = 'Start console'): Promise<void> {
     await this.page.getByRole('textbox', { name: 'Command' }).fill(command);
-    await button(this.page, 'Start console').click();
+    await button(this.page, startButton).click();
     await answerSheet(this.page, 'Start');
   }
 

@@ -52,6 +52,27 @@ onBothIrbs(
   },
 );
 
+test('a line that is sent into a dead link is shown, and can be taken back and sent once', async ({
+  page,
+  terminal,
+  link,
+}) => {
+  await terminal.start();
+  link.blackhole();
+  await terminal.send('6 * 7');
+  await expect(page.getByRole('alert')).toContainText(/Not confirmed.*6 \* 7/);
+  link.restore();
+  link.cut();
+  await terminal.tap('Reattach');
+  await expect(page.getByRole('alert')).toContainText('Never reached the dyno');
+  await terminal.tap('Take back');
+  await expect(terminal.input).toHaveValue('6 * 7');
+  await terminal.tap('Send');
+  await terminal.expectPrompt('=> 42');
+  expect(terminal.typed()).toBe('6 * 7\r');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
 test('on a link so slow that irb stops waiting for the cursor, the late answer spoils no line', async ({
   terminal,
   link,

@@ -123,7 +123,7 @@ onBothIrbs(
     const method = ['def total_of(total = "a\tb".size)', ...steps, '\ttotal', 'end'].join('\n');
 
     await terminal.paste(`${method}\n`);
-    await answerSheet(page, 'Run');
+    await terminal.tap('Run');
     await terminal.expectPrompt('=> :total_of');
     const shown = isOld ? method.replaceAll('\t', '  ') : method;
     const lines = shown.replaceAll('\n', '\r');
@@ -131,11 +131,9 @@ onBothIrbs(
     await terminal.run('total_of', `=> ${378 + (isOld ? 4 : 3)}`);
 
     await terminal.paste(method);
-    expect(await page.getByRole('group', { name: 'Pasted text' }).textContent()).toBe(shown);
-    await expect(
-      button(page.getByRole('dialog', { name: 'Run 30 lines on storefront?' }), 'Run'),
-    ).toBeEnabled();
-    await answerSheet(page, 'Cancel');
+    await expect(terminal.script).toHaveValue(shown);
+    await expect(page.getByRole('heading', { name: 'Run 30 lines on storefront?' })).toBeVisible();
+    await terminal.tap('Cancel');
     await expect(terminal.input).toHaveValue('');
 
     const ids = Array.from({ length: 850 }, (_, index) => 1000 + index);
@@ -145,3 +143,30 @@ onBothIrbs(
     expect(terminal.typed().match(/def total_of/g)).toHaveLength(1);
   },
 );
+
+test('a paste is edited and saved, opens in the preview later, and is never joined to a recalled line', async ({
+  page,
+  terminal,
+}) => {
+  await terminal.start();
+  await terminal.paste('total = 4\ntotal + ');
+  await terminal.script.press('Control+End');
+  for (const character of '“ab”.size') await page.keyboard.insertText(character);
+  await terminal.tap('Back');
+  await answerSheet(page, 'Cancel');
+  await terminal.tap('Save script');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Month end');
+  await answerSheet(page, 'Save');
+  await terminal.tap('Run');
+  await terminal.expectPrompt('=> 6');
+
+  // After the reload, only the backend knows that Up has put text on the line.
+  await terminal.tap('Up');
+  await expect.poll(() => terminal.typed()).toContain('\x1b[A');
+  await page.reload();
+  await terminal.tap('Console options', 'Month end 2 lines');
+  await expect(terminal.script).toHaveValue('total = 4\ntotal + "ab".size');
+  await terminal.script.fill('total = 40\ntotal + 2');
+  await terminal.tap('Clear the line', 'Run');
+  await terminal.expectPrompt('=> 42');
+});

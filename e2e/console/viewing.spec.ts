@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import type { Page } from '@playwright/test';
-import { button, expect, expectAccessible, sizes, test, type ConsolePage } from './consolePage.ts';
+import type { Locator, Page } from '@playwright/test';
+import { keyboardModes, openKeyboard } from '../support/keyboard.ts';
+import { button, expect, expectAccessible, sizes, test, toast, type ConsolePage } from './consolePage.ts';
 
 const rows = (from: number, to: number): string =>
   Array.from({ length: to - from }, (_, index) => `row ${from + index} of the report\r\n`).join('');
@@ -128,6 +129,12 @@ test.describe('with scripted dynos', () => {
     await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(`${long}\nsecond`);
 
     expect(await sharedText(terminal)).toBe(`irb(main):001>\n${long}\nsecond\n`);
+
+    await terminal.tap('Console options', 'Copy all');
+    await expect(toast(page)).toContainText('Copied');
+    const [note, key] = [await toast(page).boundingBox(), await button(page, 'Ctrl-C').boundingBox()];
+    expect(note!.y + note!.height).toBeLessThan(key!.y);
+    expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(/^irb[^]*second\n$/);
   });
 
   test('output stays text: it runs nothing, opens nothing, loads nothing and leaves the clipboard alone', async ({
@@ -157,26 +164,56 @@ test.describe('with scripted dynos', () => {
     expect([requests, context.pages().length, terminal.dyno.input]).toEqual([[], 1, '']);
   });
 
-  test('the input line and the app’s name stay in view above a keyboard, in both orientations', async ({
-    page,
-    terminal,
-  }) => {
-    await terminal.start();
-    for (const [size, keyboard] of [
-      [sizes.phone, 336],
-      [sizes.phoneLandscape, 210],
-    ] as const) {
-      await page.setViewportSize(size);
-      const left = size.height - keyboard;
-      await page.evaluate((value) => {
-        Object.defineProperty(visualViewport, 'height', { value, configurable: true });
-        visualViewport!.dispatchEvent(new Event('resize'));
-      }, left);
-      const foot = async () => (({ y, height }) => y + height)((await terminal.input.boundingBox())!);
-      await expect.poll(foot).toBeLessThanOrEqual(left);
+  for (const mode of keyboardModes) {
+    test(`every field and its buttons stay in view where the keyboard ${mode}`, async ({
+      page,
+      terminal,
+    }) => {
+      async function typeIn(field: Locator, buttons: string[], heightLeft?: number) {
+        await field.focus();
+        const keyboard = await openKeyboard(page, mode, heightLeft);
+        await keyboard.expectAbove(field, ...buttons.map((name) => button(page, name)));
+        return keyboard;
+      }
+      const heightOf = async (element: Locator) => (await element.boundingBox())!.height;
+
+      await (await typeIn(page.getByRole('textbox', { name: 'Command' }), ['Start console'])).close();
+      await terminal.start();
+      const keyboard = await typeIn(terminal.input, ['Back', 'End console', 'Ctrl-C', '.', 'Send']);
+      expect((await terminal.input.boundingBox())!.width).toBeGreaterThan(280);
+      expect(await heightOf(terminal.scroller)).toBeGreaterThan(170);
+
+      // Safari lacks `field-sizing` before 26.2.
+      await terminal.input.evaluate((field) => field.style.setProperty('field-sizing', 'fixed', 'important'));
+      await terminal.input.fill('Order.where(state: "pending").count');
+      await expect.poll(() => heightOf(terminal.input)).toBe(66);
+      await terminal.tap('Ctrl-C');
+      await expect.poll(() => heightOf(terminal.input)).toBe(44);
+
+      await terminal.paste('1\n2');
+      await terminal.script.focus();
+      await keyboard.expectAbove(terminal.script, button(page, 'Run'));
+      await keyboard.close();
+      await terminal.tap('Save script');
+      await (await typeIn(page.getByRole('textbox', { name: 'Name' }), ['Save'])).close();
+      await terminal.tap('Close', 'Cancel');
+
+      await page.setViewportSize(sizes.phoneLandscape);
+      await typeIn(terminal.input, ['Ctrl-C'], 220);
       await expect(page.getByRole('heading', { name: 'storefront', level: 1 })).toBeInViewport();
-      expect((await terminal.scroller.boundingBox())!.height).toBeGreaterThan(120);
-    }
+      expect(await heightOf(terminal.scroller)).toBeGreaterThan(120);
+    });
+  }
+
+  test('the type has the same size after a resume as before it', async ({ page, terminal }) => {
+    const typeSize = () => terminal.screen.evaluate((element) => getComputedStyle(element).fontSize);
+    await terminal.start();
+    const larger = `${parseFloat(await typeSize()) + 2}px`;
+    await terminal.tap('Console options', 'Larger type', 'Larger type', 'Close');
+    await expect.poll(typeSize).toBe(larger);
+    await page.reload();
+    await terminal.expectPrompt();
+    expect(await typeSize()).toBe(larger);
   });
 
   test('every state is accessible in both themes', async ({ page, sandbox, terminal, link }) => {
@@ -192,7 +229,11 @@ test.describe('with scripted dynos', () => {
     await terminal.expectStatus('Closed');
     await expectAccessible(page);
     await terminal.paste('1\n2');
-    await expect(button(page, 'Run')).toBeEnabled();
+    await expect(button(page, 'Run, Not connected')).toBeVisible();
+    await expectAccessible(page);
+    await terminal.tap('Cancel', 'End console');
+    await terminal.answerEnd('End session');
+    await expect(button(page, 'Dismiss')).toBeEnabled();
     await expectAccessible(page);
   });
 });

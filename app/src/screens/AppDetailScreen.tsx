@@ -20,7 +20,7 @@ import { useLayout } from '../theme';
 const NARROWEST_COLUMN = 360;
 
 export function AppDetailScreen(): ReactNode {
-  const { id, name, open } = useOpenApp();
+  const { id, name } = useOpenApp();
   const read = useDetail(id);
   const detail = read.value;
   const app = useAccountSelector((state) => selectApp(state, (each) => each.id === id));
@@ -49,7 +49,7 @@ export function AppDetailScreen(): ReactNode {
             <>
               <TitleCard app={app} health={health} />
               <AppActions dynos={detail?.dynos ?? []} />
-              <OpenConsoleNotice appName={name} onOpen={() => open('Console')} />
+              <OpenConsoleNotice />
               <MaintenanceCard app={app} />
             </>
             {detail ? (

@@ -1,6 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, Platform, StyleSheet, TextInput } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { AppState, Keyboard, Platform, TextInput } from 'react-native';
+import { InMemoryBackend } from '../../testing/inMemoryBackend';
+import { account, refuse } from '../../testing/inMemoryData';
 import { press, renderApp } from '../../testing/renderApp';
 import { asyncStorageText, enterKey } from '../../testing/signInHelpers';
 import { goTo, shellNavigation } from '../navigation/goTo';
@@ -133,15 +135,21 @@ test('a Backspace deletes remote text only when the field was empty before it', 
 });
 
 test.each([
-  ['android', 'gets\r\r'],
-  ['ios', 'gets\r\r\r'],
-])('only Android reports a hardware Return again as it comes up (%s)', async (system, sent) => {
-  const { typed } = await openConsole();
-  await edit('gets');
-  jest.replaceProperty(Platform, 'OS', system);
-  for (const timeStamp of [1000, 1090, 2000]) await submit(timeStamp);
-  expect(typed()).toBe(sent);
-});
+  ['android', 0, 'gets\r\r'],
+  ['android', 48, 'gets\r\r'],
+  ['android', 300, 'gets\r\r\r'],
+  ['ios', 0, 'gets\r\r\r\r'],
+])(
+  'only a Return that Android reports twice is dropped (%s, keyboard %d high)',
+  async (system, height, sent) => {
+    jest.spyOn(Keyboard, 'metrics').mockReturnValue(height ? { height } : undefined);
+    const { typed } = await openConsole();
+    await edit('gets');
+    jest.replaceProperty(Platform, 'OS', system);
+    for (const timeStamp of [1000, 1010, 1200, 2000]) await submit(timeStamp);
+    expect(typed()).toBe(sent);
+  },
+);
 
 test('no dyno starts for a screen that was left while its cost notice showed', async () => {
   const { api } = await renderApp({ path: '/app/shop/console' });
@@ -161,7 +169,7 @@ test('the cost notice comes again after each sign-in, also of the same account',
   api.failNext('listApps', 'session_expired');
   await act(() => api.client.listApps().catch(() => {}));
   await enterKey();
-  await screen.findByRole('button', { name: 'Start console' });
+  await press('New console');
   await loadPage();
   await press('Start console');
   await screen.findByText('A console may cost money');
@@ -210,17 +218,121 @@ test('only the background lets go of the socket, and coming back takes it up aga
   expect(drawn()).toBe('irb> ');
 });
 
-test('the screen ends above the keyboard, and going back asks first', async () => {
-  useKeyboardState.mockImplementation((select) => select({ isVisible: true, height: 336 }));
+test('going back asks first', async () => {
   const { api } = await openConsole();
-  const paddings = [];
-  for (let view = field(); view; view = view.parent)
-    paddings.push(StyleSheet.flatten(view.props.style)?.paddingBottom);
-  expect(paddings).toContain(336);
-
   // The hardware button and the swipe both end in this action.
   await act(async () => shellNavigation.goBack());
   await press('End session');
   await waitFor(() => expect(shellNavigation.getCurrentRoute().name).toBe('AppDetail'));
-  expect(await api.client.listConsoles()).toEqual([]);
+  expect(screen.queryByText(/A console/)).toBeNull();
+  expect(await api.client.listAppConsoles({ app: 'shop' })).toEqual([]);
+});
+
+async function startWith(command, button, prepare) {
+  const { api, view } = await renderApp({ path: '/app/shop/console' });
+  await fireEvent.changeText(await screen.findByLabelText('Command'), command);
+  await loadPage();
+  prepare(api);
+  await press(button);
+  await press('Start');
+  return { api, view };
+}
+
+describe('a start whose answer is lost', () => {
+  const loseAnswer = (work) => (work(), refuse('unreachable', '', { outcome: 'unknown' }));
+  const loseRequest = () => loseAnswer(() => {});
+
+  test('blocks a second start until the backend has said that nothing ran', async () => {
+    let answer;
+    await startWith('rake backfill', 'Start console', (api) => {
+      api.scriptNext('startConsole', loseRequest);
+      answer = api.holdNext('settleStart');
+    });
+    await screen.findByText('The command may have started');
+    expect(screen.getByRole('button', { name: /^Start console/ })).toBeDisabled();
+    expect(screen.getByRole('button', { name: /^Run detached/ })).toBeDisabled();
+    await act(async () => answer());
+    await screen.findByText('Nothing ran, so it is safe to try again.');
+    expect(screen.getByRole('button', { name: 'Start console' })).toBeEnabled();
+  });
+
+  test('is stopped once it is found, if the user had cancelled it', async () => {
+    const { promise: held, resolve: release } = Promise.withResolvers();
+    const { api } = await startWith('rake backfill', 'Start console', (backend) =>
+      backend.scriptNext('startConsole', (work) => held.then(() => loseAnswer(work))),
+    );
+    await press('Cancel');
+    await act(async () => release());
+    await waitFor(() => expect(api.calls).toContain('stopConsole'));
+    expect(await api.client.listConsoles()).toEqual([]);
+  });
+
+  test('is still looked for after the app was closed, and a detached run then opens its log', async () => {
+    const { api, view } = await startWith('rake backfill', 'Run detached', (backend) => {
+      backend.scriptNext('runDetached', loseAnswer);
+      backend.holdNext('settleStart');
+    });
+    await screen.findByText('The command may have started');
+    await view.unmount();
+
+    await renderApp({ api, path: '/app/shop' });
+    await screen.findByText('A command may have started');
+    await press('Check');
+    await waitFor(() => expect(shellNavigation.getCurrentRoute().name).toBe('Logs'));
+    expect(api.calls.filter((call) => call === 'runDetached')).toHaveLength(1);
+  });
+
+  test('is not called safe to repeat on the word of a later session, which cannot know of it', async () => {
+    await startWith('rake backfill', 'Run detached', (api) => {
+      api.scriptNext('runDetached', loseRequest);
+      api.failNext('settleStart', 'session_expired');
+    });
+    await enterKey();
+    await screen.findByText(/The backend could not find out/);
+  });
+});
+
+test('stored commands lose their values, and one with a missing value or a prompt is not run blindly', async () => {
+  const api = new InMemoryBackend();
+  const data = ['TOKEN=planted rake x', 'TOKEN=planted2 rake x'].map((command) => ({
+    appId: api.apps.find('shop').id,
+    command,
+    lastUsedAt: '2026-03-14T03:07:01Z',
+  }));
+  const owner = `${account.email} https://backend.example.com`;
+  await AsyncStorage.setItem('recentCommands', JSON.stringify({ version: 1, value: { owner, data } }));
+  await renderApp({ api, path: '/app/shop/console' });
+  await screen.findByLabelText('Command');
+  await loadPage();
+  expect(await asyncStorageText()).not.toContain('planted');
+
+  await press('Run detached');
+  await screen.findByText(/waits for input/);
+  await press(/^TOKEN=… rake x/);
+  await press('Start console');
+  await screen.findByText(/^Enter the value of TOKEN/);
+});
+
+test('a script that cannot be stored says so, and signing out says that it deletes one that was', async () => {
+  await renderApp({ path: '/app/shop/console' });
+  await press('Console options');
+  await press('New script');
+  await fireEvent.changeText(await screen.findByLabelText('Script'), 'Invoice.close_month');
+  await press('Save script');
+  await press('Save');
+  await screen.findByText('Enter a name');
+  await fireEvent.changeText(screen.getByLabelText('Name'), ' Month  end ');
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('full'));
+  await press('Save');
+  await screen.findByText(/could not store/);
+  await press('Save');
+  await screen.findByText('Month end');
+  expect(await asyncStorageText()).toContain('close_month');
+
+  await press('Cancel');
+  await act(async () => goTo({ name: 'Settings' }));
+  await press('Sign out');
+  await screen.findByText('Signing out deletes the 1 script saved on this device.');
+  await press('Sign out');
+  await waitFor(async () => expect(await asyncStorageText()).not.toContain('close_month'));
 });

@@ -1,82 +1,103 @@
+import type { DetachedRunRequest } from '@heroku-management/contract';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useKeyboardHeight } from '../components/useKeyboardHeight';
-import { BootProgress } from '../features/console/start/BootProgress';
+import { useKeyboard } from '../components/AboveKeyboard';
 import { ClosedBanner } from '../features/console/ClosedBanner';
 import { ConsoleHeader } from '../features/console/ConsoleHeader';
-import { mayHaveDyno } from '../features/console/consoleState';
-import { EndSession, endSession } from '../features/console/EndSession';
+import { mayHaveDyno, type ConsoleState } from '../features/console/consoleState';
+import { EndSession } from '../features/console/EndSession';
 import { InputBar } from '../features/console/input/InputBar';
-import { useObserved } from '../services/Observable';
+import { UnconfirmedLines } from '../features/console/input/UnconfirmedLines';
 import { OptionsSheet } from '../features/console/OptionsSheet';
+import { ScriptPreview, type Draft } from '../features/console/scripts/ScriptPreview';
+import { BootProgress } from '../features/console/start/BootProgress';
 import { StartForm } from '../features/console/start/StartForm';
-import { bootStage } from '../features/console/statusWords';
+import { useStart } from '../features/console/start/useStart';
 import { TerminalPane } from '../features/console/terminal/TerminalPane';
-import { TimeLimitWarning } from '../features/console/TimeLimitWarning';
 import { useConsole } from '../features/console/useConsole';
-import type { ScreenProps } from '../navigation/routes';
+import { useObserved } from '../services/Observable';
 import { useLayout } from '../theme';
 
 const DEFAULT_COMMAND = 'rails console';
 
-export function ConsoleScreen({ route }: ScreenProps<'Console'>): ReactNode {
-  const { appName } = route.params;
-  const controller = useConsole(appName);
+function noteOnBlankTerminal({ phase, hasOutput, hasAllOutput }: ConsoleState): string | undefined {
+  if (hasOutput) return undefined;
+  if (phase === 'connected') return 'The command is running, and has printed nothing yet.';
+  return hasAllOutput ? 'There is no output.' : undefined;
+}
+
+export function ConsoleScreen(): ReactNode {
+  const { controller, consoles } = useConsole();
   const state = useObserved(controller);
-  const [command, setCommand] = useState(DEFAULT_COMMAND);
+  const starter = useStart(controller);
+  const [request, setRequest] = useState<DetachedRunRequest>({ command: DEFAULT_COMMAND });
+  const [draft, setDraft] = useState<Draft>();
   const [sheet, setSheet] = useState<'options' | 'end'>();
   const closeSheet = (): void => setSheet(undefined);
   const { short } = useLayout();
-  const keyboardHeight = useKeyboardHeight();
+  const keyboard = useKeyboard();
   const homeBarHeight = useSafeAreaInsets().bottom;
+  const { phase } = state;
 
-  const stage = bootStage(state);
-  const cover =
-    state.phase === 'idle' ? (
-      <StartForm
-        controller={controller}
-        appName={appName}
-        command={command}
-        onChangeCommand={setCommand}
-        failure={state.failure}
-      />
-    ) : (
-      stage !== undefined && (
+  function cover(): ReactNode {
+    if (draft)
+      return <ScriptPreview controller={controller} draft={draft} onClose={() => setDraft(undefined)} />;
+    if (phase === 'requesting' || phase === 'booting') {
+      return (
         <BootProgress
-          stage={stage}
+          hasDyno={phase === 'booting'}
           startedAt={state.startedAt}
-          // Once connected, a command that prints nothing may be at work.
-          onCancel={() => (state.phase === 'connected' ? setSheet('end') : endSession(controller))}
+          onCancel={() => controller.end()}
+        />
+      );
+    }
+    return (
+      phase === 'idle' && (
+        <StartForm
+          starter={starter}
+          request={request}
+          onChange={setRequest}
+          consoles={consoles}
+          onOpen={(session) => controller.open(session)}
         />
       )
     );
+  }
 
   return (
-    <View
-      style={{ flex: 1, paddingBottom: Math.max(keyboardHeight, state.phase === 'idle' ? 0 : homeBarHeight) }}
-    >
+    <View style={{ flex: 1, paddingBottom: phase === 'idle' && !draft ? 0 : homeBarHeight }}>
       <ConsoleHeader
-        appName={appName}
         state={state}
-        slim={short && keyboardHeight > 0}
-        onOptions={() => setSheet('options')}
+        slim={short && keyboard.isOpen}
+        onOptions={draft ? undefined : () => setSheet('options')}
         onEnd={() => setSheet('end')}
       />
-      <TimeLimitWarning state={state} />
-      <TerminalPane link={controller.terminal} cover={cover} />
-      <ClosedBanner controller={controller} />
-      {mayHaveDyno(state) && (
-        <InputBar controller={controller} appName={appName} connected={state.phase === 'connected'} />
-      )}
-      <EndSession controller={controller} appName={appName} asked={sheet === 'end'} onAnswered={closeSheet} />
+      <TerminalPane link={controller.terminal} cover={cover()} note={noteOnBlankTerminal(state)} />
+      {!(draft && phase === 'ended') && <ClosedBanner controller={controller} />}
+      {/* The input stays mounted behind the preview, and so keeps its text. */}
+      <View style={draft && styles.hidden}>
+        {mayHaveDyno(state) ? (
+          <InputBar controller={controller} connected={phase === 'connected'} onPreview={setDraft} />
+        ) : (
+          <UnconfirmedLines sentLines={controller.sentLines} onTakeBack={(text) => setDraft({ text })} />
+        )}
+      </View>
+      <EndSession
+        controller={controller}
+        guardsLeaving={!draft}
+        asked={sheet === 'end'}
+        onAnswered={closeSheet}
+      />
       {sheet === 'options' && (
         <OptionsSheet
-          appName={appName}
           readTranscript={state.hasOutput ? () => controller.terminal.readTranscript() : undefined}
+          onPreview={setDraft}
           onClose={closeSheet}
         />
       )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

@@ -38,9 +38,9 @@ export class Consoles {
     }
     if (app.inPrivateSpace && request.allowSshKey === false) throw needsSshKey();
 
-    const { id, command, cols, rows } = request;
+    const { id, command, cols, rows, fontSize } = request;
     const startedAt = new Date().toISOString();
-    const identity = { id, appId: app.id, appName: app.name, command, cols, rows, startedAt };
+    const identity = { id, appId: app.id, appName: app.name, command, cols, rows, fontSize, startedAt };
     const started = new DynoConsole(this.#services, session, identity);
     this.#keep(session, started);
     await started.start(heroku, app, request);

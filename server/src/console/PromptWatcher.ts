@@ -1,5 +1,5 @@
 /* eslint-disable no-control-regex -- this file reads terminal escapes */
-import { CURSOR_QUERY } from '@heroku-management/contract';
+import { CURSOR_QUERY, isInteractiveCommand, leavesLineInUse } from '@heroku-management/contract';
 
 /** Only the end of the output shows whether a prompt is back, so a flood costs no more than this much of it. */
 const TAIL_LENGTH = 1024;
@@ -25,10 +25,6 @@ const LEAVES_PROMPT = /[\r\n\x03\x04]/;
 /** How a prompt ends, also in the middle of a statement or a string. A question such as `Sure? [y/N]` does not. */
 const ANY_PROMPT = /([>$#%*"'`/❯»]|\d\]|^\.\.\.)$/;
 const FIRST_PROMPT = /[>$#❯»] $/;
-
-/** These commands show a prompt before they do anything else. */
-const INTERACTIVE_COMMAND =
-  /(^|[\s/])((irb|pry|psql)(\s(?!.*(-[cef]\b|[<|;&])).*)?|rails (c|console|db|dbconsole)(\s+-[^<|;&]*)?|console|bash|sh|node|python3?)$/;
 
 /** These programs give no sign that they wait, but name themselves as they start. */
 const BANNERS: [banner: RegExp, prompt: RegExp][] = [
@@ -73,16 +69,21 @@ export class PromptWatcher {
   #usesReline = false;
   #awaitsCursor = false;
   #atPrompt = false;
+  #lineInUse = false;
   /** Set once the prompt is certain, so that typing and redrawing do not hide it. */
   #staysAtPrompt = false;
 
   constructor(command: string) {
-    this.#learnsPrompt = this.#isInteractiveCommand = INTERACTIVE_COMMAND.test(command);
+    this.#learnsPrompt = this.#isInteractiveCommand = isInteractiveCommand(command);
   }
 
   /** No command is running. A half-typed line or an unfinished statement counts as a prompt. */
   get atPrompt(): boolean {
     return this.#atPrompt;
+  }
+
+  get lineInUse(): boolean {
+    return this.#lineInUse;
   }
 
   get awaitsCursor(): boolean {
@@ -113,6 +114,7 @@ export class PromptWatcher {
   sawInput(input: string): void {
     if (CURSOR_REPORT.test(input)) this.#awaitsCursor = false;
     const keys = input.replace(TERMINAL_REPLY, '');
+    if (keys !== '') this.#lineInUse = leavesLineInUse(keys);
     if (LEAVES_PROMPT.test(keys)) {
       this.#row = '';
       this.#atPrompt = this.#staysAtPrompt = this.#learnsPrompt = false;

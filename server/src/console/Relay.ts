@@ -170,6 +170,7 @@ export class Relay {
       status: this.#status,
       replayEnd: this.#replayEnd,
       ...(awaitsCursor && { awaitsCursor }),
+      ...(this.#prompt.lineInUse && { lineInUse: true }),
       lastInput: this.#lastInputId,
     });
   }

@@ -42,6 +42,7 @@ export function registerConsole(backend: Backend): void {
 
   backend.route(routes.endConsole, ({ session, app }) => consoles.getOpen(session, app).stopFor(session));
   backend.route(routes.stopConsole, async ({ session, params }) => {
+    await consoles.restore(session);
     const stopped = consoles.getById(session, params.consoleId);
     await stopped.stopFor(session);
     return stopped.describe();

@@ -1,94 +1,126 @@
-import type { ConsoleClientFrame, ConsoleFrame, ConsoleSession } from '@heroku-management/contract';
-import type { TerminalSize } from '../../../terminal/messages';
+import {
+  leavesLineInUse,
+  NEEDS_SSH_KEY,
+  type ConsoleClientFrame,
+  type ConsoleFrame,
+  type ConsoleRequest,
+  type ConsoleSession,
+} from '@heroku-management/contract';
+import { appChanged } from '../../account/api';
+import type { AccountDispatch } from '../../account/store';
 import { failureOf, type Failure } from '../../services/api/failure';
-import { mayHaveHappened } from '../../services/api/failure';
 import type { FrameSocket, PlatformApi } from '../../services/api/PlatformApi';
 import { isInForeground, onForegroundChange } from '../../services/foreground';
-import { isTakenOver, mayHaveDyno, NO_CONSOLE, type ConsoleState } from './consoleState';
 import { Observable } from '../../services/Observable';
-import { afterEnding, askForOpenConsole, endOpenConsole, findOpenConsole, trackEnding } from './openConsoles';
+import { discardConsole, stopConsole } from './api';
+import { isTakenOver, mayHaveDyno, NO_CONSOLE, type ConsoleState } from './consoleState';
+import { encodeKey, encodeText, type Key } from './input/keys';
+import { SentLines } from './input/SentLines';
+import { sendStart, type StartResult } from './start/api';
+import { commandUsed } from './start/recentCommands';
+import { sshKeyNeeded, startCancelled } from './start/slices';
 import { OutputFeed } from './terminal/OutputFeed';
 import { TerminalLink } from './terminal/TerminalLink';
 
-/** One app's console, from the app's side: it starts or finds the session, holds its socket and feeds the terminal. */
+/** At a prompt, each of these ends the program. The last is Ctrl-D. */
+const EXIT_INPUTS = ['exit\r', 'exit()\r', '.exit\r', 'quit\r', '\\q\r', '\x04'];
+
+/** The console that the screen shows. This class holds its socket, feeds the terminal, and ends or dismisses it. */
 export class ConsoleController extends Observable<ConsoleState> {
   readonly terminal = new TerminalLink();
+  readonly sentLines = new SentLines();
   private readonly feed = new OutputFeed(this.terminal, (offset) =>
     this.socket?.send({ type: 'ack', offset }),
   );
   private socket: FrameSocket<ConsoleClientFrame> | undefined;
   /** The start that the user still waits for. */
-  private request: Promise<ConsoleSession> | undefined;
+  private request: Promise<unknown> | undefined;
   private isShown = false;
-  private dynoEnded = false;
+  /** The screen opens on the newest console. One that is listed later may be in use on another device. */
+  private opensNewest = true;
+  /** The user ended the console with all of its output in view, so there is no result to keep for them. */
+  private isFinishedWith = false;
 
   constructor(
-    private readonly api: PlatformApi,
-    private readonly appName: string,
+    private readonly client: PlatformApi,
+    private readonly dispatch: AccountDispatch,
+    private readonly appId: string,
   ) {
     super(NO_CONSOLE);
   }
 
-  /** Returns what lets go of the console, which leaves its dyno to the backend. */
+  /** Returns the function that lets go of the console, which leaves a running dyno to the backend. */
   show(): () => void {
     this.isShown = true;
     this.terminal.listen({
       onLoaded: () => this.redraw(),
       onDrawn: (offset) => this.feed.drawn(offset),
-      onReply: (data) => this.type(data),
+      onReply: (data) => this.state.phase === 'connected' && this.socket?.send({ type: 'input', data }),
     });
     const stopWatching = onForegroundChange((inForeground) => {
-      if (!mayHaveDyno(this.state) || isTakenOver(this.state)) return;
+      if (isTakenOver(this.state) || this.state.hasAllOutput) return;
       if (inForeground) this.attach();
-      else if (this.socket) this.detach();
+      else if (this.socket) this.disconnect();
     });
-    // If this fails, starting a console finds the open one instead.
-    findOpenConsole(this.api, this.appName).then(
-      (open) => open && this.state.phase === 'idle' && this.adopt(open),
-      failureOf,
-    );
 
     return () => {
       this.isShown = false;
       stopWatching();
       this.terminal.listen(undefined);
       this.closeSocket();
+      if (!mayHaveDyno(this.state)) this.close();
     };
   }
 
-  /** Gives the failure, where Heroku started no dyno for this command. */
-  async start(command: string, size: TerminalSize): Promise<Failure | undefined> {
-    // A link, or a browser's Back, can close the screen while the cost notice waits for its answer.
-    if (!this.isShown || mayHaveDyno(this.state)) return undefined;
+  /** Gives nothing where the user cancelled, or where the answer was lost and the start is still pending. */
+  async start(body: ConsoleRequest): Promise<StartResult | undefined> {
+    if (!this.isShown || this.state.phase !== 'idle') return undefined;
     const startedAt = Date.now();
-    this.update({ ...NO_CONSOLE, phase: 'requesting', startedAt });
-    this.feed.restart(size);
-    const request = afterEnding(this.appName).then(() =>
-      this.api.startConsole({ app: this.appName, body: { command, ...size } }),
-    );
-    this.request = request;
-    try {
-      const session = await request;
-      if (this.request === request) this.adopt(session, startedAt);
+    this.opensNewest = false;
+    this.update({ phase: 'requesting', startedAt });
+    const request = (this.request = this.dispatch(sendStart(this.appId, body)));
+    const result = await request;
+    const session = result?.outcome === 'attached' ? result.session : undefined;
+    if (this.request !== request) {
+      if (session) void this.dispatch(discardConsole(session));
+      else this.dispatch(startCancelled(this.appId));
       return undefined;
-    } catch (error) {
-      const failure = failureOf(error);
-      const mayBeOpen = failure.kind === 'conflict' || mayHaveHappened(failure);
-      const open = mayBeOpen
-        ? await askForOpenConsole(this.api, this.appName).catch(() => undefined)
-        : undefined;
-      if (this.request !== request) return undefined;
-      if (open) this.adopt(open);
-      else this.update({ ...NO_CONSOLE, failure });
-      return open && failure.kind !== 'conflict' ? undefined : failure;
     }
+    if (session) this.open(session, startedAt);
+    else this.update(NO_CONSOLE);
+    return result;
   }
 
-  /** Whether the text went out. It is never kept for later. */
-  type(data: string): boolean {
-    if (this.state.phase !== 'connected' || !this.socket?.send({ type: 'input', data })) return false;
-    // The backend will say the same, but the link may drop first.
-    if (data.includes('\r')) this.update({ busy: true });
+  /** Shows a console, whether it is open or has ended. */
+  open(session: ConsoleSession, startedAt = Date.parse(session.startedAt)): void {
+    const { appId, command, status, ending, busy } = session;
+    const phase = ending ? 'ended' : status === 'connected' ? 'reattaching' : 'booting';
+    this.opensNewest = this.isFinishedWith = false;
+    this.update({ ...NO_CONSOLE, phase, session, startedAt, busy: phase === 'reattaching' && busy });
+    if (!ending) this.dispatch(commandUsed({ appId, command, lastUsedAt: new Date().toISOString() }));
+    this.redraw();
+  }
+
+  /** Takes what the backend says of the app's consoles, newest first. */
+  listed(consoles: ConsoleSession[]): void {
+    if (this.opensNewest && consoles[0]) this.open(consoles[0]);
+    this.opensNewest = false;
+    const shown = consoles.find(({ id }) => id === this.state.session?.id);
+    if (shown?.ending) this.noteEnding(shown);
+  }
+
+  /** Sends the user's text and then a key. It returns whether they went out, and never sends them later. */
+  type(text: string, key: Key): boolean {
+    const { modes } = this.terminal.state;
+    const data = encodeText(text, modes) + encodeKey(key, modes);
+    if (data === '' || this.state.phase !== 'connected') return false;
+    if (!this.socket?.send({ type: 'input', data, id: this.sentLines.nextId() })) return false;
+
+    if (text !== '') this.sentLines.keep(key === 'return' ? `${text}\n` : text);
+    this.isFinishedWith = !this.state.busy && EXIT_INPUTS.includes(data);
+    // The backend will say that a command runs too, but the link may drop first.
+    this.update({ lineInUse: leavesLineInUse(data), busy: this.state.busy || key === 'return' });
+    this.terminal.post({ type: 'follow' });
     return true;
   }
 
@@ -96,65 +128,42 @@ export class ConsoleController extends Observable<ConsoleState> {
     const { session, phase } = this.state;
     if (!session || !this.isShown || !this.terminal.isLoaded || !isInForeground()) return;
     this.closeSocket();
-    if (phase === 'detached' || phase === 'connected')
-      this.update({ phase: 'reattaching', failure: undefined });
-    this.dynoEnded = false;
-    this.socket = this.api.attachConsole(session.attachUrl, this.feed.offset, {
+    const wasAttached = phase === 'disconnected' || phase === 'connected';
+    this.update({ phase: wasAttached ? 'reattaching' : phase, failure: undefined, hasAllOutput: false });
+    this.socket = this.client.attachConsole(session.attachUrl, this.feed.offset, {
       onFrame: (frame) => this.receive(frame),
       onEnd: (failure) => this.socketEnded(failure),
     });
   }
 
-  /** Rejects where the backend could not be told, and the console is then detached. */
-  async end(): Promise<void> {
+  /** Ends the console. Its output is kept for later only if a job was cut short, or some of it may be unseen. */
+  async end({ isLeaving = false } = {}): Promise<void> {
     if (!mayHaveDyno(this.state)) return;
-    const { session, phase } = this.state;
-    const ending = session ? this.endSession(session, phase === 'connected') : this.cancelRequest();
-    trackEnding(this.appName, ending);
-    this.request = undefined;
-    this.closeSocket();
-    this.update(
-      this.state.hasOutput ? { phase: 'ended', failure: undefined, endedAt: Date.now() } : NO_CONSOLE,
-    );
+    const { session, phase, busy, hasOutput } = this.state;
+    this.isFinishedWith = phase === 'booting' || (phase === 'connected' && !(busy && hasOutput));
+    if (!session || (this.isFinishedWith && (isLeaving || !hasOutput))) return this.close();
+
+    this.update({ phase: 'stopping' });
     try {
-      await ending;
+      const stopped = await this.dispatch(stopConsole(session));
+      if (this.state.session?.id === session.id) this.noteEnding(stopped);
     } catch (error) {
-      if (session && !mayHaveDyno(this.state)) {
-        this.update({
-          session,
-          phase: 'detached',
-          failure: failureOf(error),
-          endedAt: undefined,
-          startedAt: Date.parse(session.startedAt),
-        });
-      }
-      throw error;
+      if (this.state.phase !== 'stopping') return;
+      this.closeSocket();
+      this.isFinishedWith = false;
+      this.update({ phase: 'disconnected', failure: failureOf(error) });
     }
   }
 
-  /** Goes back from an ended console to the start form. */
-  dismiss(): void {
-    if (this.state.phase !== 'ended') return;
+  /** Goes back to the start form. An ended console stays listed there, unless it is dismissed. */
+  close({ dismiss = false } = {}): void {
+    const { session } = this.state;
+    const needsNoRecord = this.isFinishedWith && session?.ending?.dynoState !== 'may_be_running';
+    if (session && (dismiss || needsNoRecord)) void this.dispatch(discardConsole(session));
+    this.request = undefined;
+    this.opensNewest = false;
     this.closeSocket();
     this.update(NO_CONSOLE);
-  }
-
-  private async endSession(session: ConsoleSession, isCurrent: boolean): Promise<void> {
-    // While this device was away its console may have ended, and another device's may be running a job.
-    if (isCurrent || (await askForOpenConsole(this.api, this.appName))?.id === session.id) {
-      await endOpenConsole(this.api, this.appName);
-    }
-  }
-
-  private async cancelRequest(): Promise<void> {
-    const started = await this.request?.catch((error: unknown) => mayHaveHappened(failureOf(error)));
-    if (started) await endOpenConsole(this.api, this.appName);
-  }
-
-  private adopt(session: ConsoleSession, startedAt = Date.parse(session.startedAt)): void {
-    const phase = session.status === 'connected' ? 'reattaching' : 'booting';
-    this.update({ ...NO_CONSOLE, phase, session, startedAt, busy: phase === 'reattaching' && session.busy });
-    this.redraw();
   }
 
   /** Fills a blank terminal from the start of what the backend holds. */
@@ -162,6 +171,7 @@ export class ConsoleController extends Observable<ConsoleState> {
     if (!this.state.session) return;
     this.closeSocket();
     this.feed.restart(this.state.session);
+    this.update({ hasAllOutput: false });
     if (!isTakenOver(this.state)) this.attach();
   }
 
@@ -174,33 +184,53 @@ export class ConsoleController extends Observable<ConsoleState> {
         return this.feed.gap();
       case 'activity':
         return this.update({ busy: frame.busy });
+      case 'received':
+        return this.sentLines.confirm(frame.id);
       case 'status':
-        this.dynoEnded = frame.status === 'closed' || frame.status === 'error';
-        if (!this.dynoEnded && this.state.phase !== 'ended') {
-          this.update({ phase: frame.status === 'connected' ? 'connected' : 'booting' });
+        if (frame.status === 'closed' || frame.status === 'error') {
+          // A backend that has restarted no longer knows its last input, so no line is called lost here.
+          if (frame.lastInput) this.sentLines.confirm(frame.lastInput);
+          this.noteEnding();
+        } else if (mayHaveDyno(this.state)) {
+          this.sentLines.reconnected(frame.lastInput);
+          const phase = frame.status === 'connected' ? 'connected' : 'booting';
+          this.update({ phase, lineInUse: frame.lineInUse ?? false });
         }
         return this.feed.status(frame);
     }
   }
 
   private socketEnded(failure: Failure | undefined): void {
-    this.socket = undefined;
-    if (this.state.phase === 'ended') return;
-    // A link that drops while an ended console is replayed leaves output, and the cause, still to fetch.
-    const isOver = this.dynoEnded
-      ? failure?.kind !== 'unreachable'
-      : !failure || failure.kind === 'not_found';
-    if (isOver) this.update({ phase: 'ended', failure, busy: false, endedAt: Date.now() });
-    else this.detach(failure);
+    // An ended console's socket closes with the cause of the ending, once all of its output has been sent.
+    const wasCutOff = failure?.kind === 'unreachable' || failure?.kind === 'conflict';
+    const isOver = this.state.phase === 'ended' ? !wasCutOff : !failure || failure.kind === 'not_found';
+    if (!isOver) return this.disconnect(failure);
+    this.closeSocket();
+    this.update({ failure, hasAllOutput: true });
+    this.noteEnding();
+    if (failure?.needs === NEEDS_SSH_KEY) this.dispatch(sshKeyNeeded(this.appId));
   }
 
-  private detach(failure?: Failure): void {
+  /** The socket only says that the console has ended. How it ended comes with a later `session`. */
+  private noteEnding(session = this.state.session): void {
+    const before = this.state;
+    this.update({ phase: 'ended', session, busy: false });
+    if (before.phase !== 'ended' && !this.socket && !before.hasAllOutput) this.attach();
+    if (before.phase !== 'ended' || before.session?.ending?.dynoState !== session?.ending?.dynoState)
+      this.dispatch(appChanged({ appId: this.appId, at: Date.now() }));
+  }
+
+  private disconnect(failure?: Failure): void {
     this.closeSocket();
-    this.update({ phase: 'detached', failure });
+    if (!mayHaveDyno(this.state)) return this.update({ failure });
+    // Whatever the console prints from now on is unseen.
+    this.isFinishedWith = false;
+    this.update({ phase: 'disconnected', failure });
   }
 
   private closeSocket(): void {
     this.socket?.close();
     this.socket = undefined;
+    this.sentLines.doubt();
   }
 }

@@ -6,35 +6,28 @@ import { Button } from '../../components/Button';
 import { EvenRow } from '../../components/EvenRow';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { failureOf, describeFailure } from '../../services/api/failure';
-import { toastFailure } from '../../services/toast';
 import { ArmedButton } from '../../components/ArmedButton';
+import { useOpenApp } from '../apps/OpenApp';
 import type { ConsoleController } from './ConsoleController';
 import { isTakenOver, mayHaveDyno } from './consoleState';
 import { useObserved } from '../../services/Observable';
 
-export function endSession(controller: ConsoleController): void {
-  controller
-    .end()
-    .catch((error: unknown) =>
-      toastFailure(`The console may still be running. ${describeFailure(failureOf(error))}`),
-    );
-}
-
 interface EndSessionProps {
   controller: ConsoleController;
-  appName: string;
+  /** It is off while the script preview is open, since Back then closes that. */
+  guardsLeaving: boolean;
   /** The user pressed End. Leaving the screen asks without that. */
   asked: boolean;
   onAnswered(): void;
 }
 
 /** Asks "End session?", and guards every way of leaving the screen with that question. */
-export function EndSession({ controller, appName, asked, onAnswered }: EndSessionProps): ReactNode {
+export function EndSession({ controller, guardsLeaving, asked, onAnswered }: EndSessionProps): ReactNode {
+  const appName = useOpenApp().name;
   const navigation = useNavigation();
   const state = useObserved(controller);
   const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(mayHaveDyno(state), ({ data }) => setLeaving(data.action));
+  usePreventRemove(guardsLeaving && mayHaveDyno(state), ({ data }) => setLeaving(data.action));
   if (!asked && !leaving) return null;
 
   function stay(): void {
@@ -48,7 +41,7 @@ export function EndSession({ controller, appName, asked, onAnswered }: EndSessio
   }
 
   function end(): void {
-    endSession(controller);
+    void controller.end({ isLeaving: leaving !== undefined });
     proceed();
   }
 
@@ -67,7 +60,8 @@ export function EndSession({ controller, appName, asked, onAnswered }: EndSessio
         <View>
           <Button label="Leave it running" look="link" onPress={proceed} />
           <Text variant="caption" color="muted" style={{ textAlign: 'center' }}>
-            A command carries on. A console left at its prompt is stopped after a while.
+            A command carries on, and its output is kept for you. A console left at its prompt is stopped
+            after a while.
           </Text>
         </View>
       )}

@@ -1,51 +1,77 @@
 import type { ConsoleSession } from '@heroku-management/contract';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useAccountSelector } from '../../account/store';
+import type { Read } from '../../account/useRead';
 import { Banner } from '../../components/Banner';
-import { failureOf } from '../../services/api/failure';
-import { useClient } from '../../account/store';
-import { useInForeground } from '../../services/foreground';
-import { formatAge } from '../../services/time';
+import { formatAge, formatMoment, useNow } from '../../services/time';
 import { useOfflineLabel } from '../../session/store';
-import { findOpenConsole } from './openConsoles';
+import { useOpenApp } from '../apps/OpenApp';
+import { useAppConsoles } from './api';
+import { endedBadly } from './consoleState';
+import { withoutValues } from './start/recentCommands';
 
-/** The backend answers this without calling Heroku. */
-const RECHECK_MS = 15_000;
+const LONGEST_COMMAND_SHOWN = 48;
 
-/** Shows this account's open console on the app, and nothing where there is none. */
-export function OpenConsoleNotice({ appName, onOpen }: { appName: string; onOpen(): void }): ReactNode {
-  const api = useClient();
-  const [found, setFound] = useState<ConsoleSession>();
-  const online = useOfflineLabel() === undefined;
-  const focused = useIsFocused();
-  const active = useInForeground() && focused && online;
+/** Leads from App Detail to the account's open or ended console, and draws nothing where there is none. */
+export function OpenConsoleNotice(): ReactNode {
+  const app = useOpenApp();
+  const read = useAppConsoles(app.id);
+  const pending = useAccountSelector((state) => state.pendingStarts[app.id]);
+  const open = (): void => app.open('Console');
 
-  useEffect(() => {
-    if (!active) return;
-    let timer: ReturnType<typeof setTimeout>;
-    let stopped = false;
-    async function check(): Promise<void> {
-      const open = await findOpenConsole(api, appName).catch((error: unknown) => void failureOf(error));
-      if (stopped) return;
-      setFound(open);
-      if (open) timer = setTimeout(check, RECHECK_MS);
-    }
-    void check();
-    return () => {
-      stopped = true;
-      clearTimeout(timer);
-      setFound(undefined);
-    };
-  }, [api, appName, active]);
+  if (pending && !pending.isSending) {
+    return (
+      <Banner
+        tone="caution"
+        icon="terminal"
+        title="A command may have started"
+        message={`The start at ${formatMoment(pending.sentAt)} got no answer.`}
+        action={{ label: 'Check', onPress: open }}
+      />
+    );
+  }
+  const newest = read.value?.[0];
+  return newest && <ConsoleBanner session={newest} read={read} onOpen={open} />;
+}
 
-  if (!found) return null;
+interface ConsoleBannerProps {
+  session: ConsoleSession;
+  /** The read that listed the session. */
+  read: Read;
+  onOpen(): void;
+}
+
+export function ConsoleBanner({ session, read, onOpen }: ConsoleBannerProps): ReactNode {
+  const now = useNow();
+  const asOf = useOfflineLabel() || read.failure ? read.readAt : undefined;
+  const { startedAt, endedAt, ending, busy } = session;
+  const command = shortCommand(session);
+  if (ending && endedAt) {
+    const dynoWarning = ending.dynoState === 'may_be_running' ? ' Its dyno may still be running.' : '';
+    return (
+      <Banner
+        tone={endedBadly(session) ? 'caution' : 'neutral'}
+        icon="terminal"
+        title={`A console ended ${formatAge(endedAt, now)}`}
+        message={`${command}\n${ending.message}${dynoWarning}`.trim()}
+        action={{ label: 'View', onPress: onOpen }}
+      />
+    );
+  }
+  const activity = busy ? 'running a command' : 'open';
   return (
     <Banner
       tone="neutral"
       icon="terminal"
-      title={found.busy ? 'A console is running a command' : 'A console is open'}
-      message={`${found.command}, started ${formatAge(found.startedAt)}`}
+      title={asOf ? `A console was ${activity} at ${formatMoment(asOf)}` : `A console is ${activity}`}
+      message={`${command}, started ${formatAge(startedAt, now)}`}
       action={{ label: 'Resume', onPress: onOpen }}
     />
   );
+}
+
+export function shortCommand({ command }: ConsoleSession): string {
+  const characters = [...withoutValues(command).replace(/\s+/g, ' ')];
+  const isLong = characters.length > LONGEST_COMMAND_SHOWN;
+  return characters.slice(0, LONGEST_COMMAND_SHOWN).join('') + (isLong ? '…' : '');
 }

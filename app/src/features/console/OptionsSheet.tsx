@@ -10,24 +10,27 @@ import { shareText } from '../../services/share';
 import { toastFailure } from '../../services/toast';
 import { useDeviceDispatch, useDeviceSelector } from '../../session/store';
 import { CONSOLE_FONT_SIZES, preferencesChanged } from '../../session/preferencesSlice';
+import { useOpenApp } from '../apps/OpenApp';
+import { SavedScriptList } from './scripts/SavedScriptList';
+import type { Draft } from './scripts/ScriptPreview';
 
 interface OptionsSheetProps {
-  appName: string;
   /** Undefined before a console has printed anything. */
   readTranscript: (() => Promise<string>) | undefined;
+  onPreview(draft: Draft): void;
   onClose(): void;
 }
 
-export function OptionsSheet({ appName, readTranscript, onClose }: OptionsSheetProps): ReactNode {
+export function OptionsSheet({ readTranscript, onPreview, onClose }: OptionsSheetProps): ReactNode {
+  const appName = useOpenApp().name;
   const dispatch = useDeviceDispatch();
   const size = useDeviceSelector((state) => state.preferences.consoleFontSize);
   const resize = (step: number): void => void dispatch(preferencesChanged({ consoleFontSize: size + step }));
 
-  function handOut(send: (text: string) => Promise<void>): void {
+  function handOut(send: (text: Promise<string>) => Promise<void>): void {
     onClose();
-    readTranscript?.()
-      .then(send)
-      .catch(() => toastFailure('The transcript could not be handed over.'));
+    if (readTranscript)
+      send(readTranscript()).catch(() => toastFailure('The output could not be handed over.'));
   }
 
   return (
@@ -65,12 +68,18 @@ export function OptionsSheet({ appName, readTranscript, onClose }: OptionsSheetP
           icon="share"
           look="plain"
           disabled={!readTranscript}
-          onPress={() => handOut((text) => shareText(`${appName}-console.txt`, text))}
+          onPress={() => handOut(async (text) => shareText(`${appName}-console.txt`, await text))}
         />
       </EvenRow>
       <Text variant="caption" color="muted">
         To copy a part, press and hold the output.
       </Text>
+      <SavedScriptList
+        onOpen={(draft) => {
+          onClose();
+          onPreview(draft);
+        }}
+      />
     </Sheet>
   );
 }

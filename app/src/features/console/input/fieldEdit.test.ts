@@ -17,7 +17,7 @@ test.each([
   ['(1..', '(1…', '(1...', 5],
 ])('typing %j into %j is undone to %j', (old, next, text, caret) => {
   expect(interpretEdit(old, next, plain)).toEqual({ kind: 'text', text, caret });
-  expect(straightenEdit(old, next)).toBe(text);
+  expect(straightenEdit(old, next).text).toBe(text);
 });
 
 test.each([

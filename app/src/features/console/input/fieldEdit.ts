@@ -2,6 +2,7 @@ import type { TerminalModes } from '../../../../terminal/messages';
 import type { Key } from './keys';
 
 export const MAX_INPUT_LENGTH = 100_000;
+export const TOO_LONG = `That is too long to send. The limit is ${MAX_INPUT_LENGTH.toLocaleString('en')} characters.`;
 
 /** What a change to the input field means. */
 export type FieldEdit =
@@ -44,7 +45,7 @@ function asTyped({ removed, inserted }: Change): string {
 }
 
 /** Makes the text that is shown the same as the text that a line editor will take. */
-function sendable(text: string, { bracketedPaste }: TerminalModes): string {
+export function sendable(text: string, { bracketedPaste }: TerminalModes): string {
   // A control character is invisible here, and a key there: it could end the paste and run the rest.
   const visible = text.replace(/\r\n?/g, '\n').replace(/(?![\t\n])\p{Cc}/gu, '');
   // Outside a bracketed paste, a tab would complete the code before it.
@@ -79,8 +80,9 @@ export function rebaseEdit(held: string, wrote: string, next: string): string {
   );
 }
 
-/** For a one-line field that holds a shell command. */
-export function straightenEdit(old: string, next: string): string {
+/** Undoes smart punctuation in an ordinary field, and says where the caret then belongs. */
+export function straightenEdit(old: string, next: string): { text: string; caret: number } {
   const change = findChange(old, next);
-  return change.before + asTyped(change) + change.after;
+  const upToCaret = change.before + asTyped(change);
+  return { text: upToCaret + change.after, caret: upToCaret.length };
 }

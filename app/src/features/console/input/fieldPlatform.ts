@@ -1,4 +1,10 @@
-import { Platform, type TextInputInstance, type TextInputProps, type ViewProps } from 'react-native';
+import {
+  Keyboard,
+  Platform,
+  type TextInputInstance,
+  type TextInputProps,
+  type ViewProps,
+} from 'react-native';
 import type { Key } from './keys';
 
 export interface Selection {
@@ -14,12 +20,26 @@ const FIELD_LAG_MS = 150;
 /** A key that is held for longer than this repeats. */
 const KEY_HOLD_MS = 400;
 
+/** No thumb taps a key twice within this time. */
+const QUICKEST_TAPS_MS = 120;
+
+/** With a hardware keyboard attached, Android shows a toolbar lower than this in place of the keys. */
+const LOWEST_KEYBOARD = 120;
+
 /** Whether the field made an event before it can have known of a change. The times are `performance.now()`'s. */
 export const mayPredate = (eventAt: number, changedAt: number): boolean => eventAt - changedAt < FIELD_LAG_MS;
 
-/** Android submits a multi-line field when a hardware Return goes down, and again when it comes up. */
-export const isSameReturn = (eventAt: number, returnAt: number): boolean =>
-  Platform.OS === 'android' && eventAt - returnAt < KEY_HOLD_MS;
+/**
+ * Android submits a multi-line field when a hardware Return goes down, and again when it comes up. The event does not
+ * say which keyboard sent it. Some on-screen keyboards imitate both halves, but send them at once.
+ */
+export function isSameReturn(eventAt: number, returnAt: number): boolean {
+  const isOnScreen = (Keyboard.metrics()?.height ?? 0) >= LOWEST_KEYBOARD;
+  return Platform.OS === 'android' && eventAt - returnAt < (isOnScreen ? QUICKEST_TAPS_MS : KEY_HOLD_MS);
+}
+
+/** A native field grows with its text by itself. */
+export function fitToText(_field: TextInputInstance): void {}
 
 export const fieldProps: TextInputProps = {
   submitBehavior: 'submit',

@@ -5,7 +5,13 @@ import type { Key } from './keys';
 export const mayPredate = (): boolean => false;
 export const isSameReturn = (): boolean => false;
 
-export const fieldProps = { rows: 1, style: { fieldSizing: 'content' } };
+export const fieldProps = { rows: 1 };
+
+/** CSS's `field-sizing` would do this, but Safari has it only from 26.2. */
+export function fitToText(field: HTMLTextAreaElement): void {
+  field.style.height = 'auto';
+  field.style.height = `${field.scrollHeight}px`;
+}
 
 export const keepFocusProps = { onMouseDown: (event: MouseEvent): void => event.preventDefault() };
 

@@ -2,8 +2,10 @@ import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import type { TextInputInstance, TextInputProps } from 'react-native';
 import { toastFailure } from '../../../services/toast';
 import type { ConsoleController } from '../ConsoleController';
-import { interpretEdit, MAX_INPUT_LENGTH, rebaseEdit } from './fieldEdit';
+import type { Draft } from '../scripts/ScriptPreview';
+import { interpretEdit, rebaseEdit, TOO_LONG } from './fieldEdit';
 import {
+  fitToText,
   isSameReturn,
   mayPredate,
   placeCaret,
@@ -11,38 +13,40 @@ import {
   takeKey,
   type Selection,
 } from './fieldPlatform';
-import { encodeKey, encodeText, type Key } from './keys';
+import type { Key } from './keys';
 
 export interface InputLine {
   fieldRef: RefObject<TextInputInstance | null>;
   textProps: TextInputProps;
   press(key: Key): void;
   insert(symbol: string): void;
-  /** Several lines that wait for the user's word. */
-  paste: { text: string; send(): void; discard(): void } | undefined;
+  /** Puts text that was sent back into the field, or into the preview if that makes several lines. */
+  takeBack(text: string): void;
 }
 
 /**
  * The field holds only text that has not been sent. A key hands that text over and empties the field, and from then
  * on the line lives in the remote editor. Mirroring the remote line here would double or lose text.
  */
-export function useInputLine(controller: ConsoleController): InputLine {
+export function useInputLine(controller: ConsoleController, onPreview: (draft: Draft) => void): InputLine {
   const fieldRef = useRef<TextInputInstance>(null);
   const [shown, setShown] = useState<{ text: string; caret?: number }>({ text: '' });
-  const [pasted, setPasted] = useState<string>();
   // Events can come faster than renders, and each must see what the last one did.
   const live = useRef({
     text: '',
     reported: '',
     changedAt: -Infinity,
     returnAt: -Infinity,
-    pasteWaits: false,
   });
   const selection = useRef<Selection>({ start: 0, end: 0 });
 
   useLayoutEffect(() => {
     if (fieldRef.current && shown.caret !== undefined) placeCaret(fieldRef.current, shown.caret);
   }, [shown]);
+  // This runs after every render, since turning the phone wraps the text anew.
+  useLayoutEffect(() => {
+    if (fieldRef.current) fitToText(fieldRef.current);
+  });
 
   function show(text: string, caret?: number): void {
     if (text !== live.current.text) live.current.changedAt = performance.now();
@@ -51,19 +55,10 @@ export function useInputLine(controller: ConsoleController): InputLine {
     setShown({ text, caret });
   }
 
-  function handOver(text: string, key: Key): boolean {
-    const { terminal } = controller;
-    const { modes } = terminal.state;
-    if (!controller.type(encodeText(text, modes) + encodeKey(key, modes))) return false;
-    show('');
-    terminal.post({ type: 'follow' });
-    return true;
-  }
-
   function press(key: Key): void {
     const { text } = live.current;
     if (key === 'backspace' && text !== '') return replaceSelection('');
-    handOver(key === 'interrupt' ? '' : text, key);
+    if (controller.type(key === 'interrupt' ? '' : text, key)) show('');
   }
 
   /** With nothing to insert and nothing selected, it deletes the character before the caret. */
@@ -85,22 +80,17 @@ export function useInputLine(controller: ConsoleController): InputLine {
     live.current.changedAt = performance.now();
     if (edit.kind === 'text') show(edit.text, edit.caret);
     else if (edit.kind === 'key') press(edit.key);
-    else if (edit.kind === 'lines') offerPaste(edit.text);
-    else
-      toastFailure(
-        `That is too long to send. The limit is ${MAX_INPUT_LENGTH.toLocaleString('en')} characters.`,
-      );
+    else if (edit.kind === 'lines') preview(edit.text);
+    else toastFailure(TOO_LONG);
   }
 
-  function offerPaste(text: string | undefined): void {
-    live.current.pasteWaits = text !== undefined;
-    setPasted(text);
-  }
+  const preview = (text: string): void => onPreview({ text, onRun: () => show('') });
 
-  function sendPaste(text: string): void {
-    if (!live.current.pasteWaits) return;
-    if (handOver(text, 'return')) offerPaste(undefined);
-    else toastFailure('The console is not connected, so nothing was sent.');
+  function takeBack(sent: string): void {
+    const typedSince = live.current.text;
+    const text = typedSince === '' ? sent : `${sent}\n${typedSince}`;
+    if (text.includes('\n')) preview(text);
+    else show(text, text.length);
   }
 
   return {
@@ -123,9 +113,6 @@ export function useInputLine(controller: ConsoleController): InputLine {
     },
     press,
     insert: replaceSelection,
-    paste:
-      pasted === undefined
-        ? undefined
-        : { text: pasted, send: () => sendPaste(pasted), discard: () => offerPaste(undefined) },
+    takeBack,
   };
 }

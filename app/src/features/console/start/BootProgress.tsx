@@ -1,21 +1,24 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
+import { ArmedButton } from '../../../components/ArmedButton';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { useColumnStyle } from '../../../components/useColumnStyle';
 import { useNow } from '../../../services/time';
 import { space, usePalette } from '../../../theme';
-import { BOOT_STAGES, formatElapsed } from '../statusWords';
+import { formatElapsed } from '../consoleState';
+
+const STAGES = ['Asking Heroku for a dyno', 'Starting the dyno'];
 
 interface BootProgressProps {
-  stage: number;
+  hasDyno: boolean;
   startedAt: number;
   onCancel(): void;
 }
 
-export function BootProgress({ stage, startedAt, onCancel }: BootProgressProps): ReactNode {
+export function BootProgress({ hasDyno, startedAt, onCancel }: BootProgressProps): ReactNode {
+  const stage = hasDyno ? 1 : 0;
   const palette = usePalette();
   const elapsed = formatElapsed(useNow(1000) - startedAt);
   return (
@@ -29,7 +32,7 @@ export function BootProgress({ stage, startedAt, onCancel }: BootProgressProps):
           </Text>
         }
       >
-        {BOOT_STAGES.map((label, index) => (
+        {STAGES.map((label, index) => (
           <View key={label} style={styles.stage}>
             {index === stage ? (
               <ActivityIndicator aria-label="In progress" size={18} color={palette.accentText} />
@@ -45,9 +48,9 @@ export function BootProgress({ stage, startedAt, onCancel }: BootProgressProps):
           </View>
         ))}
         <Text variant="caption" color="muted">
-          A large app can take a minute.
+          A large app can take a minute, and one in a Private Space several.
         </Text>
-        <Button label="Cancel" look="plain" onPress={onCancel} />
+        <ArmedButton label="Cancel" look="plain" onPress={onCancel} />
       </Card>
     </ScrollView>
   );

@@ -28,11 +28,11 @@ export class OutputFeed {
     private readonly acknowledge: (offset: number) => void,
   ) {}
 
-  restart({ cols, rows }: TerminalSize): void {
+  restart({ cols, rows, fontSize }: TerminalSize): void {
     this.offset = this.postedOffset = this.drawnOffset = 0;
     this.gathered = undefined;
     this.pacer = new AckPacer();
-    this.terminal.post({ type: 'open', size: { cols, rows } });
+    this.terminal.post({ type: 'open', size: { cols, rows, fontSize } });
   }
 
   status({ replayEnd, awaitsCursor }: StatusFrame): void {

@@ -1,8 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
+import { Text } from '../../../components/Text';
 import { useDeviceSelector } from '../../../session/store';
-import { makeStyles, radius, space, usePalette } from '../../../theme';
+import { makeStyles, radius, space, TOUCH_TARGET, usePalette } from '../../../theme';
 import { useObserved } from '../../../services/Observable';
 import type { TerminalLink } from './TerminalLink';
 import { TerminalView } from './TerminalView';
@@ -11,9 +12,11 @@ interface TerminalPaneProps {
   link: TerminalLink;
   /** Drawn over the terminal, which stays beneath so that it can be measured before a dyno starts. */
   cover: ReactNode;
+  /** Explains a terminal that is blank. */
+  note: string | undefined;
 }
 
-export function TerminalPane({ link, cover }: TerminalPaneProps): ReactNode {
+export function TerminalPane({ link, cover, note }: TerminalPaneProps): ReactNode {
   const styles = useStyles();
   const colors = usePalette().terminal;
   const fontSize = useDeviceSelector((state) => state.preferences.consoleFontSize);
@@ -23,6 +26,11 @@ export function TerminalPane({ link, cover }: TerminalPaneProps): ReactNode {
   return (
     <View style={styles.pane}>
       <TerminalView link={link} covered={Boolean(cover)} />
+      {note !== undefined && !cover && (
+        <Text color="muted" style={styles.note}>
+          {note}
+        </Text>
+      )}
       {!following && !cover && (
         <IconButton
           icon="arrow-down"
@@ -38,7 +46,8 @@ export function TerminalPane({ link, cover }: TerminalPaneProps): ReactNode {
 }
 
 const useStyles = makeStyles((palette) => ({
-  pane: { flex: 1, backgroundColor: palette.terminal.background },
+  pane: { flex: 1, minHeight: 2 * TOUCH_TARGET, backgroundColor: palette.terminal.background },
+  note: { position: 'absolute', top: '40%', left: space.lg, right: space.lg, textAlign: 'center' },
   jump: { position: 'absolute', right: space.md, bottom: space.md, borderRadius: radius.pill },
   cover: { position: 'absolute', inset: 0, backgroundColor: palette.page },
 }));
