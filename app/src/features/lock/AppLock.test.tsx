@@ -121,6 +121,15 @@ test('the switch in Settings moves only for someone who passes', async () => {
   await screen.findByText(/the lock stays off/);
 });
 
+test('a lock that another tab turned on covers this one when it is next shown', async () => {
+  await renderApp();
+  await press('Not now');
+  deviceSays(false);
+  keychain.set('appLock', '{"version":1,"credentialId":"AAAA"}');
+  await beAway('background', 0, 0);
+  await screen.findByText(LOCKED);
+});
+
 test('a lock whose record is damaged stays shut', async () => {
   deviceSays(false);
   keychain.set('appLock', '{"vers');

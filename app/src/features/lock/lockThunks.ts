@@ -24,6 +24,12 @@ export const loadLock =
     dispatch(value || fault ? lockTurnedOn({ credentialId: value?.credentialId, phase }) : lockTurnedOff());
   };
 
+/** Another tab of the browser may have turned the lock on or off while this one was hidden. */
+const reloadChangedLock = (): DeviceThunk => async (dispatch, getState) => {
+  const { value, fault } = await storedLock.read();
+  if (!fault && value?.credentialId !== getState().lock.credentialId) await dispatch(loadLock('locked'));
+};
+
 export const forgetLock = (): DeviceThunk => async (dispatch) => {
   await storedLock.clear();
   dispatch(lockTurnedOff());
@@ -57,7 +63,7 @@ export const switchLock =
   };
 
 /** Locks the app when it comes back from a long spell in the background. Returns a function that stops watching. */
-export function watchLock({ dispatch }: DeviceStore): () => void {
+export function watchLock({ dispatch, getState }: DeviceStore): () => void {
   // The date can be set by hand, and the monotonic clock may stand still while the phone sleeps, so both count.
   const readClocks = (): { date: number; monotonic: number } => ({
     date: Date.now(),
@@ -73,5 +79,6 @@ export function watchLock({ dispatch }: DeviceStore): () => void {
     const wasAwayLong =
       !isWithin(LOCK_AFTER_MS, leftAt.date) || performance.now() - leftAt.monotonic >= LOCK_AFTER_MS;
     dispatch(appReturned({ wasAwayLong }));
+    if (getState().session.status === 'signedIn') void dispatch(reloadChangedLock());
   });
 }
