@@ -91,7 +91,7 @@ export function ConsoleScreen(): ReactNode {
       />
       {sheet === 'options' && (
         <OptionsSheet
-          readTranscript={state.hasOutput ? () => controller.terminal.readTranscript() : undefined}
+          readTranscript={state.hasOutput ? () => controller.readTranscript() : undefined}
           onPreview={setDraft}
           onClose={closeSheet}
         />

@@ -4,6 +4,7 @@ import { useAccountDispatch } from '../../account/store';
 import { ArmedButton } from '../../components/ArmedButton';
 import { Banner } from '../../components/Banner';
 import { EvenRow } from '../../components/EvenRow';
+import { Text } from '../../components/Text';
 import { describeFailure, failureOf } from '../../services/api/failure';
 import { useObserved } from '../../services/Observable';
 import { formatMoment } from '../../services/time';
@@ -11,7 +12,7 @@ import { space } from '../../theme';
 import { stopConsole } from './api';
 import type { ConsoleController } from './ConsoleController';
 import { endedBadly } from './consoleState';
-import { shortCommand } from './OpenConsoleNotice';
+import { withoutValues } from './start/recentCommands';
 
 /** Says why a console is closed, and offers the way on. */
 export function ClosedBanner({ controller }: { controller: ConsoleController }): ReactNode {
@@ -37,7 +38,7 @@ function Ending({ controller }: { controller: ConsoleController }): ReactNode {
   const { session, failure, hasAllOutput } = useObserved(controller);
   const [isStopping, setStopping] = useState(false);
   if (!session) return null;
-  const { ending, endedAt, dyno } = session;
+  const { command, ending, endedAt, dyno } = session;
   // Until the backend has been asked, the socket's last words are all that is known.
   const cause = hasAllOutput ? failure : undefined;
 
@@ -49,11 +50,14 @@ function Ending({ controller }: { controller: ConsoleController }): ReactNode {
 
   return (
     <ScrollView style={styles.ending} contentContainerStyle={styles.endingContent}>
+      {command !== '' && (
+        <Text variant="mono" color="muted" numberOfLines={2}>
+          {withoutValues(command)}
+        </Text>
+      )}
       <Banner
         tone={cause || endedBadly(session) ? 'danger' : 'neutral'}
-        title={
-          endedAt ? `${shortCommand(session) || 'The console'} ended at ${formatMoment(endedAt)}` : undefined
-        }
+        title={endedAt ? `Ended at ${formatMoment(endedAt)}` : undefined}
         message={ending?.message ?? (cause?.message || 'The console closed.')}
       />
       {ending?.dynoState === 'may_be_running' && (
@@ -82,6 +86,6 @@ function Ending({ controller }: { controller: ConsoleController }): ReactNode {
 
 const styles = StyleSheet.create({
   banner: { margin: space.sm },
-  ending: { flexGrow: 0 },
+  ending: { flexGrow: 0, maxHeight: '60%' },
   endingContent: { gap: space.sm, padding: space.sm },
 });

@@ -143,15 +143,22 @@ test('only the first list opens a console, so that one started later on another 
 });
 
 test('an ended console whose replay is cut short is known to be incomplete, until the rest is loaded', async () => {
-  const { controller, start, push, drop, endElsewhere } = await setUp();
+  const { controller, start, push, drop, endElsewhere, fromPage } = await setUp();
+  function copyAll() {
+    const copying = controller.readTranscript();
+    fromPage({ type: 'transcript', text: 'irb>\n' });
+    return copying;
+  }
   await start();
   await push({ type: 'status', status: 'closed', replayEnd: 0 });
   await drop();
   expect(controller.state).toMatchObject({ phase: 'ended', hasAllOutput: false, failure: DROPPED });
+  expect(await copyAll()).toBe('irb>\n[Later output may be missing here]\n');
   await endElsewhere();
   controller.attach();
   await settle();
   expect(controller.state).toMatchObject({ phase: 'ended', hasAllOutput: true, failure: undefined });
+  expect(await copyAll()).toBe('irb>\n');
 });
 
 describe('lines that were sent into a dead link', () => {

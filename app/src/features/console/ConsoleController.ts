@@ -107,6 +107,8 @@ export class ConsoleController extends Observable<ConsoleState> {
     this.opensNewest = false;
     const shown = consoles.find(({ id }) => id === this.state.session?.id);
     if (shown?.ending) this.noteEnding(shown);
+    // The backend no longer lists the console, and its socket will say why.
+    else if (!shown && this.state.phase === 'disconnected') this.attach();
   }
 
   /** Sends the user's text and then a key. It returns whether they went out, and never sends them later. */
@@ -163,7 +165,16 @@ export class ConsoleController extends Observable<ConsoleState> {
     this.request = undefined;
     this.opensNewest = false;
     this.closeSocket();
+    this.sentLines.takeDoubted();
     this.update(NO_CONSOLE);
+  }
+
+  /** Gives the terminal's text, with a mark at its end if the backend may hold more. */
+  async readTranscript(): Promise<string> {
+    const { phase, isReplaying, hasAllOutput } = this.state;
+    const isWhole = hasAllOutput || (phase === 'connected' && !isReplaying);
+    this.feed.postGathered();
+    return (await this.terminal.readTranscript()) + (isWhole ? '' : '[Later output may be missing here]\n');
   }
 
   /** Fills a blank terminal from the start of what the backend holds. */
@@ -179,7 +190,7 @@ export class ConsoleController extends Observable<ConsoleState> {
     switch (frame.type) {
       case 'output':
         this.feed.output(frame.data, frame.offset);
-        return this.update({ hasOutput: true });
+        return this.update({ hasOutput: true, isReplaying: this.feed.isReplaying });
       case 'gap':
         return this.feed.gap();
       case 'activity':
@@ -196,7 +207,8 @@ export class ConsoleController extends Observable<ConsoleState> {
           const phase = frame.status === 'connected' ? 'connected' : 'booting';
           this.update({ phase, lineInUse: frame.lineInUse ?? false });
         }
-        return this.feed.status(frame);
+        this.feed.status(frame);
+        return this.update({ isReplaying: this.feed.isReplaying });
     }
   }
 

@@ -63,13 +63,15 @@ export function ConsoleHeader({ state, slim, onOptions, onEnd }: ConsoleHeaderPr
   );
 }
 
-function Status({ state: { phase, session, startedAt, busy } }: { state: ConsoleState }): ReactNode {
+function Status({ state }: { state: ConsoleState }): ReactNode {
+  const { phase, session, startedAt, busy, isReplaying, failure } = state;
   const styles = useStyles();
   const now = useNow(1000);
   const { label, tone } = STATUSES[phase];
   const elapsed = session?.endedAt
     ? formatElapsed(Date.parse(session.endedAt) - Date.parse(session.startedAt))
     : phase !== 'ended' && formatElapsed(now - startedAt);
+  const activity = isReplaying && !failure ? 'Loading output' : phase === 'connected' && busy && 'Running';
   return (
     <View style={styles.row}>
       <StatusDot tone={tone} />
@@ -77,7 +79,7 @@ function Status({ state: { phase, session, startedAt, busy } }: { state: Console
         {label}
       </Text>
       <Text variant="caption" color="muted" numberOfLines={1} style={[styles.shrinks, styles.figures]}>
-        {elapsed && `· ${elapsed}${phase === 'connected' && busy ? ' · Running' : ''}`}
+        {[elapsed, activity].flatMap((part) => (part ? `· ${part}` : [])).join(' ')}
       </Text>
     </View>
   );

@@ -10,7 +10,7 @@ import { useAppConsoles } from './api';
 import { endedBadly } from './consoleState';
 import { withoutValues } from './start/recentCommands';
 
-const LONGEST_COMMAND_SHOWN = 48;
+const LONGEST_COMMAND_SHOWN = 40;
 
 /** Leads from App Detail to the account's open or ended console, and draws nothing where there is none. */
 export function OpenConsoleNotice(): ReactNode {
@@ -53,7 +53,7 @@ export function ConsoleBanner({ session, read, onOpen }: ConsoleBannerProps): Re
         tone={endedBadly(session) ? 'caution' : 'neutral'}
         icon="terminal"
         title={`A console ended ${formatAge(endedAt, now)}`}
-        message={`${command}\n${ending.message}${dynoWarning}`.trim()}
+        message={`${ending.message}${dynoWarning}\n${command}`.trim()}
         action={{ label: 'View', onPress: onOpen }}
       />
     );
@@ -70,7 +70,7 @@ export function ConsoleBanner({ session, read, onOpen }: ConsoleBannerProps): Re
   );
 }
 
-export function shortCommand({ command }: ConsoleSession): string {
+function shortCommand({ command }: ConsoleSession): string {
   const characters = [...withoutValues(command).replace(/\s+/g, ' ')];
   const isLong = characters.length > LONGEST_COMMAND_SHOWN;
   return characters.slice(0, LONGEST_COMMAND_SHOWN).join('') + (isLong ? '…' : '');

@@ -25,6 +25,8 @@ export interface ConsoleState {
   /** The program's line may hold text that was typed or recalled. */
   lineInUse: boolean;
   hasOutput: boolean;
+  /** Output that the backend already held when the socket opened is still on its way. */
+  isReplaying: boolean;
   /** The console has ended, and the backend has no more of its output to send. */
   hasAllOutput: boolean;
 }
@@ -37,6 +39,7 @@ export const NO_CONSOLE: ConsoleState = {
   busy: false,
   lineInUse: false,
   hasOutput: false,
+  isReplaying: false,
   hasAllOutput: false,
 };
 

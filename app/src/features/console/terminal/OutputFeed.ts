@@ -28,6 +28,10 @@ export class OutputFeed {
     private readonly acknowledge: (offset: number) => void,
   ) {}
 
+  get isReplaying(): boolean {
+    return this.offset < this.replayEnd;
+  }
+
   restart({ cols, rows, fontSize }: TerminalSize): void {
     this.offset = this.postedOffset = this.drawnOffset = 0;
     this.gathered = undefined;
@@ -69,7 +73,7 @@ export class OutputFeed {
     if (this.gathered && this.gathered.data.length >= Math.min(undrawn, MOST_GATHERED)) this.postGathered();
   }
 
-  private postGathered(): void {
+  postGathered(): void {
     if (!this.gathered) return;
     this.terminal.post(this.gathered);
     this.postedOffset = this.offset;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { useDeviceSelector } from '../../../session/store';
-import { makeStyles, radius, space, TOUCH_TARGET, usePalette } from '../../../theme';
+import { makeStyles, radius, space, usePalette } from '../../../theme';
 import { useObserved } from '../../../services/Observable';
 import type { TerminalLink } from './TerminalLink';
 import { TerminalView } from './TerminalView';
@@ -46,7 +46,7 @@ export function TerminalPane({ link, cover, note }: TerminalPaneProps): ReactNod
 }
 
 const useStyles = makeStyles((palette) => ({
-  pane: { flex: 1, minHeight: 2 * TOUCH_TARGET, backgroundColor: palette.terminal.background },
+  pane: { flex: 1, backgroundColor: palette.terminal.background },
   note: { position: 'absolute', top: '40%', left: space.lg, right: space.lg, textAlign: 'center' },
   jump: { position: 'absolute', right: space.md, bottom: space.md, borderRadius: radius.pill },
   cover: { position: 'absolute', inset: 0, backgroundColor: palette.page },
