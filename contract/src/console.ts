@@ -40,7 +40,7 @@ export type ConsoleEnding = z.infer<typeof ConsoleEnding>;
 export const ConsoleSession = z.object({
   id: z.string(),
   appId: z.string(),
-  /** Empty for a console from before the backend restarted, since commands are never stored. */
+  /** Empty for a console from before the backend restarted, whose stored record holds no command. */
   command: z.string(),
   /** A path on this backend, never Heroku's address. */
   attachUrl: z.string().regex(/^\/[^/\\]/),

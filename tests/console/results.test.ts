@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { MAX_ENDED_CONSOLES } from '../../server/src/console/Consoles.ts';
 import {
+  answerCursorQueries,
   consolesOn,
   ended,
   lastDyno,
@@ -126,6 +127,8 @@ test.for([
 
 test.for([
   ['waits for any key in raw mode', 'stty raw; printf "Press any key to delete"; head -c 1; echo deleted'],
+  ['reads one key for yes or no', `ruby -rio/console -e 'print "Delete all? [Y/n] "; STDIN.getch'`],
+  ['shows a menu', 'stty raw; printf "\\033[?25l> Delete"; head -c 1; echo deleted'],
   ['fills the screen', 'stty raw; printf "\\033[?1049h"; head -c 1; echo deleted'],
   ['shows its prompt', 'bash --norc'],
 ])('a program that %s is sent nothing', async ([, command]) => {
@@ -133,4 +136,18 @@ test.for([
   const { socket } = await openConsole(client, command);
   await socket.frame('end');
   expect([lastDyno(stack).input, lastDyno(stack).ending]).toEqual(['', 'hangUp']);
+});
+
+test('a silent job inside irb is kept alive, and neither it nor the next line sees anything', async () => {
+  const { stack, client } = await setUp({ program: 'pty', tuning: { consoleKeepActiveMs: 150 } });
+  const { socket } = await openConsole(client);
+  answerCursorQueries(socket);
+  await seen(socket, 'irb(main):001');
+  type(socket, 'gets.bytes\r');
+  await expect.poll(() => lastDyno(stack).input.slice(-3)).toBe('\x11'.repeat(3));
+  type(socket, 'y\r');
+  await seen(socket, '=> [121, 10]');
+  await seen(socket, 'irb(main):002');
+  type(socket, '6 * 7\r');
+  await seen(socket, '=> 42');
 });

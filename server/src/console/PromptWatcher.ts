@@ -7,6 +7,10 @@ const MAX_PROMPT_LENGTH = 200;
 
 const PASTE_MODE = { on: '\x1b[?2004h', off: '\x1b[?2004l' };
 const FULL_SCREEN = { on: '\x1b[?1049h', off: '\x1b[?1049l' };
+const HIDDEN_CURSOR = { on: '\x1b[?25l', off: '\x1b[?25h' };
+
+/** One key may answer a question such as "Press any key" or "Sure? [Y/n]". */
+const ONE_KEY_QUESTION = /\b(any|a) key\b|[[(][a-z]([/,|][a-z?])+[\])]/i;
 
 /** Ruby's line editor draws this character as it starts, and asks for the cursor to learn how wide it is. */
 const RELINE_PROBE = `▽${CURSOR_QUERY}`;
@@ -60,6 +64,7 @@ export class PromptWatcher {
   #atRowStart = true;
   #pasteMode = false;
   #fullScreen = false;
+  #hiddenCursor = false;
   #bannerPrompt: RegExp | undefined;
   #learnedPrompt: RegExp | undefined;
   readonly #isInteractiveCommand: boolean;
@@ -92,7 +97,8 @@ export class PromptWatcher {
 
   /** The program seems to act on every single key, so any byte that it is sent could set something off. */
   get readsEveryKey(): boolean {
-    return this.#pasteMode || this.#fullScreen || this.#awaitsCursor || /\b(any|a) key\b/i.test(this.#row);
+    const asksForKey = this.#rowsBelow <= 1 && ONE_KEY_QUESTION.test(this.#row);
+    return this.#pasteMode || this.#fullScreen || this.#hiddenCursor || this.#awaitsCursor || asksForKey;
   }
 
   sawOutput(output: string): void {
@@ -101,6 +107,7 @@ export class PromptWatcher {
     if (text.includes(PASTE_MODE.off)) this.#staysAtPrompt = false;
     this.#pasteMode = modeAfter(text, PASTE_MODE, this.#pasteMode);
     this.#fullScreen = modeAfter(text, FULL_SCREEN, this.#fullScreen);
+    this.#hiddenCursor = modeAfter(text, HIDDEN_CURSOR, this.#hiddenCursor);
     this.#awaitsCursor = text.endsWith(CURSOR_QUERY);
     this.#draw(text.slice(-TAIL_LENGTH, text.length - this.#unfinishedEscape.length));
 
