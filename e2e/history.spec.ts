@@ -8,7 +8,7 @@ test('the browser’s Back leads from an app, and from Settings, to the list', a
   const { main, crashing } = sandbox.apps;
   await openSignedIn();
   await appCard(page, main).click();
-  await button(page, 'Releases').click();
+  await button(page, /^Releases/).click();
   await expect(page).toHaveURL(`/app/${main}/releases`);
   await page.goBack();
   await expect(button(page, 'Restart')).toBeVisible();

@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import type { Sandbox } from '../../sandbox/src/index.ts';
 
 export const sizes = {
   phone: { width: 390, height: 844 },
@@ -11,6 +12,19 @@ export const button = (scope: Page | Locator, name: string | RegExp): Locator =>
   scope.getByRole('button', { name, exact: true });
 
 export const appCard = (page: Page, appName: string): Locator => button(page, new RegExp(`^${appName},`));
+
+/** The headline of App Detail. */
+export const appState = (page: Page): Locator => page.getByTestId('app-summary').getByRole('heading');
+
+/** App Detail's row for a dyno, once it is known to be up. */
+export const dynoUp = (page: Page, name = 'web.1'): Locator => button(page, `${name}, up`);
+
+export const quantity = (page: Page, type: string): Locator =>
+  page.getByRole('textbox', { name: `Number of ${type} dynos` });
+
+/** The calls that have changed an app. */
+export const writes = (sandbox: Sandbox) =>
+  sandbox.journal.list({ path: /^\/apps\/(?!.*log-sessions)/ }).filter(({ method }) => method !== 'GET');
 
 export const toast = (page: Page): Locator => page.getByTestId('toast');
 
@@ -30,6 +44,11 @@ export async function enterApiKey(page: Page, apiKey: string): Promise<void> {
 export async function answerSheet(page: Page, label: string): Promise<void> {
   await button(page.getByRole('dialog'), label).click();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
+export async function restartAll(page: Page): Promise<void> {
+  await button(page, 'Restart').click();
+  await answerSheet(page, 'Confirm restart');
 }
 
 /** Sends the app to the background or brings it back, as the system would. */

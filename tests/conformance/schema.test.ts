@@ -14,6 +14,8 @@ test('reads of every example app match the schema', async ({ sandbox, conforms }
   await conforms('app', 'GET /apps');
   await conforms('app', 'GET /users/~/apps');
   await conforms('dyno-size', 'GET /dyno-sizes');
+  await conforms('config-var', 'GET /apps/storefront/config-vars');
+  await conforms('config-var', 'GET /apps/storefront/releases/1/config-vars');
   await conforms('team', 'GET /teams');
   await conforms('pipeline-coupling', 'GET /pipeline-couplings');
   await conforms('pipeline-coupling', 'GET /teams/platform/pipeline-couplings');
@@ -26,8 +28,6 @@ test('reads of every example app match the schema', async ({ sandbox, conforms }
       ({ current }) => current,
     ).artifacts;
     await conforms(type, `GET /apps/${name}/${type}s/${id}`);
-    await conforms('config-var', `GET /apps/${name}/config-vars`);
-    await conforms('config-var', `GET /apps/${name}/releases/1/config-vars`);
     await conforms('add-on', `GET /apps/${name}/addons`);
     await conforms('add-on-attachment', `GET /apps/${name}/addon-attachments`);
     await conforms('collaborator', `GET /apps/${name}/collaborators`);

@@ -1,6 +1,7 @@
-import { App, AppDetail, Release } from '@heroku-management/contract';
+import { App, AppDetail, Release, routes } from '@heroku-management/contract';
 import * as z from 'zod';
-import { appDetail, appList } from '../features/apps/api';
+import { storedPins } from '../features/appList/appListSlice';
+import { appDetail, appList, appStages } from '../features/apps/api';
 import { storedChanges } from '../features/changes/changesSlice';
 import { storedConsoleSlices } from '../features/console/slices';
 import { releaseHistory } from '../features/releases/api';
@@ -58,6 +59,7 @@ const storedReads: StoredRead[] = [
         ),
     },
   },
+  { name: 'stages', endpoint: appStages, limit: 1, version: 1, schema: readingsOf(routes.listStages.answer) },
   {
     name: 'releases',
     endpoint: releaseHistory,
@@ -77,7 +79,7 @@ const storedReads: StoredRead[] = [
   },
 ];
 
-const storedSlices = [storedChanges, ...storedConsoleSlices];
+const storedSlices = [storedChanges, storedPins, ...storedConsoleSlices];
 
 /** The cache only mirrors Heroku, so a full disk must not stop the app. */
 function ignore(): void {}

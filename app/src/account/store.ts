@@ -7,14 +7,23 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
-import { appListSlice } from '../features/apps/appListSlice';
+import { appListSlice, checksSlice, pinsSlice } from '../features/appList/appListSlice';
 import { changesSlice } from '../features/changes/changesSlice';
 import { consoleSlices } from '../features/console/slices';
 import { logsSlice } from '../features/logs/logsSlice';
 import type { PlatformApi } from '../services/api/PlatformApi';
 import { api, pacingSlice, type AccountServices } from './api';
 
-const reducer = combineSlices(api, pacingSlice, appListSlice, changesSlice, logsSlice, ...consoleSlices);
+const reducer = combineSlices(
+  api,
+  pacingSlice,
+  appListSlice,
+  checksSlice,
+  pinsSlice,
+  changesSlice,
+  logsSlice,
+  ...consoleSlices,
+);
 
 export type AccountState = ReturnType<typeof reducer>;
 export type AccountDispatch = ThunkDispatch<AccountState, AccountServices, UnknownAction>;

@@ -6,7 +6,7 @@ import { useInForeground } from '../services/foreground';
 import { isWithin, useIsWithin } from '../services/time';
 import { useOfflineLabel } from '../session/store';
 import { selectWriteCount, type FailedReading, type ReadEndpoint, type Reading } from './api';
-import { useAccountDispatch, useAccountSelector } from './store';
+import { useAccountDispatch, useAccountSelector, type AccountState } from './store';
 
 /** The pause between two reads of a screen on which nothing is changing. */
 export const POLL_MS = 15_000;
@@ -49,12 +49,19 @@ export interface ReadOptions<Value> {
   skip?: boolean;
 }
 
+/** How long Heroku takes to refill the account's calls to what is kept for its other tools. */
+const refillMs = (callsLeft = Infinity): number =>
+  Math.max(0, CALLS_KEPT_FOR_OTHERS - callsLeft) * REFILL_MS_PER_CALL;
+
 /** True while so few of the account's calls are left that the app must make none by itself. */
+export const selectIsSparingCalls = ({ pacing: { callsLeft } }: AccountState): boolean =>
+  isWithin(refillMs(callsLeft?.count), callsLeft?.at);
+
 export function useIsSparingCalls(): boolean {
-  const low = useAccountSelector(({ pacing: { callsLeft } }) =>
-    callsLeft && callsLeft.count < CALLS_KEPT_FOR_OTHERS ? callsLeft : undefined,
+  const low = useAccountSelector((state) =>
+    selectIsSparingCalls(state) ? state.pacing.callsLeft : undefined,
   );
-  return useIsWithin(low ? (CALLS_KEPT_FOR_OTHERS - low.count) * REFILL_MS_PER_CALL : 0, low?.at);
+  return useIsWithin(refillMs(low?.count), low?.at);
 }
 
 /** True while the caller's screen is in view and the backend can be reached. */

@@ -1,6 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { createContext, use, useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { createContext, use, useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { warnByTouch } from '../services/haptics';
+import { toastFailure } from '../services/toast';
 import { ArmedButton } from './ArmedButton';
 import { Banner } from './Banner';
 import { Button, type ButtonLook } from './Button';
@@ -30,17 +32,18 @@ type OpenQuestion = Question & { stage?: Stage | undefined };
 
 interface Questions {
   ask(question: OpenQuestion): Promise<boolean>;
-  /** Answers no, if this question is the one that is open. */
-  withdraw(question: Question): void;
+  /** Answers no, if this question is the one that is open, and says whether it was. */
+  withdraw(question: Question): boolean;
 }
 
-const ConfirmContext = createContext<Questions>({ ask: () => Promise.resolve(false), withdraw() {} });
+const ConfirmContext = createContext<Questions>({ ask: () => Promise.resolve(false), withdraw: () => false });
 
 /**
  * `if (await confirm({…}))`. A question is answered no when another is open, as after a double tap,
- * and when its screen is left or its app is renamed, so that it never stands over another app.
+ * and when its screen is left or its app is renamed, so that it never stands over another app. It is also
+ * withdrawn, with a word to the user, when the `premise` that it was worded for changes.
  */
-export function useConfirm(): Ask {
+export function useConfirm(premise?: string | number): Ask {
   const { ask, withdraw } = use(ConfirmContext);
   const { name, stage } = use(ShownAppContext) ?? {};
   const askedInView = useRef<Question[]>(undefined);
@@ -54,6 +57,10 @@ export function useConfirm(): Ask {
       // eslint-disable-next-line react-hooks/exhaustive-deps -- A new name must withdraw what was asked under the old one.
     }, [withdraw, name]),
   );
+  useEffect(() => {
+    if (askedInView.current?.some(withdraw))
+      toastFailure('The app has just changed, so nothing was sent. Look again first.');
+  }, [withdraw, premise]);
 
   return async (question) => {
     if (!askedInView.current) return false;
@@ -88,7 +95,9 @@ export function ConfirmProvider({
         return new Promise((settle) => (open.current = { asked, settle }));
       },
       withdraw(asked) {
-        if (open.current?.asked === asked) answer(false);
+        const isOpen = open.current?.asked === asked;
+        if (isOpen) answer(false);
+        return isOpen;
       },
     }),
     [answer],
@@ -138,5 +147,20 @@ function QuestionSheet({
         />
       </EvenRow>
     </Sheet>
+  );
+}
+
+const MOST_LISTED = 100;
+
+/** A list for a question's `details`. */
+export function QuestionList({ title, items }: { title?: string; items: string[] }): ReactNode {
+  return (
+    <View>
+      {title && <Text variant="label">{title}</Text>}
+      {items.slice(0, MOST_LISTED).map((item) => (
+        <Text key={item}>{`• ${item}`}</Text>
+      ))}
+      {items.length > MOST_LISTED && <Text>{`and ${items.length - MOST_LISTED} more`}</Text>}
+    </View>
   );
 }

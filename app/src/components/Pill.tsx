@@ -32,7 +32,7 @@ const useStyles = makeStyles((palette) => ({
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: space.sm,
-    paddingVertical: 2,
+    paddingVertical: 1,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: palette.divider,

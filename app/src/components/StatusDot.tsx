@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { usePalette, type Tone } from '../theme';
 
-/** Always stands beside a word for the same state, since colour alone tells some users nothing. */
-export function StatusDot({ tone }: { tone?: Tone | undefined }): ReactNode {
-  const palette = usePalette();
-  return <View style={[styles.dot, { backgroundColor: tone ? palette.tones[tone].dot : palette.muted }]} />;
+/** Always stands beside a word for the same state, since colour alone tells some users nothing. With no tone it is a ring. */
+export function StatusDot({ tone, size = 8 }: { tone?: Tone | undefined; size?: number }): ReactNode {
+  const { tones, muted } = usePalette();
+  const look = tone ? { backgroundColor: tones[tone].dot } : { borderWidth: 1, borderColor: muted };
+  return <View style={[{ width: size, height: size, borderRadius: size / 2 }, look]} />;
 }
-
-const styles = StyleSheet.create({ dot: { width: 8, height: 8, borderRadius: 4 } });

@@ -1,6 +1,6 @@
 import type { App } from '@heroku-management/contract';
 import type { ReactNode } from 'react';
-import { AppList } from '../features/apps/AppList';
+import { AppList } from '../features/appList/AppList';
 import { BrandHeader } from './BrandHeader';
 import { goTo } from './goTo';
 import { TabBar, type TabName } from './TabBar';

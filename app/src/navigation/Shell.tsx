@@ -99,6 +99,7 @@ export function Shell(): ReactNode {
             <Stack.Screen name="Console" component={screens.Console} />
             <Stack.Screen name="Scale" component={screens.Scale} />
             <Stack.Screen name="Releases" component={screens.Releases} />
+            <Stack.Screen name="Config" component={screens.Config} />
           </Stack.Navigator>
         </View>
       </View>

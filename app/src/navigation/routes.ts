@@ -19,6 +19,7 @@ export type ShellRoutes = {
   Console: OfApp;
   Scale: OfApp;
   Releases: OfApp;
+  Config: OfApp;
 };
 
 export type SignInRoutes = {
@@ -39,6 +40,7 @@ export const linkConfig = {
     Console: 'app/:appName/console',
     Scale: 'app/:appName/scale',
     Releases: 'app/:appName/releases',
+    Config: 'app/:appName/config',
   },
 };
 

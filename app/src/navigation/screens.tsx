@@ -2,6 +2,7 @@ import { AppDetailScreen } from '../screens/AppDetailScreen';
 import { ConsoleScreen } from '../screens/ConsoleScreen';
 import { LogsScreen } from '../screens/LogsScreen';
 import { ReleasesScreen } from '../screens/ReleasesScreen';
+import { ConfigScreen } from '../screens/ConfigScreen';
 import { ScaleScreen } from '../screens/ScaleScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 
@@ -11,6 +12,7 @@ export const screens = {
   Logs: LogsScreen,
   Console: ConsoleScreen,
   Releases: ReleasesScreen,
+  Config: ConfigScreen,
   Scale: ScaleScreen,
   Settings: SettingsScreen,
 };

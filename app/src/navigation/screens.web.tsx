@@ -16,6 +16,7 @@ export const screens = {
   Logs: lazyScreen(async () => (await import('../screens/LogsScreen')).LogsScreen),
   Console: lazyScreen(async () => (await import('../screens/ConsoleScreen')).ConsoleScreen),
   Releases: lazyScreen(async () => (await import('../screens/ReleasesScreen')).ReleasesScreen),
+  Config: lazyScreen(async () => (await import('../screens/ConfigScreen')).ConfigScreen),
   Scale: lazyScreen(async () => (await import('../screens/ScaleScreen')).ScaleScreen),
   Settings: lazyScreen(async () => (await import('../screens/SettingsScreen')).SettingsScreen),
 } satisfies Record<keyof typeof nativeScreens, unknown>;

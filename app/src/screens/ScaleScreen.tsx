@@ -1,46 +1,45 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { ageOf, NothingLoaded, ReadProblem, RefreshButton } from '../account/ReadStatus';
+import { ApplyBar } from '../components/ApplyBar';
 import { EmptyState } from '../components/EmptyState';
 import { KeyboardAwareScrollView } from '../components/keyboard';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { useColumnStyle } from '../components/useColumnStyle';
-import { NothingLoaded, ReadProblem, RefreshButton } from '../account/ReadStatus';
 import { useOpenApp } from '../features/apps/OpenApp';
-import { APPLY_BAR_CLEARANCE, ApplyBar } from '../features/scale/ApplyBar';
+import { describeSteps } from '../features/changes/intents';
 import { ProcessCard } from '../features/scale/ProcessCard';
-import { SizeSheet, useSizes } from '../features/scale/SizeSheet';
+import { describeCost } from '../features/scale/scalePlan';
 import { useScaleForm } from '../features/scale/useScaleForm';
 
+/** About the Apply bar's height, which a field being typed in must stay clear of. */
+const APPLY_BAR_CLEARANCE = 96;
+
 export function ScaleScreen(): ReactNode {
-  const { id, name: appName } = useOpenApp();
+  const app = useOpenApp();
   const form = useScaleForm();
-  const sizes = useSizes(id);
-  const [sizingType, setSizingType] = useState<string>();
-  const { processes } = form;
-  const sizing = processes?.find(({ type }) => type === sizingType);
+  const { read, processes, steps } = form;
+  const isReady = form.isValid && steps.length > 0;
+  const idle = form.isValid ? (ageOf(read) ?? 'No changes') : 'A number needs correcting';
 
   return (
     <>
-      <ScreenHeader title="Scale" subtitle={appName}>
-        <RefreshButton read={form.read} label="Refresh formation" />
+      <ScreenHeader title="Scale" subtitle={app.name}>
+        <RefreshButton read={read} label="Refresh formation" />
       </ScreenHeader>
       <KeyboardAwareScrollView
         bottomOffset={APPLY_BAR_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={useColumnStyle()}
       >
-        {processes ? (
-          <ReadProblem read={form.read} />
-        ) : (
-          <NothingLoaded read={form.read} subject="the formation" />
-        )}
+        {processes ? <ReadProblem read={read} /> : <NothingLoaded read={read} subject="the formation" />}
         {processes?.map((entry) => (
           <ProcessCard
             key={entry.type}
             entry={entry}
+            isCurrent={read.isCurrent}
             edit={form.editOf(entry)}
             disabled={!form.isEditable}
             onEdit={(fields) => form.edit(entry, fields)}
-            onChooseSize={() => setSizingType(entry.type)}
           />
         ))}
         {processes?.length === 0 && (
@@ -51,14 +50,14 @@ export function ScaleScreen(): ReactNode {
           />
         )}
       </KeyboardAwareScrollView>
-      {Boolean(processes?.length) && <ApplyBar form={form} />}
-      {sizing && (
-        <SizeSheet
-          {...sizes}
-          type={sizing.type}
-          size={form.editOf(sizing).size ?? sizing.size}
-          onChoose={(size) => form.edit(sizing, { size })}
-          onClose={() => setSizingType(undefined)}
+      {Boolean(processes?.length) && (
+        <ApplyBar
+          plan={isReady ? `Scales ${describeSteps(steps, app)}` : idle}
+          note={isReady ? describeCost(steps) : undefined}
+          isReady={isReady}
+          state={form.applyState}
+          refusal={form.refusal}
+          onApply={form.apply}
         />
       )}
     </>

@@ -14,6 +14,13 @@ export function formatMoment(moment: string | number, now = Date.now()): string 
   return `${(date.getFullYear() === today.getFullYear() ? day : dayAndYear).format(date)}, ${clock.format(date)}`;
 }
 
+/** As in "UTC+05:30". A zone's name would mean little to a colleague in another country. */
+export function timeZone(): string {
+  const minutes = -new Date().getTimezoneOffset();
+  const offset = new Date(Math.abs(minutes) * 60_000).toISOString().slice(11, 16);
+  return minutes === 0 ? 'UTC' : `UTC${minutes < 0 ? '-' : '+'}${offset}`;
+}
+
 /** As in "12 min ago". Written out because Hermes has no Intl.RelativeTimeFormat. */
 export function formatAge(moment: string | number, now = Date.now()): string {
   const minutes = Math.floor((now - new Date(moment).getTime()) / 60_000);

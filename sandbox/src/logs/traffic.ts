@@ -132,7 +132,7 @@ function job(app: App, { name, size }: Dyno, at: number): string[] {
   const prefix = `pid=2 class=${pick(['ReceiptMailerJob', 'SyncInventoryJob'])} jid=${randomUUID().slice(-12)}`;
   const origin = `app[${name}]`;
   const quotaMb = findSize(app, size).memoryGb * 1024;
-  if (app.workerMemoryMb > quotaMb && Math.random() < 0.2) {
+  if (app.workerMemoryMb > quotaMb && Math.random() < 0.8) {
     const usedMb = app.workerMemoryMb + between(0, 30);
     return [
       logLine(

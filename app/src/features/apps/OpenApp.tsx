@@ -10,11 +10,14 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ShownAppContext } from '../../components/StagePill';
 import type { OfApp, Place, ShellRoutes } from '../../navigation/routes';
 import { useLayout } from '../../theme';
-import { appDetail, appList, appNamed, isGone, useDetail } from './api';
+import { appDetail, appList, appNamed, appPermissions, isGone, useDetail, useStages } from './api';
 
 type ChildScreen = Exclude<keyof ShellRoutes, 'Apps' | 'Settings' | 'AppDetail'>;
 
-export interface OpenAppValue extends Pick<App, 'id' | 'name'> {
+export interface OpenAppValue extends Pick<App, 'id' | 'name' | 'inShieldSpace'> {
+  stage: string | undefined;
+  /** Says so, where Heroku has said that the user may look at the app and not change it. */
+  viewOnlyLabel: string | undefined;
   /** Opens another screen of this app. */
   open<Name extends ChildScreen>(screen: Name, params?: Omit<ShellRoutes[Name], keyof OfApp>): void;
 }
@@ -65,6 +68,12 @@ export function OpenApp({ appName, appId, children }: OfApp & { children: ReactN
   const isWanted = (app: App): boolean => (appId ? app.id === appId : app.name === appName);
   const id = useAccountSelector((state) => appId ?? selectApp(state, isWanted)?.id);
   const name = useAccountSelector((state) => selectApp(state, isWanted)?.name) ?? appName;
+  const inShieldSpace = useAccountSelector((state) => selectApp(state, isWanted)?.inShieldSpace);
+  const stage = useStages().value?.[id ?? ''];
+  const permissions = useRead(appPermissions, { app: id ?? '' }, { skip: !id, reuseMs: 3_600_000 });
+  const viewOnlyLabel = permissions.value?.viewOnly && !permissions.failure ? 'View only' : undefined;
+  // A permission can be granted in the middle of an incident, so a no is soon asked about again.
+  useRead(appPermissions, { app: id ?? '' }, { skip: !viewOnlyLabel, everyMs: 30_000 });
   const app = useMemo(
     (): OpenAppValue | undefined =>
       id === undefined
@@ -72,9 +81,12 @@ export function OpenApp({ appName, appId, children }: OfApp & { children: ReactN
         : {
             id,
             name,
+            inShieldSpace,
+            stage,
+            viewOnlyLabel,
             open: (screen, params) => navigation.navigate(screen as string, { ...params, appName, appId }),
           },
-    [navigation, appName, appId, id, name],
+    [navigation, appName, appId, id, name, inShieldSpace, stage, viewOnlyLabel],
   );
 
   const wasGone = isGone(useDetail(id ?? '', { skip: true }));

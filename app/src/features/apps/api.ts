@@ -5,6 +5,8 @@ import { isStarting } from './health';
 
 export const appList = routeRead('listApps');
 export const appDetail = routeRead('getApp');
+export const appStages = routeRead('listStages');
+export const appPermissions = routeRead('getPermissions');
 export const appNamed = defineRead('appNamed', (client, name: string) => client.getApp({ app: name }));
 
 /** When the newest boot or release that is still under way began. */
@@ -22,3 +24,7 @@ export const useDetail = (app: string, options?: ReadOptions<AppDetail>): Read<A
 
 /** The app has been deleted, or is no longer this account's. */
 export const isGone = ({ failure }: Read): boolean => failure?.kind === 'not_found';
+
+/** Pipelines seldom change, so the stages are read once an hour. */
+export const useStages = (): Read<Record<string, string>> =>
+  useRead(appStages, undefined, { reuseMs: 3_600_000 });

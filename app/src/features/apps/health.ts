@@ -1,15 +1,17 @@
-import type { Dyno, FormationEntry } from '@heroku-management/contract';
+import type { AppDetail, Dyno, DynoStates, FormationEntry } from '@heroku-management/contract';
 import { capitalised } from '../../services/words';
 import type { Tone } from '../../theme/palette';
 
 const ONE_OFF_TYPES = new Set(['run', 'release', 'scheduler']);
 const STARTING_STATES = new Set(['starting', 'provisioning', 'restarting']);
 
+const isWeb = ({ type }: { type: string }): boolean => type === 'web';
+
 /** Web comes first. The release command runs once for each release, and is not something to scale. */
 export const scalableProcesses = (formation: FormationEntry[]): FormationEntry[] =>
   formation
     .filter(({ type }) => type !== 'release')
-    .sort((a, b) => Number(b.type === 'web') - Number(a.type === 'web') || a.type.localeCompare(b.type));
+    .sort((a, b) => Number(isWeb(b)) - Number(isWeb(a)) || a.type.localeCompare(b.type));
 
 export const isOneOff = ({ type }: Pick<Dyno, 'type'>): boolean => ONE_OFF_TYPES.has(type);
 
@@ -25,17 +27,21 @@ export interface Health {
   label: string;
   tone?: Tone | undefined;
   /** The dynos that are in the worst state. */
-  worst: Dyno[];
+  worst: DynoStates['dynos'];
 }
 
+export const dynoStatesOf = ({ dynos, formation, currentRelease }: AppDetail): DynoStates => ({
+  dynos,
+  webScaledAt: dynos.some(isWeb) ? undefined : formation.find(isWeb)?.updatedAt,
+  currentRelease: currentRelease ?? undefined,
+});
+
 /** The worst state among an app's dynos. It says "up" and not "healthy", since a dyno that is up can still fail requests. */
-export function healthOf(dynos: Dyno[], hasWebProcess: boolean): Health {
+export function healthOf({ dynos, webScaledAt }: DynoStates): Health {
   const running = dynos.filter((dyno) => !isOneOff(dyno));
   const unwell = running.find((dyno) => toneOf(dyno) === 'danger') ?? running.find(isStarting);
   if (running.length === 0) return { label: 'No dynos', worst: [] };
-  if (!unwell && hasWebProcess && !running.some(({ type }) => type === 'web')) {
-    return { label: 'No web dynos', tone: 'caution', worst: [] };
-  }
+  if (!unwell && webScaledAt !== undefined) return { label: 'No web dynos', tone: 'caution', worst: [] };
 
   const { state } = unwell ?? running.find((dyno) => dyno.state !== 'up') ?? running[0]!;
   const worst = running.filter((dyno) => dyno.state === state);
@@ -47,10 +53,15 @@ export function healthOf(dynos: Dyno[], hasWebProcess: boolean): Health {
   };
 }
 
-/** Trouble comes first, and then names in order, with `web.2` before `web.10`. */
-export function inReadingOrder(dynos: Dyno[]): Dyno[] {
-  const rank = (dyno: Dyno): number => (toneOf(dyno) === 'danger' ? 0 : 1);
-  return [...dynos].sort(
-    (a, b) => rank(a) - rank(b) || a.name.localeCompare(b.name, 'en', { numeric: true }),
-  );
+/** Where only some fit, those in trouble are chosen. They stand by name, so that a change of state moves no row. */
+export function inReadingOrder(dynos: Dyno[], most: number): Dyno[] {
+  const byName = (a: Dyno, b: Dyno): number =>
+    Number(isOneOff(a)) - Number(isOneOff(b)) ||
+    Number(isWeb(b)) - Number(isWeb(a)) ||
+    a.name.localeCompare(b.name, 'en', { numeric: true });
+  const isWell = (dyno: Dyno): number => Number(toneOf(dyno) !== 'danger');
+  return [...dynos]
+    .sort((a, b) => isWell(a) - isWell(b) || byName(a, b))
+    .slice(0, most)
+    .sort(byName);
 }

@@ -14,7 +14,7 @@ const Change = z.object({
   /** When its answer came, or the wait for one ended. */
   endedAt: z.number().optional(),
   /** `releasing` is a write that was made, and whose release is still pending. */
-  outcome: z.enum(['sending', 'unknown', 'releasing', 'done', 'not_done']),
+  outcome: z.enum(['sending', 'unknown', 'releasing', 'release_failed', 'done', 'not_done']),
   /** The release that it made. */
   version: z.int().optional(),
   /** The kind of failure that it met. Heroku's message is not kept, since it could quote a config value. */
@@ -47,6 +47,8 @@ export const storedChanges: StoredSlice = {
   ),
 };
 
-export const wasMade = ({ outcome }: Change): boolean => outcome === 'done' || outcome === 'releasing';
+export const wasMade = ({ outcome }: Change): boolean =>
+  ['done', 'releasing', 'release_failed'].includes(outcome);
 
-export const isUnsettled = ({ outcome }: Change): boolean => outcome !== 'done' && outcome !== 'not_done';
+export const isUnsettled = ({ outcome }: Change): boolean =>
+  ['sending', 'unknown', 'releasing'].includes(outcome);

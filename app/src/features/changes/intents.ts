@@ -1,8 +1,8 @@
-import type { AppDetail, Dyno, Release } from '@heroku-management/contract';
+import { sizeLabel, type App, type AppDetail, type Dyno, type Release } from '@heroku-management/contract';
 import * as z from 'zod';
 import { isOneOff, isStarting } from '../apps/health';
 
-const Dynos = z.object({ quantity: z.int(), size: z.string() });
+const Dynos = z.object({ quantity: z.int(), size: z.string(), dollarsEach: z.number().optional() });
 
 export const ScaleStep = z.object({ type: z.string(), from: Dynos, to: Dynos });
 export type ScaleStep = z.infer<typeof ScaleStep>;
@@ -18,19 +18,19 @@ export const Intent = z.discriminatedUnion('kind', [
   }),
   z.object({ kind: z.literal('stop'), dyno: z.string() }),
   z.object({ kind: z.literal('maintenance'), on: z.boolean() }),
-  z.object({ kind: z.literal('scale'), steps: z.array(ScaleStep) }),
+  z.object({ kind: z.literal('scale'), steps: z.array(ScaleStep), inShieldSpace: z.boolean().optional() }),
   z.object({ kind: z.literal('rollback'), version: z.int(), newestVersion: z.int() }),
   /** Only the names are here. A value is never kept. */
   z.object({ kind: z.literal('config'), names: z.array(z.string()), newestVersion: z.int() }),
 ]);
 export type Intent = z.infer<typeof Intent>;
 
-type RestartTarget = Pick<Intent & { kind: 'restart' }, 'dyno' | 'type'>;
+export type RestartTarget = Pick<Intent & { kind: 'restart' }, 'dyno' | 'type'>;
 
-export const describeSteps = (steps: ScaleStep[]): string =>
+export const describeSteps = (steps: ScaleStep[], app: Pick<App, 'inShieldSpace'>): string =>
   steps
     .filter(({ type }) => type !== 'release')
-    .map(({ type, to }) => `${type} to ${to.quantity} × ${to.size}`)
+    .map(({ type, to }) => `${type} to ${to.quantity} × ${sizeLabel(to.size, app)}`)
     .join(', ');
 
 export const describeTarget = ({ dyno, type }: RestartTarget): string =>
@@ -50,7 +50,7 @@ export function describeIntent(intent: Intent): { toDo: string; did: string } {
     case 'maintenance':
       return words('turn', 'turned', `maintenance ${intent.on ? 'on' : 'off'}`);
     case 'scale':
-      return words('scale', 'scaled', describeSteps(intent.steps));
+      return words('scale', 'scaled', describeSteps(intent.steps, intent));
     case 'rollback':
       return words('roll', 'rolled', `back to v${intent.version}`);
     case 'config':
@@ -59,7 +59,7 @@ export function describeIntent(intent: Intent): { toDo: string; did: string } {
 }
 
 /** The app as it is once the write is made, for the fields that change at once. */
-export function withIntent<App extends Partial<AppDetail>>(app: App, intent: Intent): App {
+export function withIntent<Shown extends Partial<AppDetail>>(app: Shown, intent: Intent): Shown {
   if (intent.kind === 'maintenance') return { ...app, maintenance: intent.on };
   if (intent.kind !== 'scale' || !app.formation) return app;
   const formation = app.formation.map((entry) => {

@@ -23,7 +23,11 @@ export const describeChange = ({ appName, intent }: Change): string =>
 
 /** Sends a write once, records it, and says how it went. An unknown outcome is left to `settleChange`. */
 export const sendChange =
-  (app: { id: string; name: string }, intent: Intent, send: Send): AccountThunk<Promise<Change>> =>
+  (
+    app: { id: string; name: string },
+    intent: Intent,
+    send: Send,
+  ): AccountThunk<Promise<Change & { refusal?: string | undefined }>> =>
   async (dispatch, _, { client, isOpen }) => {
     const sent: Change = {
       id: nanoid(),
@@ -38,10 +42,12 @@ export const sendChange =
     let failure: Failure | undefined;
     const release = await send(client, app.id).catch((error: unknown) => void (failure = failureOf(error)));
     const outcome = failure ? (failure.outcome ?? 'not_done') : 'done';
+    // Heroku does not say which release a change of config vars made, so the next read looks for it.
+    const isReleasing = release?.status === 'pending' || (intent.kind === 'config' && outcome === 'done');
     const ended: Change = {
       ...sent,
       endedAt: Date.now(),
-      outcome: release?.status === 'pending' ? 'releasing' : outcome,
+      outcome: isReleasing ? 'releasing' : outcome,
       version: release?.version,
       failureKind: failure?.kind,
     };
@@ -49,14 +55,15 @@ export const sendChange =
     dispatch(appChanged({ appId: app.id, at: Date.now() }));
     dispatch(changeUpdated(ended));
 
+    const refusal = failure && outcome === 'not_done' ? describeFailure(failure) : undefined;
     // A toast that came and went in a pocket would have told no one.
     void untilInForeground().then(() => {
       if (!isOpen() || outcome === 'unknown') return;
-      if (failure && outcome === 'not_done') return toastFailure(describeFailure(failure));
+      if (refusal !== undefined) return toastFailure(refusal);
       confirmByTouch();
       toastSuccess(describeChange(ended) + (release ? `, as v${release.version}` : ''));
     });
-    return ended;
+    return { ...ended, refusal };
   };
 
 /** Puts what Heroku has just confirmed into the cache, so that a failed read afterwards cannot hide it. */
@@ -76,21 +83,21 @@ export const settleChange =
   (change: Change, detail: AppDetail, readAt: number): AccountThunk<void> =>
   (dispatch) => {
     const { id, intent, outcome, endedAt = 0 } = change;
-    const release =
-      outcome === 'releasing'
-        ? detail.recentReleases.find(({ version }) => version === change.version)
-        : findRelease(intent, detail.recentReleases);
+    const release = change.version
+      ? detail.recentReleases.find(({ version }) => version === change.version)
+      : findRelease(intent, detail.recentReleases);
     const settle = (next: Change['outcome']): void =>
       void dispatch(changeUpdated({ id, outcome: next, version: release?.version ?? change.version }));
 
     if (release?.status === 'failed') {
-      settle('not_done');
+      settle('release_failed');
       const running = detail.currentRelease ? ` v${detail.currentRelease.version} is running.` : '';
       toastFailure(`v${release.version} of ${detail.name} failed.${running}`);
     } else if (outcome === 'releasing') {
-      if (release?.status === 'pending') return;
+      if (release?.status === 'pending') return settle('releasing');
       settle('done');
-      if (release?.current) toastSuccess(`v${release.version} of ${detail.name} is released`);
+      if (release?.current && change.version)
+        toastSuccess(`v${release.version} of ${detail.name} is released`);
     } else if (isShownBy(intent, detail)) {
       settle(release?.status === 'pending' ? 'releasing' : 'done');
       toastSuccess(describeChange(change));

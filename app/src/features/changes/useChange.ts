@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useAccountDispatch, useAccountSelector } from '../../account/store';
 import { useConfirm, type Question } from '../../components/Confirm';
@@ -17,19 +18,24 @@ export interface ChangeControl {
   state: { busy: boolean; blockedBy: string | undefined };
   /** The last write of this kind, until its outcome is known and its release has ended. */
   unsettled: Change | undefined;
-  /** Asks the question if there is one, and sends the write. It gives nothing when nothing was sent. */
-  make(intent: Intent, send: Send, question?: Question): Promise<Change | undefined>;
+  /** Why the caller's last write was not made, for a form to show for longer than a toast does. */
+  refusal: string | undefined;
+  /** Asks the user, and mentions an earlier write of this kind that has not settled. */
+  ask(question: Question): Promise<boolean>;
+  /** Sends the write. It gives nothing when another of its kind is being sent. */
+  make(intent: Intent, send: Send): Promise<Change | undefined>;
 }
 
 /** What this device has sent to an app, oldest first. */
 export const useChanges = (appId: string): Change[] =>
   useAccountSelector((state) => state.changes.filter((change) => change.appId === appId), shallowEqual);
 
-/** The one way to write to the open app. */
-export function useChange(kind: Intent['kind']): ChangeControl {
+/** The one way to write to the open app. An open question is withdrawn when `premise` changes. */
+export function useChange(kind: Intent['kind'], premise?: string | number): ChangeControl {
   const app = useOpenApp();
   const dispatch = useAccountDispatch();
-  const confirm = useConfirm();
+  const confirm = useConfirm(premise);
+  const [refusal, setRefusal] = useState<string>();
   const isOurs = ({ appId, intent }: Change): boolean => appId === app.id && intent.kind === kind;
   const last = useAccountSelector((state) => state.changes.findLast(isOurs));
   const unsettled = last && isUnsettled(last) ? last : undefined;
@@ -39,20 +45,27 @@ export function useChange(kind: Intent['kind']): ChangeControl {
   const isRateLimited = useIsWithin(RATE_LIMIT_REST_MS, failedAt('rate_limited'));
   const isForbidden = useIsWithin(FORBIDDEN_REST_MS, failedAt('forbidden'));
   const blockedBy =
-    useOfflineLabel() ?? (isForbidden ? 'No permission' : isRateLimited ? 'Rate limited' : undefined);
+    useOfflineLabel() ??
+    app.viewOnlyLabel ??
+    (isForbidden ? 'No permission' : isRateLimited ? 'Rate limited' : undefined);
 
-  async function make(intent: Intent, send: Send, question?: Question): Promise<Change | undefined> {
-    if (question) {
-      const earlier =
-        unsettled &&
-        `Your request to ${describeIntent(unsettled.intent).toDo} ${unsettled.outcome === 'unknown' ? 'may have gone through' : 'is still under way'}.`;
-      const warning = [earlier, question.warning].filter(Boolean).join(' ') || undefined;
-      if (!(await confirm({ ...question, warning, needsBackend: true }))) return undefined;
-    }
-    // The store is asked, since a second tap can come before the screen is drawn again.
-    const isSending = dispatch((_, getState) => getState().changes.findLast(isOurs)?.outcome === 'sending');
-    return isSending ? undefined : dispatch(sendChange(app, intent, send));
+  function ask(question: Question): Promise<boolean> {
+    const earlier =
+      unsettled &&
+      `Your request to ${describeIntent(unsettled.intent).toDo} ${unsettled.outcome === 'unknown' ? 'may have gone through' : 'is still under way'}.`;
+    const warning = [earlier, question.warning].filter(Boolean).join(' ') || undefined;
+    return confirm({ ...question, warning, needsBackend: true });
   }
 
-  return { state: { busy: last?.outcome === 'sending', blockedBy }, unsettled, make };
+  async function make(intent: Intent, send: Send): Promise<Change | undefined> {
+    // The store is asked, since a second tap can come before the screen is drawn again.
+    const isSending = dispatch((_, getState) => getState().changes.findLast(isOurs)?.outcome === 'sending');
+    if (isSending) return undefined;
+    setRefusal(undefined);
+    const change = await dispatch(sendChange(app, intent, send));
+    setRefusal(change.refusal);
+    return change;
+  }
+
+  return { state: { busy: last?.outcome === 'sending', blockedBy }, unsettled, refusal, ask, make };
 }

@@ -1,7 +1,6 @@
 import type { Release } from '@heroku-management/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Row';
@@ -10,7 +9,8 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatMoment } from '../../services/time';
 import { space, usePalette, type Tone } from '../../theme';
-import { whyNoRollback } from './useRollback';
+import { useCommitSubject } from './api';
+import { whyNoRollback } from './history';
 
 const statusTones = new Map<string, Tone>([
   ['succeeded', 'healthy'],
@@ -20,20 +20,36 @@ const statusTones = new Map<string, Tone>([
 
 interface ReleaseRowProps {
   release: Release;
+  isInView: boolean;
   isCurrentKnown: boolean;
+  /** The version that someone rolled back to from this release. */
+  rolledBackTo: number | undefined;
   /** Undefined while no rollback can be sent. */
-  onRollBack: ((release: Release) => void) | undefined;
+  onRollBack: (() => void) | undefined;
+  onShowOutput: () => void;
 }
 
-export function ReleaseRow({ release, isCurrentKnown, onRollBack }: ReleaseRowProps): ReactNode {
+export function ReleaseRow({
+  release,
+  isInView,
+  isCurrentKnown,
+  rolledBackTo,
+  onRollBack,
+  onShowOutput,
+}: ReleaseRowProps): ReactNode {
   const palette = usePalette();
   const { version, description, userEmail, status, current } = release;
+  const subject = useCommitSubject(release, isInView);
   const tone = statusTones.get(status);
-  const offered = onRollBack !== undefined && !whyNoRollback(release);
+  const whyNot = whyNoRollback(release);
   const byline = `${formatMoment(release.createdAt)} · ${userEmail}`;
+  const action =
+    status === 'failed' && release.hasOutput
+      ? ({ label: 'Show output', icon: 'file-text', onPress: onShowOutput } as const)
+      : onRollBack && !whyNot && ({ label: 'Roll back', icon: 'rotate-ccw', onPress: onRollBack } as const);
 
-  const card = (
-    <Card accessible={!offered} testID={`release-v${version}`} style={styles.card}>
+  const row = (
+    <View accessible={!action} testID={`release-v${version}`} style={styles.row}>
       <View style={styles.words}>
         <Row>
           <StatusDot tone={tone} />
@@ -47,28 +63,42 @@ export function ReleaseRow({ release, isCurrentKnown, onRollBack }: ReleaseRowPr
             ) : (
               <Pill label="Was current" />
             ))}
+          {rolledBackTo && <Pill label={`Rolled back to v${rolledBackTo}`} tone="caution" />}
+          {subject && (
+            <Text variant="caption" color="muted" numberOfLines={1} style={styles.commit}>
+              {description.replace(/^Deploy /, '')}
+            </Text>
+          )}
         </Row>
-        <Text>{description}</Text>
+        {/* A subject takes the description's one line, so that no row moves when it arrives. */}
+        <Text numberOfLines={subject ? 1 : undefined}>{subject ?? description}</Text>
         <Text variant="caption" color="muted">
           {byline}
         </Text>
+        {whyNot && !current && <Text variant="caption" color="muted">{`No rollback: ${whyNot}.`}</Text>}
       </View>
-      {offered && <Icon name="rotate-ccw" color={palette.accentText} />}
-    </Card>
+      <View style={styles.icon}>{action && <Icon name={action.icon} color={palette.accentText} />}</View>
+    </View>
   );
 
-  if (!offered) return card;
+  if (!action) return row;
+  const label = [`v${version}`, status, description, subject, rolledBackTo && 'rolled back from', byline];
   return (
-    <Touchable
-      aria-label={`v${version}, ${status}, ${description}, ${byline}. Roll back`}
-      onPress={() => onRollBack(release)}
-    >
-      {card}
+    <Touchable aria-label={`${label.filter(Boolean).join(', ')}. ${action.label}`} onPress={action.onPress}>
+      {row}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
-  words: { flex: 1, gap: space.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm + 2,
+  },
+  words: { flex: 1, gap: 2 },
+  commit: { flex: 1, minWidth: 0, textAlign: 'right' },
+  icon: { width: 18 },
 });

@@ -1,39 +1,39 @@
-import { MAX_QUANTITY, type FormationEntry } from '@heroku-management/contract';
+import { MAX_QUANTITY, sizeLabel, type FormationEntry } from '@heroku-management/contract';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { TextBox } from '../../components/TextBox';
-import { Touchable } from '../../components/Touchable';
-import { makeStyles, radius, space, TOUCH_TARGET, typography } from '../../theme';
+import { makeStyles, space, typography } from '../../theme';
+import { useOpenApp } from '../apps/OpenApp';
 import { parseQuantity, quantityProblem, type Edit } from './scalePlan';
+import { SizePicker } from './SizePicker';
 
 const QUANTITY_WIDTH = 64;
 
 interface ProcessCardProps {
   entry: FormationEntry;
+  isCurrent: boolean;
   edit: Edit;
   disabled: boolean;
   onEdit: (fields: Edit) => void;
-  onChooseSize: () => void;
 }
 
-export function ProcessCard({ entry, edit, disabled, onEdit, onChooseSize }: ProcessCardProps): ReactNode {
+export function ProcessCard({ entry, isCurrent, edit, disabled, onEdit }: ProcessCardProps): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const { type } = entry;
   const typed = edit.quantity ?? String(entry.quantity);
   const quantity = parseQuantity(typed) ?? entry.quantity;
-  const size = edit.size ?? entry.size;
+  const formation = `${isCurrent ? 'Now' : 'Was'} ${entry.quantity} × ${sizeLabel(entry.size, useOpenApp())}`;
   const problem = quantityProblem(entry, edit);
   const stepTo = (next: number): void => onEdit({ quantity: String(next) });
 
   return (
-    <Card title={type} icon="cpu" accessory={<Pill label={`Now ${entry.quantity} × ${entry.size}`} />}>
+    <Card title={type} accessory={<Pill label={formation} />}>
       <Text variant="mono" color="muted" numberOfLines={1}>
         {entry.command}
       </Text>
@@ -65,15 +65,12 @@ export function ProcessCard({ entry, edit, disabled, onEdit, onChooseSize }: Pro
             style={styles.step}
           />
         </View>
-        <Touchable
-          aria-label={`Size of ${type} dynos: ${size}`}
+        <SizePicker
+          label={`Size of ${type} dynos`}
+          size={edit.size ?? entry.size}
           disabled={disabled}
-          onPress={onChooseSize}
-          style={styles.size}
-        >
-          <Text variant="label">{size}</Text>
-          <Icon name="chevron-down" size={16} />
-        </Touchable>
+          onChoose={(size) => onEdit({ size })}
+        />
       </Row>
       {problem && (
         <Text role="alert" variant="caption" color="danger">
@@ -86,22 +83,7 @@ export function ProcessCard({ entry, edit, disabled, onEdit, onChooseSize }: Pro
 
 const useStyles = makeStyles((palette) => ({
   stepper: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  step: { backgroundColor: palette.tones.neutral.fill },
-  size: {
-    flexGrow: 1,
-    maxWidth: 320,
-    minHeight: TOUCH_TARGET + 2,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.xs,
-    paddingLeft: space.md,
-    paddingRight: space.sm,
-    borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: palette.divider,
-    backgroundColor: palette.field,
-  },
+  step: { borderWidth: 1, borderColor: palette.divider, backgroundColor: palette.field },
   quantity: {
     textAlign: 'center',
     fontSize: typography.title.fontSize,

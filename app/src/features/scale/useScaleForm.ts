@@ -4,10 +4,10 @@ import type { Read } from '../../account/useRead';
 import { useDetail } from '../apps/api';
 import { scalableProcesses } from '../apps/health';
 import { useOpenApp } from '../apps/OpenApp';
-import { wasMade } from '../changes/changesSlice';
 import { withIntent, type ScaleStep } from '../changes/intents';
-import { useChange, type ChangeControl } from '../changes/useChange';
-import { differing, quantityProblem, questionAbout, stepsFor, updatesFor, type Edit } from './scalePlan';
+import type { ChangeControl } from '../changes/useChange';
+import { isMet, quantityProblem, stepsFor, withEdit, type Edit, type Edits } from './scalePlan';
+import { useScaling, useSizes } from './useScaling';
 
 export interface ScaleForm {
   read: Read;
@@ -19,48 +19,43 @@ export interface ScaleForm {
   steps: ScaleStep[];
   isValid: boolean;
   applyState: ChangeControl['state'];
+  refusal: string | undefined;
   apply(): Promise<void>;
 }
 
 export function useScaleForm(): ScaleForm {
   const app = useOpenApp();
   const read = useDetail(app.id);
-  const { state, unsettled, make } = useChange('scale');
-  const [edits, setEdits] = useState(new Map<string, Edit>());
+  const sizes = useSizes().value ?? [];
+  const { state, unsettled, refusal, scale } = useScaling();
+  const [edits, setEdits] = useState<Edits>(new Map());
   const [wasCurrent, setWasCurrent] = useState(false);
   if (read.isCurrent && !wasCurrent) setWasCurrent(true);
 
   const formation = read.value?.formation ?? [];
   const sending = state.busy && unsettled && withIntent({ formation }, unsettled.intent).formation;
+  // An edit that Heroku has come to match, as after a lost answer, is done with.
+  const met = formation.find((entry) => isMet(entry, edits.get(entry.type)));
+  if (met) setEdits(withEdit(edits, formation, met, {}));
 
   function editOf({ type }: FormationEntry): Edit {
     const sent = sending && sending.find((entry) => entry.type === type);
     return sent ? { quantity: String(sent.quantity), size: sent.size } : (edits.get(type) ?? {});
   }
-  const steps = stepsFor(formation, editOf);
-
-  async function apply(): Promise<void> {
-    const change = await make(
-      { kind: 'scale', steps },
-      async (client, id) =>
-        void (await client.updateFormation({ app: id, body: { updates: updatesFor(steps) } })),
-      questionAbout(app.name, steps),
-    );
-    if (change && wasMade(change)) setEdits(new Map());
-  }
+  const steps = stepsFor(formation, editOf, sizes);
 
   return {
     read,
     processes: read.value && scalableProcesses(formation),
-    isEditable: wasCurrent && !state.busy,
+    isEditable: wasCurrent && !state.busy && !app.viewOnlyLabel,
     editOf,
-    edit: (entry, fields) =>
-      setEdits((before) =>
-        new Map(before).set(entry.type, differing(entry, { ...before.get(entry.type), ...fields })),
-      ),
+    edit: (entry, fields) => setEdits((before) => withEdit(before, formation, entry, fields)),
     steps,
     isValid: formation.every((entry) => !quantityProblem(entry, editOf(entry))),
     applyState: state,
-    apply,
+    refusal,
+    async apply() {
+      if (await scale(steps)) setEdits(new Map());
+    },
   };
 }

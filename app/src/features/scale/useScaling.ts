@@ -1,0 +1,34 @@
+import type { DynoSize } from '@heroku-management/contract';
+import { routeRead } from '../../account/api';
+import { useRead, type Read } from '../../account/useRead';
+import { useOpenApp } from '../apps/OpenApp';
+import { wasMade } from '../changes/changesSlice';
+import type { ScaleStep } from '../changes/intents';
+import { useChange, type ChangeControl } from '../changes/useChange';
+import { needsQuestion, questionAbout, updatesFor } from './scalePlan';
+
+const dynoSizes = routeRead('listSizes');
+
+export const useSizes = (): Read<DynoSize[]> =>
+  useRead(dynoSizes, { app: useOpenApp().id }, { reuseMs: 3_600_000 });
+
+/** `scale` asks first where the change calls for that, and says whether the change was made. */
+export function useScaling(): Pick<ChangeControl, 'state' | 'unsettled' | 'refusal'> & {
+  scale(steps: ScaleStep[], options?: { alwaysAsk: boolean }): Promise<boolean>;
+} {
+  const app = useOpenApp();
+  const { ask, make, ...control } = useChange('scale');
+
+  async function scale(steps: ScaleStep[], { alwaysAsk = false } = {}): Promise<boolean> {
+    if ((alwaysAsk || needsQuestion(steps)) && !(await ask(questionAbout(app, steps)))) return false;
+    const change = await make(
+      { kind: 'scale', steps, inShieldSpace: app.inShieldSpace },
+      async (client, id) => {
+        await client.updateFormation({ app: id, body: { updates: updatesFor(steps) } });
+      },
+    );
+    return change !== undefined && wasMade(change);
+  }
+
+  return { ...control, scale };
+}
