@@ -16,12 +16,24 @@ export async function copySources(folder: string): Promise<void> {
   for (const file of files) cpSync(path.join(root, file), path.join(folder, file));
 }
 
-/** Signs in to an installed backend, follows logs, and fetches every file that the web app needs. */
+/** Signs in to an installed backend, follows logs, opens a console over SSH, and fetches every file that the web app needs. */
 export async function expectWholeProduct(visitor: Client, sandbox: Sandbox): Promise<void> {
   const client = await visitor.signIn({ apiKey: sandbox.accounts.twoFactor.apiKey });
   expect((await client.get('/apps')).body.map(({ name }) => name)).toContain(sandbox.apps.main);
   const logs = await client.socket(`/apps/${sandbox.apps.main}/logs`);
   expect((await logs.frame('lines')).lines).not.toEqual([]);
+
+  const body = { command: 'bash', cols: 80, rows: 24, allowSshKey: true };
+  const { attachUrl } = (await client.post(`/apps/${sandbox.apps.sshConsole}/console`, body)).body;
+  const terminal = await client.socket(attachUrl);
+  await terminal.frame('output');
+  terminal.send({ type: 'input', data: 'echo answer-$((6 * 7))\r' });
+  await terminal.until(() =>
+    terminal.frames
+      .map(({ data }) => data)
+      .join('')
+      .includes('answer-42'),
+  );
 
   const page = (await client.get('/app/storefront/logs')).body;
   const scripts = [...page.matchAll(/<script src="(.+?)"/g)].map(([, file]) => file);
