@@ -13,8 +13,6 @@ export interface Backend extends Services {
   /** For what is not a call of the contract, such as a page. */
   http: FastifyInstance;
   limits: RateLimits;
-  /** The origin that phones use. Known once the backend listens. */
-  publicUrl(): string;
   /** Runs once new calls are refused, while sockets are open and Heroku can still be reached. */
   onShutdown(hook: () => void | Promise<void>): void;
 }

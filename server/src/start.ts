@@ -101,7 +101,6 @@ export async function startBackend(config: Config, options: StartOptions = {}): 
     await Promise.all([transport.close(), store.close()]);
   }
   const close = (): Promise<void> => (closing ??= shutDown());
-  const url = (): string => urlOf(http.server.address() as AddressInfo);
 
   const backend: Backend = {
     ...services,
@@ -110,7 +109,6 @@ export async function startBackend(config: Config, options: StartOptions = {}): 
     limits,
     route: calls.add,
     socket: sockets.add,
-    publicUrl: () => config.publicUrl ?? url(),
     onShutdown: (hook) => void shutdownHooks.push(hook),
   };
   for (const register of [...features, ...(options.extraFeatures ?? [])]) await register(backend);
@@ -123,5 +121,5 @@ export async function startBackend(config: Config, options: StartOptions = {}): 
       const reason = code === 'EADDRINUSE' ? 'another program is using it' : code;
       throw new ConfigError(`Cannot listen on HOST ${config.host}, PORT ${config.port}: ${reason}.`);
     });
-  return { url: url(), close };
+  return { url: urlOf(http.server.address() as AddressInfo), close };
 }
