@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { AppState, Linking } from 'react-native';
 
 // The default second is too short for a whole app on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
@@ -21,3 +22,12 @@ console.warn = (message, ...details) => {
 // Under Jest's CommonJS, though not in Metro's bundles, a worklet captures all of react-native. Reanimated would load
 // every part of it, were it a plain object.
 Object.setPrototypeOf(require('react-native'), {});
+
+// Tests send events to the listeners that these mocks recorded. A listener that was removed must not hear them,
+// because it could start a timer that nothing stops, which keeps Jest's worker from exiting.
+for (const { addEventListener } of [AppState, Linking]) {
+  addEventListener.mockImplementation(() => {
+    const call = addEventListener.mock.lastCall;
+    return { remove: () => void (call[1] = () => {}) };
+  });
+}
