@@ -2,6 +2,7 @@ import path from 'node:path';
 import { root } from './lib/bootstrap.js';
 import {
   ensureChromium,
+  ensureHeadlessShell,
   ensureHerokuCli,
   ensureOldRuby,
   ensureRedis,
@@ -49,6 +50,7 @@ const steps: Record<string, (extra: string[]) => Promise<unknown>> = {
     ensureOldRuby();
     ensureWebKit();
     await ensureChromium();
+    ensureHeadlessShell();
     await ensureWebBuild();
     await runTool('playwright', ['test', ...extra]);
   },
@@ -57,6 +59,9 @@ const steps: Record<string, (extra: string[]) => Promise<unknown>> = {
 const [only, ...extra] = process.argv.slice(2);
 if (only && !steps[only])
   throw new Error(`No test step is called ${only}. Steps: ${Object.keys(steps).join(', ')}`);
+
+// The tests start hundreds of processes, which would each compile the same libraries.
+process.env.NODE_COMPILE_CACHE ??= path.join(root, 'dist/compile-cache');
 
 // The app imports this page, so the linter, the type checker and Jest all need it.
 buildTerminalPage();

@@ -24,6 +24,8 @@ function deployInto(folder: string): void {
 }
 
 export const test = base.extend<{ servedFolder: string; deploy: () => void }>({
+  // The headless shell cannot install a web app, so it would find no fault with one.
+  launchOptions: { executablePath: process.env.CHROMIUM_PATH },
   serviceWorkers: 'allow',
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   async servedFolder({}, use) {

@@ -53,6 +53,13 @@ export async function ensureChromium(): Promise<void> {
     find() ?? stopWith('Install Chromium, for example: sudo apt-get install chromium');
 }
 
+/** Browser tests prefer Chromium's headless shell, which takes a quarter less processor time. They run without it too. */
+export function ensureHeadlessShell(): void {
+  const name = 'chromium-headless-shell';
+  if (!findOnPath(name)) installFromApt([name]);
+  process.env.HEADLESS_SHELL_PATH ??= findOnPath(name) ?? '';
+}
+
 /** One browser test drives WebKit on a virtual display. It skips on other systems than Linux, and says so. */
 export function ensureWebKit(): void {
   const programs = ['WebKitWebDriver', 'xvfb-run', 'xauth', 'dbus-run-session'];

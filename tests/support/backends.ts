@@ -55,7 +55,7 @@ export async function runBackendHere(options: BackendOptions): Promise<TestBacke
 export async function spawnBackend(options: Omit<BackendOptions, 'extraFeatures'>): Promise<BackendProcess> {
   const startOptions = { tuning: { ...UNLIMITED_CALLS, ...options.tuning }, webRoot: options.webRoot };
   const child = fork(path.join(import.meta.dirname, 'backendMain.ts'), [JSON.stringify(startOptions)], {
-    env: settings(options),
+    env: { NODE_COMPILE_CACHE: process.env.NODE_COMPILE_CACHE, ...settings(options) },
     execArgv: ['--expose-gc'],
     silent: true,
   });
