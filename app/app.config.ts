@@ -44,7 +44,7 @@ const config: ExpoConfig = {
       backgroundColor: palettes.light.accent,
     },
     allowBackup: false,
-    // What react-native-keyboard-controller expects.
+    // react-native-keyboard-controller expects this mode.
     softwareKeyboardLayoutMode: 'resize',
     // The template and the libraries ask for these, and the app uses none of them.
     blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(

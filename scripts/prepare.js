@@ -8,7 +8,7 @@ import { root } from './lib/bootstrap.js';
 const { env } = process;
 
 function needsBuild() {
-  // Set while npm fetches the packages of its git clone. It runs this script again afterwards.
+  // This is set while npm fetches the packages of its git clone. It runs this script again afterwards.
   if (env._PACOTE_NO_PREPARE_) return false;
   if (env.npm_command === 'pack' || env.npm_command === 'publish' || env.npm_config_global) return true;
   return realpathSync(env.npm_config_local_prefix ?? root) !== root;

@@ -11,12 +11,11 @@ import { Frame } from './navigation/Frame';
 import { SignedInApp, useSignedInAppLoadedAhead } from './navigation/afterSignIn';
 import { SignInStack } from './navigation/SignInStack';
 import type { Backends } from './services/api/PlatformApi';
-import { useFontsReady } from './services/useFontsReady';
-import { useWindowChrome } from './services/useWindowChrome';
 import { currentSession } from './session/sessionThunks';
 import { startApp } from './session/startApp';
 import { DeviceContext, useDeviceSelector, type DeviceStore } from './session/store';
 import { palettes, SchemeContext } from './theme';
+import { useWindowSetup } from './theme/useWindowSetup';
 
 export function App({ backends, store }: { backends: Backends; store: DeviceStore }): ReactNode {
   useEffect(() => startApp(store, backends), [store, backends]);
@@ -36,8 +35,7 @@ function Window({ backends }: { backends: Backends }): ReactNode {
   const scheme = useDeviceSelector((state) => state.preferences.colorScheme) ?? systemScheme;
   const status = useDeviceSelector((state) => state.session.status);
   const owner = useDeviceSelector((state) => state.session.owner);
-  const isReady = useFontsReady() && status !== 'restoring';
-  useWindowChrome(scheme, isReady);
+  const isReady = useWindowSetup(scheme, status !== 'restoring');
   useSignedInAppLoadedAhead();
   const session = status === 'signedIn' && currentSession();
 

@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 
 export const root = path.resolve(fileURLToPath(import.meta.url), '../../..');
 
-/** Keeps the build tools from phoning home or waiting for a network. */
+/** Keeps the build tools from sending usage reports or waiting for a network. */
 export const offlineEnv = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
@@ -81,7 +81,7 @@ export function ensureNode() {
 }
 
 /**
- * Runs a program in this one's stead: it gets the signals, and gives the exit code.
+ * Runs a program, passes this process's signals on to it, and exits with its exit code.
  * @param {string} program
  * @param {string[]} programArguments
  */

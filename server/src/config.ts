@@ -30,7 +30,7 @@ export interface Config {
   /** Where the app sends crash reports. A DSN is no secret. */
   sentryDsn?: string;
   logLevel: string;
-  /** The folder of the built web app. Unset, only the API is served. */
+  /** The folder of the built web app. Without it, only the API is served. */
   webRoot?: string;
 }
 

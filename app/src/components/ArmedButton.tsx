@@ -3,7 +3,7 @@ import { Button } from './Button';
 
 const ARMING_MS = 400;
 
-/** For a sheet that slides in under a finger: the second half of a double tap must not answer it. */
+/** This button is disabled for a moment, so that a double tap cannot answer a sheet that slides in under the finger. */
 export function ArmedButton(props: ComponentProps<typeof Button>): ReactNode {
   const [waiting, setWaiting] = useState(true);
   useEffect(() => {

@@ -5,11 +5,11 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface EmptyStateProps {
-  /** A spinner stands here when there is none. */
+  /** A spinner is shown when there is no icon. */
   icon?: IconName;
   title: string;
   message?: string | undefined;
-  /** What the user can do next. */
+  /** These are the buttons for what the user can do next. */
   children?: ReactNode;
 }
 

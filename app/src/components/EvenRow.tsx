@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../theme';
 
 interface EvenRowProps {
-  /** The least width of a child at the usual type size. */
+  /** A child is at least this wide at the usual type size. */
   narrowest?: number;
   children: ReactNode;
 }

@@ -4,7 +4,7 @@ import { Text } from './Text';
 
 const KEPT_AT_END = 5;
 
-/** CSS shortens text only at its end, so the name is two spans, of which the first gives way. */
+/** CSS shortens text only at its end, so the name is two spans, and only the first is shortened. */
 export function OneLine({ children: name, role, ...props }: OneLineProps): ReactNode {
   return (
     <Text {...props} role={role} aria-label={role && name} style={[props.style, { display: 'flex' }]}>

@@ -23,13 +23,13 @@ export interface SheetProps {
   title: string;
   /** The user dragged the sheet away, or pressed Close, the backdrop, Back or Escape. */
   onClose: () => void;
-  /** For content with a vertical drag of its own, such as a picker's wheel. */
+  /** Set this for content with a vertical drag of its own, such as a picker's wheel. */
   dragByHandleOnly?: boolean;
   children: ReactNode;
 }
 
 /**
- * A sheet with a provider of its own. A shared provider keeps a sheet on screen for good if it is unmounted
+ * Gives each sheet a provider of its own. A shared provider keeps a sheet on screen for good if it is unmounted
  * before it starts to slide in. This also lets all its libraries be one lazy chunk of the web app.
  */
 export function SheetLayer(props: SheetProps): ReactNode {

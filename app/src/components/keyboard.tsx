@@ -3,8 +3,6 @@ import { Keyboard, useWindowDimensions } from 'react-native';
 import * as Controller from 'react-native-keyboard-controller';
 import { AboveKeyboard, useKeyboard } from './AboveKeyboard';
 
-export { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-
 export function KeyboardProvider({ children }: { children: ReactNode }): ReactNode {
   const [height, setHeight] = useState(0);
   const [top, setTop] = useState(0);

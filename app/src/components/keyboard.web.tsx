@@ -3,8 +3,6 @@ import { ScrollView, type ViewStyle } from 'react-native';
 import { space } from '../theme';
 import { AboveKeyboard } from './AboveKeyboard';
 
-export { View as KeyboardAvoidingView } from 'react-native';
-
 /** A browser's own bars come and go too, but take less than this. */
 const SHORTEST_KEYBOARD = 120;
 

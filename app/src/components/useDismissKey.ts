@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
-/** Takes Android's Back for as long as the caller is mounted. */
+/** Handles Android's Back button for as long as the caller is mounted. */
 export function useDismissKey(onDismiss: () => void): void {
   const dismiss = useEffectEvent(onDismiss);
   useEffect(() => {

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-/** Takes Escape for as long as the caller is mounted. */
+/** Handles the Escape key for as long as the caller is mounted. */
 export function useDismissKey(onDismiss: () => void): void {
   const dismiss = useEffectEvent(onDismiss);
   useEffect(() => {

@@ -16,7 +16,7 @@ import { HomePane } from './HomePane';
 import { screenShown } from './placeSlice';
 import { linkConfig, pathOfState, placeAt, stateForPath, type Place, type ShellRoutes } from './routes';
 import { screens, useScreensLoadedAhead } from './screens';
-import { useNavigationTheme, useScreenOptions } from './useNavigationTheme';
+import { useNavigationTheme, useScreenOptions } from './stackOptions';
 
 const Stack = createNativeStackNavigator<ShellRoutes>();
 

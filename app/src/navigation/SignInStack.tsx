@@ -7,7 +7,7 @@ import { useInForeground } from '../services/foreground';
 import { checkBackend } from '../session/signInThunks';
 import { useDeviceDispatch, useDeviceSelector } from '../session/store';
 import type { SignInRoutes } from './routes';
-import { useNavigationTheme, useScreenOptions } from './useNavigationTheme';
+import { useNavigationTheme, useScreenOptions } from './stackOptions';
 
 const Stack = createNativeStackNavigator<SignInRoutes>();
 

@@ -5,8 +5,8 @@ import { stackFor, type OfApp, type Place, type ShellRoutes } from './routes';
 export const shellNavigation = createNavigationContainerRef<ShellRoutes>();
 
 /**
- * Goes anywhere from anywhere, as the list pane, the tabs and links do. Screens that both stacks
- * share stay mounted. The others are removed, and so get to ask first.
+ * Opens any screen from any other, as the list pane, the tabs and links do. Screens that the old and new stacks
+ * share stay mounted. The others are removed, which lets an open console ask before it closes.
  */
 export function goTo(place: Place): void {
   shellNavigation.dispatch((state) => {

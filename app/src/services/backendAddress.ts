@@ -8,7 +8,7 @@ export const BackendAddress = backendAddress({ development: __DEV__ });
 
 const chosen = storedValue('backendAddress', 1, BackendAddress);
 
-/** Empty in a build that was given no usable address: the user then enters one at sign-in. */
+/** Gives an empty string in a build that has no usable address. The user then enters one at sign-in. */
 export async function readBackendUrl(): Promise<string> {
   return (
     (await chosen.read()) ?? BackendAddress.safeParse(Constants.expoConfig?.extra?.backendUrl).data ?? ''

@@ -1,7 +1,7 @@
 let activeDsn: string | undefined;
 let capture: ((error: unknown) => void) | undefined;
 
-/** Undefined stops reports at once. Sentry is large, so it is loaded only when there is somewhere to report to. */
+/** Passing undefined stops reports at once. Sentry is large, so it is loaded only when there is somewhere to report to. */
 export async function sendCrashesTo(dsn: string | undefined): Promise<void> {
   if (dsn === activeDsn) return;
   activeDsn = dsn;

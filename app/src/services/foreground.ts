@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 /** `inactive` counts as the foreground: iOS reports it for Control Centre and while a split view is resized. */
 export const isInForeground = (): boolean => AppState.currentState !== 'background';
 
-/** Returns the way to stop listening. */
+/** Returns a function that stops listening. */
 export function onForegroundChange(listener: (inForeground: boolean) => void): () => void {
   let wasInForeground = isInForeground();
   const subscription = AppState.addEventListener('change', (state) => {

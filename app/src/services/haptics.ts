@@ -1,6 +1,6 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
-/** A device with no motor rejects, and that is no failure of the action. */
+/** The call fails on a device with no vibration motor, which must not fail the action. */
 const buzz = (type: NotificationFeedbackType): void => void notificationAsync(type).catch(() => {});
 
 export const warnByTouch = (): void => buzz(NotificationFeedbackType.Warning);

@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 export const pathOf = (url: string): string => url.replace(/^[a-z][\w+.-]*:\/*/i, '/');
 
 /**
- * The path of the link that started the app. When Android brings back an app that it had killed, the link comes
+ * Gives the path of the link that started the app. When Android brings back an app that it had killed, the link comes
  * before React Native listens, and only Expo's module keeps it.
  */
 export async function readLaunchPath(): Promise<string | undefined> {
@@ -13,10 +13,10 @@ export async function readLaunchPath(): Promise<string | undefined> {
   return url ? pathOf(url) : undefined;
 }
 
-/** Returns the way to stop listening. */
+/** Returns a function that stops listening. */
 export function onLinkOpened(listener: (path: string) => void): () => void {
   const subscription = Linking.addEventListener('url', ({ url }) => {
-    // Or it would count as the launch link when Android makes the activity anew.
+    // Otherwise this link would count as the launch link when Android recreates the activity.
     clearInitialURL();
     listener(pathOf(url));
   });

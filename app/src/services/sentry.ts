@@ -2,14 +2,14 @@ import { captureException, init, type ErrorEvent } from '@sentry/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-/** What catches errors and tidies their stacks. The others collect addresses, console output or taps. */
+/** These catch errors and tidy their stacks. The others collect addresses, console output or taps. */
 const KEPT_INTEGRATIONS = new Set(['ReactNativeErrorHandlers', 'GlobalHandlers', 'Dedupe', 'RewriteFrames']);
 
 const OWN_BUNDLE = /(main\.jsbundle|index\.android\.bundle|-[0-9a-f]{32}\.js)$/;
 
 /**
- * Builds the report from a list of what may leave, not of what may not. An error's message stays behind,
- * because it can quote a log line, and so do frames outside the app, which are such a message misread.
+ * Copies only the fields that may be sent. An error's message is left out, because it can quote a log line.
+ * Stack frames outside the app are left out too, because Sentry can mistake a line of the message for one.
  */
 function withoutUserText({
   event_id,
@@ -40,7 +40,7 @@ function withoutUserText({
   };
 }
 
-/** `isAllowed` is asked for each report. Returns the way to report an error that the app caught. */
+/** `isAllowed` is asked for each report. Returns a function that reports an error that the app caught. */
 export function startSentry(dsn: string, isAllowed: () => boolean): (error: unknown) => void {
   init({
     dsn,

@@ -8,7 +8,7 @@ export interface StoredValue<Value> {
   clear(): Promise<void>;
 }
 
-/** By version: a schema that reads what that version stored, and gives it in today's shape. */
+/** For each earlier version, this holds a schema that reads what it stored and gives it in today's shape. */
 export type EarlierVersions<Value> = Record<number, z.ZodType<Value>>;
 
 /** One versioned JSON value in AsyncStorage. This storage is not encrypted, so the value is never a secret. */

@@ -5,7 +5,7 @@ const clock = new Intl.DateTimeFormat(undefined, { hour: '2-digit', minute: '2-d
 const day = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short' });
 const dayAndYear = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short', year: 'numeric' });
 
-/** Local "hh:mm", after the date when that is not today. */
+/** Gives the local time as "hh:mm", with the date before it when that is not today. */
 export function formatMoment(moment: string | number, now = Date.now()): string {
   const date = new Date(moment);
   const today = new Date(now);
@@ -21,7 +21,7 @@ export function timeZone(): string {
   return minutes === 0 ? 'UTC' : `UTC${minutes < 0 ? '-' : '+'}${offset}`;
 }
 
-/** As in "12 min ago". Written out because Hermes has no Intl.RelativeTimeFormat. */
+/** Gives an age such as "12 min ago". It is written out because Hermes has no Intl.RelativeTimeFormat. */
 export function formatAge(moment: string | number, now = Date.now()): string {
   const minutes = Math.floor((now - new Date(moment).getTime()) / 60_000);
   if (minutes < 1) return 'just now';
@@ -36,7 +36,7 @@ export function isWithin(spanMs: number, since: number | undefined): boolean {
   return ageMs >= 0 && ageMs < spanMs;
 }
 
-/** `isWithin`, for a component that must be drawn again when the span ends. */
+/** Works like `isWithin`, and draws the component again when the span ends. */
 export function useIsWithin(spanMs: number, since: number | undefined): boolean {
   const subscribe = useCallback(
     (onEnd: () => void) => {
@@ -59,7 +59,7 @@ export function useIsWithin(spanMs: number, since: number | undefined): boolean 
   return useSyncExternalStore(subscribe, () => isWithin(spanMs, since));
 }
 
-/** The time, renewed at an interval and on coming to the front, for ages that must not stand still on screen. */
+/** Gives the time, renewed at an interval and when the app comes to the front, so that ages on screen stay true. */
 export function useNow(intervalMs = 30_000): number {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {

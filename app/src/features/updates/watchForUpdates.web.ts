@@ -5,7 +5,7 @@ import { isBrowserReturn } from '../../session/browserThunks';
 import { MAY_RELOAD, TAKE_OVER } from './messages';
 
 /** A reload brings these screens back as they were. */
-const RESTING_PLACES: (Place['name'] | undefined)[] = ['Apps', 'Settings', 'AppDetail', 'Releases'];
+const RELOADABLE_SCREENS: (Place['name'] | undefined)[] = ['Apps', 'Settings', 'AppDetail', 'Releases'];
 
 function holdsQuestionOrText(): boolean {
   const fields = document.querySelectorAll<HTMLInputElement>('input:not([type=checkbox]), textarea');
@@ -28,13 +28,13 @@ export function watchForUpdates(store: DeviceStore, backends: Backends): void {
     if (session.status === 'signedOut') return !wasTouched && !session.challenge && !cameWithTicket;
     return (
       (!wasTouched || document.visibilityState === 'hidden') &&
-      RESTING_PLACES.includes(placeAt(place.path)?.name) &&
+      RELOADABLE_SCREENS.includes(placeAt(place.path)?.name) &&
       !backends.isWriting() &&
       !holdsQuestionOrText()
     );
   }
 
-  function moveOnIfResting(): void {
+  function updateIfSafe(): void {
     if (!mayReload()) return;
     if (isOutdated) location.reload();
     else registration?.waiting?.postMessage(TAKE_OVER);
@@ -46,7 +46,7 @@ export function watchForUpdates(store: DeviceStore, backends: Backends): void {
   document.addEventListener('visibilitychange', () => {
     // An installed app is resumed far more often than it is loaded, and browsers check only on a load.
     if (document.visibilityState === 'visible') registration?.update().catch(() => {});
-    moveOnIfResting();
+    updateIfSafe();
   });
   serviceWorker.onmessage = ({ data, ports }) => {
     if (data === MAY_RELOAD) ports[0]?.postMessage(mayReload());
@@ -54,15 +54,15 @@ export function watchForUpdates(store: DeviceStore, backends: Backends): void {
   serviceWorker.oncontrollerchange = () => {
     isOutdated = isControlled;
     isControlled = true;
-    moveOnIfResting();
+    updateIfSafe();
   };
 
   async function register(): Promise<void> {
     const registered = (registration = await serviceWorker.register('/sw.js'));
-    const follow = (): void => registered.installing?.addEventListener('statechange', moveOnIfResting);
+    const follow = (): void => registered.installing?.addEventListener('statechange', updateIfSafe);
     registered.addEventListener('updatefound', follow);
     follow();
-    moveOnIfResting();
+    updateIfSafe();
   }
 
   const stopWaiting = store.subscribe(() => {
