@@ -17,8 +17,9 @@ export const EndedBanner = memo(function EndedBanner(): ReactNode {
 
   const wayOn = history
     ? 'Reconnect to go on from the last line.'
-    : 'Reconnect for new lines. Heroku keeps none of those that you missed.';
-  const reason = failure ? describeFailure(failure) : wayOn;
+    : 'Reconnect for new lines. Heroku keeps none that you missed.';
+  const isRefusal = failure && ['forbidden', 'not_found', 'refused'].includes(failure.kind);
+  const reason = [failure && describeFailure(failure), !isRefusal && wayOn].filter(Boolean).join(' ');
   return (
     <Banner
       tone="caution"

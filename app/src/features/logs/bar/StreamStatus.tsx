@@ -1,4 +1,4 @@
-import { timeOf } from '@heroku-management/loglines';
+import { timeOf, type LogEntry } from '@heroku-management/loglines';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
@@ -35,9 +35,13 @@ const CHARACTER_WIDTH = 7;
 
 const shortCount = (count: number): string => (count < 10_000 ? `${count}` : `${Math.floor(count / 1000)}k`);
 
-/** The age of the last line, once that is a minute or more. */
+/** Heroku can write this line for each reader, so it says nothing about the app. */
+const isAboutReader = (entry: LogEntry): boolean =>
+  entry.kind === 'line' && entry.process === 'api' && entry.text.startsWith('Log session created');
+
+/** The age of the last line, once that is a minute or more. After a gap, the last line is unknown. */
 function quietAge({ buffer }: LogState, now: number): string | undefined {
-  const last = buffer.entries.at(-1);
+  const last = buffer.entries.findLast((entry) => !isAboutReader(entry));
   return last?.kind === 'line' && now - timeOf(last) >= 60_000 ? formatAge(timeOf(last), now) : undefined;
 }
 
