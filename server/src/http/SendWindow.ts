@@ -12,6 +12,13 @@ const BYTES_PER_PING = 4 * 1024;
 /** A link that stays full is emptied this often, to learn whether its round trip has changed. */
 const REMEASURE_MS = 10_000;
 
+/** Compressing a frame and reading its pong take this many turns of the event loop, which are long in a busy process. */
+const OWN_TURNS = 4;
+
+function afterTurns(turns: number, callback: () => void): void {
+  setImmediate(() => (turns > 1 ? afterTurns(turns - 1, callback) : callback()));
+}
+
 export interface SendWindowOptions {
   /** About this much of the socket's data may queue in the link. */
   queueMs: number;
@@ -59,9 +66,14 @@ export class SendWindow {
     const [bytes, sentAt] = [this.#sincePing, performance.now()];
     const inFlightThen = (this.#inFlight += bytes);
     this.#sincePing = 0;
+    // A busy backend that blamed its own delay on the link would skip lines, which makes it busier still.
+    let ownMs = Infinity;
+    afterTurns(OWN_TURNS, () => (ownMs = performance.now() - sentAt));
     this.#socket.ping(() => {
+      const ms = performance.now() - sentAt;
       this.#inFlight -= bytes;
-      this.#adapt(inFlightThen, performance.now() - sentAt);
+      this.roundTripMs = Math.min(this.roundTripMs, ms);
+      this.#adapt(inFlightThen, Math.max(this.roundTripMs, ms - ownMs));
       this.#options.onRoom();
     });
   }
@@ -69,7 +81,6 @@ export class SendWindow {
   /** The link has just cleared so many bytes in so many milliseconds. */
   #adapt(bytes: number, ms: number): void {
     const { queueMs, smallestBytes } = this.#options;
-    this.roundTripMs = Math.min(this.roundTripMs, ms);
     const waitedMs = ms - this.roundTripMs;
     const factor = waitedMs < queueMs / GROWTH ? GROWTH : (this.roundTripMs + queueMs) / ms;
     this.size = Math.max(smallestBytes, Math.min(bytes * factor, LARGEST_WINDOW));

@@ -24,7 +24,16 @@ afterEach(() => vi.useRealTimers());
 
 function connect({ kilobits, roundTripMs }) {
   const link = { kilobits, roundTripMs, busyUntil: 0, lastArrival: 0 };
-  const phone = { lines: [], earlier: [], dropped: 0, errors: 0, requests: 0, mostBehindMs: 0, asOf: 0 };
+  const phone = {
+    lines: [],
+    earlier: [],
+    frames: 0,
+    dropped: 0,
+    errors: 0,
+    requests: 0,
+    mostBehindMs: 0,
+    asOf: 0,
+  };
   const [startedAt, hashes, written] = [performance.now(), new RecentLineHashes(), []];
 
   function carry(bytes, arrive) {
@@ -37,6 +46,7 @@ function connect({ kilobits, roundTripMs }) {
     phone.mostBehindMs = Math.max(phone.mostBehindMs, performance.now() - startedAt - phone.asOf);
     phone.asOf = asOf ?? phone.asOf;
     phone[type === 'earlier' ? 'earlier' : 'lines'].push(...lines, ...Array(dropped).fill(null));
+    phone.frames++;
     phone.dropped += dropped;
     phone.errors += errors;
     phone.requests += requests;
@@ -166,4 +176,19 @@ test('Heroku’s stream waits while a link takes nothing, and the pings say how 
   expect(phone.asOf).toBe(0);
   vi.advanceTimersByTime(3000);
   await room;
+});
+
+test('200 busy logs share 800 frames a second, and lose nothing', () => {
+  const all = Array.from({ length: 200 }, () => connect({ kilobits: 10_000, roundTripMs: 20 }));
+  const frames = () => all.reduce((sum, { phone }) => sum + phone.frames, 0);
+  const inEachSecond = [1, 2, 3].map(() => {
+    const before = frames();
+    for (let ms = 0; ms < 1000; ms += TICK_MS) {
+      for (const { write } of all) write([OK]);
+      vi.advanceTimersByTime(TICK_MS);
+    }
+    return frames() - before;
+  });
+  expect(inEachSecond.at(-1)).toBeLessThanOrEqual(800);
+  expect(all[0].skippedLines()).toEqual([]);
 });

@@ -14,6 +14,12 @@ const BATCH_BYTES = 512 * 1024;
 /** The first 100 lines of a usual log fit in this much, so they need not wait for the link to be measured. */
 const OPENING_BYTES = 32 * 1024;
 
+/** A frame costs far more than a line. Batches grow longer when many logs are busy, so that all share this rate. */
+const BATCHES_A_SECOND = 800;
+
+/** The outboxes in this process that are gathering a batch. */
+const batching = new Set<Outbox>();
+
 export type LogSocket = Pick<FrameSocket<LogFrame>, 'send' | 'sendJson' | 'ping' | 'signal' | 'onClose'>;
 
 /** Sends one socket's lines in frames, as fast as the phone's link takes them. */
@@ -41,6 +47,7 @@ export class Outbox {
     this.#idle = setTimeout(() => this.#send({ type: 'ping' }), timing.idleMs);
     socket.onClose(() => {
       [this.#idle, this.#batchTimer].forEach(clearTimeout);
+      batching.delete(this);
       this.#room?.resolve();
     });
   }
@@ -78,7 +85,7 @@ export class Outbox {
     const isDue = !this.#batchTimer || unsent.bytes >= Math.min(BATCH_BYTES, window.size);
     while (isDue && window.hasRoom && unsent.oldestReadAt !== undefined) {
       this.#send(unsent.takeFrame(window.frameBytes));
-      this.#batchTimer ??= setTimeout(this.#endBatch, this.#timing.batchMs);
+      this.#batchTimer ??= this.#startBatch();
     }
     while (this.#earlier && window.hasRoom && unsent.bytes < window.frameBytes)
       this.#sendEarlier(this.#earlier);
@@ -88,10 +95,14 @@ export class Outbox {
     this.#room = undefined;
   }
 
-  readonly #endBatch = (): void => {
-    this.#batchTimer = undefined;
-    this.#sendWhatFits();
-  };
+  #startBatch(): NodeJS.Timeout {
+    const batchMs = Math.max(this.#timing.batchMs, (1000 * batching.add(this).size) / BATCHES_A_SECOND);
+    return setTimeout(() => {
+      batching.delete(this);
+      this.#batchTimer = undefined;
+      this.#sendWhatFits();
+    }, batchMs);
+  }
 
   #sendEarlier(earlier: string[]): void {
     let bytes = 0;
