@@ -31,15 +31,20 @@ export class InMemoryLogs {
           socket.push({ type: 'earlier', lines: this.earlier, done: true });
         }
         if (!socket.open) return;
-        const timer = this.emitsLines
-          ? emitTimedLines(socket, query.after)
-          : setInterval(() => socket.push({ type: 'ping' }), PING_INTERVAL_MS);
-        socket.onClose = () => clearInterval(timer);
+        const timers = [sendPings(socket), ...(this.emitsLines ? [emitTimedLines(socket, query.after)] : [])];
+        socket.onClose = () => timers.forEach((timer) => clearInterval(timer));
       },
       (error: unknown) => socket.end(failureOf(error)),
     );
     return socket;
   }
+}
+
+function sendPings(socket: InMemorySocket<LogFrame>): ReturnType<typeof setInterval> {
+  const readyAt = performance.now();
+  const ping = (): void => socket.push({ type: 'ping', asOf: performance.now() - readyAt + 1 });
+  ping();
+  return setInterval(ping, PING_INTERVAL_MS);
 }
 
 function emitTimedLines(

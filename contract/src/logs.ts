@@ -17,7 +17,8 @@ export type LogsQuery = z.infer<typeof LogsQuery>;
 
 /**
  * With this frame, the client has every line that the backend had read by this time, in milliseconds since the
- * `ready` frame. A client that notes when `ready` came can therefore tell how far behind it is.
+ * `ready` frame. A client that notes when `ready` came can therefore tell how far behind it is. On a socket that was
+ * opened with `after` or `earlier`, this is zero until the client has the newest line of Heroku's history.
  */
 const asOf = z.number().optional();
 

@@ -70,6 +70,6 @@ test('cut while the history is on its way, the app still gets every line once', 
       release();
     }
   });
-  await fc.assert(property, { seed: SEED, numRuns: Number(process.env.RUNS ?? 10), endOnFailure: true });
+  await fc.assert(property, { seed: SEED, numRuns: Number(process.env.RUNS ?? 20), endOnFailure: true });
   expect(cutsInHistory).toBeGreaterThan(0);
 }, 120_000);

@@ -81,6 +81,19 @@ describe('going on from a cursor', () => {
     await expectShown(socket, numbered(6, 1));
   });
 
+  test.each([0, 1495])(
+    'says that the client is current only once it has all %i missed lines',
+    async (count) => {
+      const started = await start({ idleMs: 60_000, openingMs: count > 0 ? 60_000 : 10 });
+      const after = await cursorAfter(started, numbered(1, 5));
+      const missed = numbered(6, count, ' x'.repeat(50));
+      started.logs.emit(CEDAR, missed);
+      const socket = await started.open(CEDAR, { after });
+      const current = await socket.until(() => socket.frames.find(({ asOf }) => asOf > 0));
+      expect(shown(socket.frames.slice(0, socket.frames.indexOf(current) + 1))).toEqual(missed);
+    },
+  );
+
   test('shows a gap past the history', async () => {
     const started = await start();
     const cursor = await cursorAfter(started, numbered(1, 50));
@@ -156,7 +169,7 @@ describe('earlier history', () => {
     await untilEarlier(socket);
     expect(linesIn(socket, 'lines')).toEqual(history.slice(-100));
     expect(shown(socket.frames)).toEqual(history);
-    expect(socket.frames[1].type).toBe(count > 0 ? 'lines' : 'earlier');
+    expect(socket.frames[1].type).toBe(count > 0 ? 'lines' : 'ping');
     expect(sessionOptions()).toEqual([{ lines: 1500, tail: true }]);
   });
 

@@ -23,6 +23,8 @@ export class ConnectionJoiner {
   #search?: { search: CursorSearch; pauseMs: number; finish: () => Promise<void> | undefined };
   #pause?: NodeJS.Timeout;
   #limit?: NodeJS.Timeout;
+  #historyLimit?: NodeJS.Timeout;
+  #readFromConnection = 0;
 
   constructor(outbox: Outbox, timing: LogTiming, query: LogsQuery) {
     this.#outbox = outbox;
@@ -32,14 +34,21 @@ export class ConnectionJoiner {
 
   /** Prepares for the socket's first connection. */
   start(history: boolean): void {
-    if (this.#query?.after !== undefined) this.rejoin(history, 0);
-    else if (this.#query?.earlier !== undefined && history) this.#openOnWholeHistory();
-    else this.#sendEarlier([]);
+    const { after, earlier } = this.#query ?? {};
+    if (after === undefined && earlier === undefined) return;
+    this.#outbox.beginHistory();
+    if (after !== undefined) this.rejoin(history, 0);
+    else if (history) this.#openOnWholeHistory();
+    else {
+      this.#sendEarlier([]);
+      this.#outbox.endHistory();
+    }
   }
 
   /** Prepares for a later connection. The old one may have run `ahead` of the new one's history by so many lines. */
   rejoin(history: boolean, ahead: number): void {
     this.suspend();
+    this.#readFromConnection = 0;
     const after = this.#query?.after;
     const place = after === undefined ? placeAfter(this.hashes.all) : fromCursor(after);
     // All that follows an empty log is sent as new lines, and nothing can be placed before a gap of unknown size.
@@ -58,6 +67,7 @@ export class ConnectionJoiner {
 
   accept(lines: string[]): Promise<void> | undefined {
     if (lines.length === 0) return undefined;
+    this.#readFromConnection += lines.length;
     if (!this.#search) return this.#deliver(lines);
 
     const { search, pauseMs, finish } = this.#search;
@@ -72,8 +82,7 @@ export class ConnectionJoiner {
 
   /** A search proves nothing once its connection has ended, so the next connection starts it again. */
   suspend(): void {
-    clearTimeout(this.#pause);
-    clearTimeout(this.#limit);
+    [this.#pause, this.#limit, this.#historyLimit].forEach(clearTimeout);
     this.#search = this.#pause = this.#limit = undefined;
   }
 
@@ -103,11 +112,20 @@ export class ConnectionJoiner {
   }
 
   #join(lines: string[], seen: number, isExact: boolean): Promise<void> | undefined {
+    const hasPaused = !this.#search?.search.isOver;
     this.suspend();
     if (!isExact) this.#outbox.addGap();
     this.hashes = new RecentLineHashes();
     this.hashes.add(lines.slice(0, seen));
-    return this.#deliver(lines.slice(seen));
+    const wait = this.#deliver(lines.slice(seen));
+    // The client's place can be found before the rest of the history has been read.
+    if (hasPaused) this.#outbox.endHistory();
+    else
+      this.#historyLimit = setTimeout(
+        () => this.#outbox.endHistory(),
+        LONGEST_SEARCH * this.#timing.openingMs,
+      );
+    return wait;
   }
 
   #sendEarlier(lines: string[]): void {
@@ -118,7 +136,9 @@ export class ConnectionJoiner {
   #deliver(lines: string[]): Promise<void> | undefined {
     this.delivered += lines.length;
     this.hashes.add(lines);
-    return this.#outbox.addLines(lines, this.hashes.all);
+    const wait = this.#outbox.addLines(lines, this.hashes.all);
+    if (this.#readFromConnection >= HISTORY_LINES) this.#outbox.endHistory();
+    return wait;
   }
 }
 

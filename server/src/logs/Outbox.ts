@@ -30,6 +30,8 @@ export class Outbox {
   readonly #unsent = new UnsentLines();
   readonly #readyAt = performance.now();
   readonly #idle: NodeJS.Timeout;
+  /** Lines read by this time are Heroku's history. The client is current only once it has all of them. */
+  #historyReadAt = -Infinity;
   #earlier?: string[];
   #batchTimer?: NodeJS.Timeout;
   #room?: PromiseWithResolvers<void>;
@@ -58,6 +60,17 @@ export class Outbox {
     this.#sendWhatFits();
     if (this.#unsent.bytes <= MOST_UNSENT_BYTES || this.#socket.signal.aborted) return undefined;
     return (this.#room ??= Promise.withResolvers()).promise;
+  }
+
+  /** Keeps `asOf` at zero until `endHistory` is called and the lines added by then have been sent. */
+  beginHistory(): void {
+    this.#historyReadAt = Infinity;
+  }
+
+  endHistory(): void {
+    if (this.#historyReadAt !== Infinity) return;
+    this.#historyReadAt = performance.now();
+    if (this.#unsent.oldestReadAt === undefined) this.#send({ type: 'ping' });
   }
 
   addGap(): void {
@@ -114,7 +127,9 @@ export class Outbox {
 
   #send(frame: LogFrame): void {
     if (frame.type === 'lines' || frame.type === 'ping') {
-      frame.asOf = Math.round((this.#unsent.oldestReadAt ?? performance.now()) - this.#readyAt);
+      const { oldestReadAt = Infinity } = this.#unsent;
+      const sinceReadyMs = Math.min(oldestReadAt, performance.now()) - this.#readyAt;
+      frame.asOf = oldestReadAt > this.#historyReadAt ? Math.ceil(sinceReadyMs) : 0;
       this.#idle.refresh();
     }
     // Lines are UTF-8 bytes already, which JSON's escaping leaves alone. A client closes on invalid UTF-8.

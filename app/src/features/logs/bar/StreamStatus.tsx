@@ -25,7 +25,7 @@ interface Wording {
 const WORDINGS: Record<LogState['status'], Wording> = {
   connecting: { words: 'Connecting' },
   live: { tone: 'healthy', words: 'Live' },
-  behind: { tone: 'caution', words: 'Behind · slow link', brief: 'Behind' },
+  behind: { tone: 'caution', words: 'Behind' },
   reconnecting: { tone: 'caution', words: 'Reconnecting' },
   ended: { tone: 'danger', words: 'Not live' },
 };

@@ -23,6 +23,8 @@ function openStream() {
   stream.setConditions('online');
   const push = (frame) => sockets.at(-1).onFrame(frame);
   push(READY);
+  push({ type: 'ping', asOf: 1 });
+  wait(1);
   return {
     ...{ stream, sockets, release, push },
     write: (lines, asOf) => push({ type: 'lines', lines, cursor: `after ${lines.at(-1)}`, asOf }),
@@ -179,7 +181,7 @@ describe('the stream is not live', () => {
   test('after three seconds without a frame', () => {
     const { stream, push } = openStream();
     wait(1500);
-    push({ type: 'ping', asOf: 1500 });
+    push({ type: 'ping', asOf: 1502 });
     wait(2999);
     expect(stream.state.status).toBe('live');
     wait(1);
@@ -189,7 +191,7 @@ describe('the stream is not live', () => {
   test('while the backend has lost Heroku, although its pings arrive', () => {
     const { stream, push } = openStream();
     push({ type: 'link', up: false });
-    push({ type: 'ping', asOf: 0 });
+    push({ type: 'ping', asOf: 2 });
     expect(stream.state.status).toBe('reconnecting');
     push({ type: 'link', up: true });
     expect(stream.state.status).toBe('live');
@@ -220,7 +222,7 @@ describe('the all-clear', () => {
     opened.write([router('at=error code=H12 status=503')]);
     for (let second = 0; second < 200; second++) {
       wait(1000);
-      opened.write([router('at=info status=200')]);
+      opened.write([router('at=info status=200')], 1000 * (second + 1));
     }
     expect(opened.stream.summarise().allClear).toBeDefined();
     return opened;
@@ -231,6 +233,14 @@ describe('the all-clear', () => {
     ['skipped errors', ({ push }) => push({ type: 'gap', dropped: 3, errors: 1, requests: 0 })],
     ['falling behind', () => wait(3000)],
     ['a dropped link', ({ drop }) => drop(UNREACHABLE)],
+    [
+      'a break whose lines have yet to arrive',
+      ({ stream, push, write }) => {
+        stream.reconnect();
+        push(READY);
+        write(['one of many'], 0);
+      },
+    ],
   ])('is withdrawn after %s', (_, spoil) => {
     const opened = recovered();
     spoil(opened);

@@ -156,17 +156,15 @@ export class LogStream {
   private receive(frame: LogFrame): void {
     switch (frame.type) {
       case 'ready':
-        // Without a cursor, the backend could not tell that a log with no line yet has had a break.
-        this.progress.cursor ??= START_CURSOR;
         this.readyAt = performance.now();
         this.reachesHeroku = true;
-        this.update({ history: frame.history });
-        return this.checkLag(0);
+        this.isBehind = true;
+        return this.update({ history: frame.history });
       case 'link':
         this.reachesHeroku = frame.up;
         return this.setBehind(this.isBehind);
       case 'ping':
-        return this.readyAt < Infinity ? this.checkLag(frame.asOf) : undefined;
+        return this.checkLag(frame.asOf);
       case 'lines':
         this.addLines(frame.lines, frame.cursor);
         return this.checkLag(frame.asOf);
@@ -214,7 +212,11 @@ export class LogStream {
   }
 
   /** The buffer now has every line that the backend had read `asOf` milliseconds after it sent `ready`. */
-  private checkLag(asOf = performance.now() - this.readyAt): void {
+  private checkLag(asOf: number | undefined): void {
+    // Until the lines from before this socket have arrived, the log's silence means nothing.
+    if (!asOf) return;
+    // Without a cursor, the backend could not tell that a log with no line yet has had a break.
+    this.progress.cursor ??= START_CURSOR;
     const now = performance.now();
     this.readyAt = Math.min(this.readyAt, now - asOf);
     const lagMs = now - asOf - this.readyAt;
