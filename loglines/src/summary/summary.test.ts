@@ -6,7 +6,11 @@ const at = (seconds) => START + seconds * 1000;
 const request = (seconds, { path = '/', ms = 10, status = 200 } = {}) =>
   lineAt(seconds, 'router', `at=info method=GET path="${path}" dyno=web.1 service=${ms}ms status=${status}`);
 const timeout = (seconds) =>
-  lineAt(seconds, 'router', 'at=error code=H12 method=GET path="/report" dyno=web.2 service=30000ms status=503');
+  lineAt(
+    seconds,
+    'router',
+    'at=error code=H12 method=GET path="/report" dyno=web.2 service=30000ms status=503',
+  );
 const each = (from, to, make, step = 1) =>
   Array.from({ length: (to - from) / step }, (_, index) => make(from + index * step)).flat();
 const gap = (seconds, counts) => ({ kind: 'gap', id: 0, receivedAt: at(seconds), ...counts });
@@ -73,17 +77,29 @@ describe('the all-clear', () => {
   const calm = (from, to) => each(from, to, request);
 
   test('names the failure and the action', () => {
-    expect(allClearAt(180, [...incident, ...calm(60, 180)])).toBe('No H12 for 2 min since you restarted web.2');
+    expect(allClearAt(180, [...incident, ...calm(60, 180)])).toBe(
+      'No H12 for 2 min since you restarted web.2',
+    );
   });
 
   test('counts only from the end of a gap', () => {
-    expect(allClearAt(180, [...incident, ...calm(60, 100), gap(140), ...calm(140, 180)])).toBe('No H12 for 40 s');
+    expect(allClearAt(180, [...incident, ...calm(60, 100), gap(140), ...calm(140, 180)])).toBe(
+      'No H12 for 40 s',
+    );
   });
 
   test.each([
     ['before a slow request could time out', 80, calm(60, 80)],
     ['over a gap', 180, [...calm(60, 100), gap(170), ...calm(170, 180)]],
-    ['over lines that Heroku dropped', 180, [...calm(60, 170), lineAt(170, 'H logplex', 'L11 (Tail buffer overflow) -> 9 messages dropped'), ...calm(171, 180)]],
+    [
+      'over lines that Heroku dropped',
+      180,
+      [
+        ...calm(60, 170),
+        lineAt(170, 'H logplex', 'L11 (Tail buffer overflow) -> 9 messages dropped'),
+        ...calm(171, 180),
+      ],
+    ],
     ['while the stream is not live', 180, calm(60, 180), { live: false }],
     ['while no request is served', 180, []],
     ['while another failure has taken its place', 180, [...calm(60, 180), request(179, { status: 500 })]],
@@ -107,7 +123,11 @@ describe('figures', () => {
       request(42, { path: '/orders/18', status: 500 }),
       timeout(43),
     ]);
-    expect(traffic.worstPaths.map(({ route }) => route)).toEqual(['GET /orders/:id', 'GET /report', 'GET /search']);
+    expect(traffic.worstPaths.map(({ route }) => route)).toEqual([
+      'GET /orders/:id',
+      'GET /report',
+      'GET /search',
+    ]);
     expect(traffic).toMatchObject({ requests: 40, failed: 3, p95Ms: 36 });
     expect(traffic.buckets.reduce((sum, { requests }) => sum + requests, 0)).toBe(40);
   });
@@ -128,7 +148,10 @@ describe('figures', () => {
   });
 
   test('an app with no requests or samples has no such figures', () => {
-    expect(summaryAt(1, [lineAt(0, 'worker.1', 'Sent 3 receipts')])).toMatchObject({ traffic: undefined, memory: [] });
+    expect(summaryAt(1, [lineAt(0, 'worker.1', 'Sent 3 receipts')])).toMatchObject({
+      traffic: undefined,
+      memory: [],
+    });
   });
 
   test('a rare failure is not rounded away', () => {

@@ -22,6 +22,7 @@ import { RequestChart } from './RequestChart';
 import { useLogSummary, type LiveSummary } from './useLogSummary';
 import {
   describeFinding,
+  describeLastSeen,
   describeMark,
   describeMemory,
   describePath,
@@ -163,7 +164,12 @@ function FindingRow({ finding, now, actions }: FindingRowProps): ReactNode {
             {describeFinding(finding, now)}
           </Text>
         </View>
-        <Pill label={`× ${count}`} tone={isCurrentError ? 'danger' : isRecent ? 'caution' : undefined} />
+        <View style={styles.tally}>
+          <Pill label={`× ${count}`} tone={isCurrentError ? 'danger' : isRecent ? 'caution' : undefined} />
+          <Text variant="caption" color="muted">
+            {describeLastSeen(finding, now)}
+          </Text>
+        </View>
         <Icon name="chevron-right" color={usePalette().muted} />
       </Touchable>
       <Row style={styles.dynos}>
@@ -213,6 +219,8 @@ const useStyles = makeStyles((palette) => ({
   finding: { borderBottomWidth: 1, borderBottomColor: palette.divider },
   findingButton: { minHeight: TOUCH_TARGET, paddingTop: space.sm },
   withoutDynos: { paddingBottom: space.sm },
+  // The title keeps its width, and so its lines, while the count and the age change.
+  tally: { minWidth: 72, alignItems: 'flex-end', gap: 2 },
   dynos: { rowGap: 0 },
   facts: { gap: space.xs },
 }));

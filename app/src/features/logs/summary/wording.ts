@@ -1,5 +1,6 @@
 import {
   counted,
+  datePrefix,
   describeAllClear,
   describeDuration,
   describeDynos,
@@ -9,6 +10,7 @@ import {
   describeServiceTime,
   describeShare,
   describeTime,
+  SECOND,
   type Finding,
   type Mark,
   type Memory,
@@ -36,26 +38,24 @@ export function describeState(summary: LiveSummary): { tone?: Tone; words: strin
 
 export function describePeriod({ period, now }: LiveSummary): string {
   if (!period) return 'No lines yet';
-  return `Lines from ${describeMinute(period.from, now)} to ${describeMinute(period.to, now)}`;
+  const today = datePrefix(period.from, now) && !datePrefix(period.to, now) ? ' today' : '';
+  return `Lines from ${describeMinute(period.from, now)} to ${describeMinute(period.to, now)}${today}`;
 }
 
-/** Such as "Crashed web.1 · began 8 s after v4 · last 3 s ago". */
+/** Such as "Crashed web.1 · began 8 s after v4". */
 export function describeFinding(finding: Finding, now: number): string {
-  const { count, crashed, lastAt, isRecent } = finding;
   const dynos = describeDynos(finding);
-  const last = isRecent ? `${describeDuration(now - lastAt)} ago` : describeMinute(lastAt, now);
-  const parts = [
-    dynos && `${crashed ? 'crashed' : 'on'} ${dynos}`,
-    describeOnset(finding, now),
-    (count > 1 || finding.after) && `last ${last}`,
-  ];
-  return capitalised(parts.filter(Boolean).join(' · '));
+  const where = dynos && `${finding.crashed ? 'crashed' : 'on'} ${dynos} · `;
+  return capitalised(where + describeOnset(finding, now));
 }
+
+export const describeLastSeen = ({ lastAt }: Finding, now: number): string =>
+  `${describeDuration(now - lastAt)} ago`;
 
 /** A figure that the app's log does not give is left out. */
-export function figuresOf({ requests, failed, p95Ms }: Traffic): [label: string, value: string][] {
+export function figuresOf({ requests, failed, p95Ms, from, to }: Traffic): [label: string, value: string][] {
   const figures: [string, string][] = [
-    ['Requests', `${requests}`],
+    [`Requests in ${describeDuration(Math.max(SECOND, to - from))}`, `${requests}`],
     ['5xx', describeShare(failed / requests)],
   ];
   return p95Ms === undefined ? figures : [...figures, ['p95 response', describeServiceTime(p95Ms)]];
@@ -84,11 +84,12 @@ export function summaryText(appName: string, summary: LiveSummary): string {
     ...findings
       .slice(0, SHARED_FINDINGS)
       .map(
-        (finding) => `- ${finding.title} × ${finding.count}. ${inFirstPerson(describeFinding(finding, now))}`,
+        (finding) =>
+          `- ${finding.title} × ${finding.count}. ${inFirstPerson(describeFinding(finding, now))} · last ${describeLastSeen(finding, now)}`,
       ),
     traffic &&
       figuresOf(traffic)
-        .map((figure) => figure.join(' '))
+        .map((figure) => figure.join(': '))
         .join(', '),
     traffic?.worstPaths[0] &&
       `Worst path: ${traffic.worstPaths[0].route}, ${describePath(traffic.worstPaths[0])}`,
