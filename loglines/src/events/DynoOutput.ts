@@ -13,6 +13,7 @@ const DETAIL = anyOf(
   /^(?:DETAIL|HINT|CONTEXT|STATEMENT|QUERY|LINE \d+|Detail|Hint|Position|Where|Require stack|Tasks|Description|Action):/,
   /^(?:Did you mean\?|\(See full trace|\(Background on this error|\[(?:SQL|parameters):|note: |Emitted '|\(Use `node|Node\.js v\d)/,
   /^(?:Is the server running|Last message|State: |Request: |Server: |Function: |Args: )/,
+  /^(?:\w{1,40}: )?Unhandled promise rejection\. This/,
   // A numbered line of source, the end of a bracket, or an item in a list of files.
   /^(?:>? ?\d{1,5}(?::| ?\||▕)(?: |$)|[)\]}]|: [A-Z]|- \/)/,
 );
@@ -20,7 +21,7 @@ const DETAIL = anyOf(
 const PROPERTY = /^(?:[\w$]{1,60}|'[^']{1,200}'|\[Symbol\([^)]{1,60}\)\]): .*[,{[]$/;
 const PYTHON_SOURCE = /^\s|^(?:return|raise|import|from|await) | = |\w\(/;
 /** These lines name the exception that caused the one before. */
-const CAUSED_BY = /^(?:Caused by|\[cause\]|-{2,3}> |\*\* \()/;
+const CAUSED_BY = /^(?:Caused by|\[cause\]|-{2,3}> |\*\* \((?!Mix\)))/;
 const NEXT_TRACEBACK = /^(?:During handling|The above exception)/;
 /** The line that ends a Python traceback starts with a class's name, which need not hold "Error". */
 const PYTHON_EXCEPTION = /^(?:\w{1,60}\.){0,12}(?:[A-Z]\w{1,60}|error|timeout|gaierror)(?:: |$)/;

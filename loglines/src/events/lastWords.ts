@@ -28,7 +28,9 @@ export function claimLastWords(crash: GrowingEvent, lines: LogLine[]): void {
       complaints.find(({ stated }) => !stated) ?? complaints[0] ?? all.findLast(({ stated }) => !stated);
     if (!reason) return;
     reason.line.level = 'error';
-    crash.offerTitle(reason.line, { kind: 'error', title: reason.message, clarity: Clarity.guess });
+    // A line that does not complain may be no more than the last one, and the title claims only that.
+    const title = reason.complains ? reason.message : `${crash.title}, after “${reason.message}”`;
+    crash.offerTitle(reason.line, { kind: 'error', title, clarity: Clarity.guess });
     // Earlier lines belong to it only if they were written in the same instant, as one message's lines are.
     const instant = instantOf(reason.line);
     first = all.findIndex(

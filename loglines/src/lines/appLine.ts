@@ -75,7 +75,7 @@ const RAILS_EXCEPTION = /^([A-Z][\w:]{1,120}) \((.*)\):$/;
 const RUBY_PLACE = /^(?:\S{1,300}:\d+(?::in (?:`[^']*|'[^']*)')?: (?:-+> )?)+/;
 const RUBY_CLASS = / \(([A-Z]\w{1,60}(?:::\w{1,60}){0,8})\)$/;
 const INNER_EXCEPTION = new RegExp(
-  `(?:[:,.-] |raised (?:unexpected: |exception: )?|[(<[])((?=[\\w.:\\\\$]{0,200}\\w(?:Error|Exception)|Error: )${ERROR_CLASS})(?:: |\\(code: \\S{1,12}\\): | ?\\((?!\\)))`,
+  `(?:[:,.>-] |raised (?:unexpected: |exception: )?|[(<[])((?=[\\w.:\\\\$]{0,200}\\w(?:Error|Exception)|Error: )${ERROR_CLASS})(?:: |\\(code: \\S{1,12}\\): | ?\\((?!\\)))`,
 );
 
 const OUTCOME = anyOf(

@@ -80,7 +80,7 @@ const isQuoted = (before: string): boolean => before.split('"').length % 2 === 0
 function standsAsLevel(before: string, word: string, after: string): boolean {
   if (before === '') return true;
   // `PG::UndefinedTable: ERROR:` is an exception that quotes the database.
-  if (isQuoted(before) || /(?:Error|Exception|::\w{1,60}):? |'$/.test(before)) return false;
+  if (isQuoted(before) || /(?:Error|Exception|::\w{1,60})[:)]? |'$/.test(before)) return false;
   const words = before.replace(BRACKETED, '').match(PLAIN_WORD)?.length ?? 0;
   const isSetOff = /[!:\]>)|[-]$/.test(word) || /^(?:[:\]|/]| [-|:[])/.test(after);
   return words <= (isSetOff ? 2 : Number(TIME.test(before) && !/[a-z] \d{1,9} $/.test(before)));
