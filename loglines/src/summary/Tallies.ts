@@ -96,8 +96,9 @@ export class Tallies {
   }
 
   addEvent(event: LogEvent): void {
-    if (!this.samples.has(event.key) && this.samples.size >= MOST_FINDINGS) {
-      // Messages that never repeat would otherwise use memory without limit.
+    // Messages that never repeat would use memory without limit. They must not crowd out a crash or a code.
+    const limit = event.crashed || event.kind === 'code' ? 2 * MOST_FINDINGS : MOST_FINDINGS;
+    if (!this.samples.has(event.key) && this.samples.size >= limit) {
       Object.assign(event, { key: 'other', title: 'Other errors', kind: 'error' });
     }
     countEvent(this.minuteOf(event.at).events, event);

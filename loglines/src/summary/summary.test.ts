@@ -56,6 +56,13 @@ describe('findings', () => {
     expect([leading, errors]).toEqual([undefined, 0]);
   });
 
+  test('a crash keeps its name after hundreds of failures that never repeat', () => {
+    const unique = each(0, 300, (second) => request(second, { path: `/post-${second}`, status: 500 }));
+    const { findings, errors } = summaryAt(600, [...unique, ...crash(310), request(600)]);
+    expect(findings[0].title).toBe('KeyError: key not found: "SECRET"');
+    expect([findings.length, errors]).toEqual([202, 301]);
+  });
+
   test('tallies cover 30 minutes of a log that is far longer than the list, and no more', () => {
     const analysis = analyse([timeout(0)]);
     const addUntil = (from, to) => {
