@@ -81,7 +81,7 @@ test('the Summary stays live, leads to a restart, gives the all-clear and is sha
 
   await press('Dyno web.1');
   await press('Restart web.1');
-  await press('Restart');
+  await press('Confirm restart');
   await screen.findByText(/Restarted web.1/);
   await press(/^Summary/);
   const realNow = Date.now;
@@ -96,6 +96,22 @@ test('the Summary stays live, leads to a restart, gives the all-clear and is sha
   );
 });
 
+test('a finding that is newer than a pause opens on its cause, and is followed after Resume', async () => {
+  const { write } = await openLogs();
+  const failure = ['app[web.1]: TypeError: no', 'app[web.1]:     at run (/app/index.js:3:9)', SERVED];
+  await press('Pause');
+  await write(...failure);
+  await press(/^Summary/);
+  await press(/^TypeError: no/);
+  expect(await screen.findByRole('button', { selected: true })).toHaveTextContent(/TypeError: no$/);
+
+  await press('Resume');
+  await write(...failure);
+  await screen.findByText('× 2');
+  expect(screen.getAllByTestId('log-line')).toHaveLength(4);
+  expect(screen.queryByRole('button', { selected: true })).toBeNull();
+});
+
 test('a dyno’s lines show through to its exit, whatever source is remembered', async () => {
   const { write } = await openLogs();
   await write(H12);
@@ -104,7 +120,7 @@ test('a dyno’s lines show through to its exit, whatever source is remembered',
   await press('Close');
   await press(/^Summary/);
   await press('Dyno web.1');
-  await press('Show its logs');
+  await press('Logs of web.1');
   await screen.findByText('Waiting for lines from web.1');
 
   await write('app[web.2]: other', 'app[web.1]: own', 'heroku[web.1]: Process exited with status 0');

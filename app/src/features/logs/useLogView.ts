@@ -159,6 +159,8 @@ function useOverlay(layer: Layer, open: OpenFocus | undefined, beneath: LogBuffe
     if (!open) return undefined;
     const { focus } = open;
     const buffer = !newest || ('line' in focus && !newest.entries.includes(focus.line)) ? beneath : newest;
-    return { layer, buffer, ...applyFocus(buffer.entries, focus) };
+    const lines = applyFocus(buffer.entries, focus);
+    // A list that has been resumed follows its end, and not a line.
+    return { layer, buffer, ...lines, marked: newest && lines.marked };
   }, [layer, open, newest, beneath]);
 }

@@ -98,7 +98,7 @@ function PagedList(props: PagedListProps): ReactNode {
   // The earlier history is added above the oldest row and moves nothing, so it is not a change of content.
   const newest = rows.at(-1);
   const content = paused
-    ? `${props.chosenBy} ${(newest?.kind === 'repeats' ? newest.lines[0] : newest)?.id}`
+    ? `${props.chosenBy} ${(newest?.kind === 'repeats' ? newest.lines.at(-1) : newest)?.id}`
     : undefined;
   const [opened, setOpened] = useState(() => ({
     content,
@@ -143,6 +143,9 @@ function PagedList(props: PagedListProps): ReactNode {
     onScroll(distance);
   });
   useLayoutEffect(() => keepPosition(), [content, room]);
+  // A native view sends no scroll event for the position that it opens at.
+  const reportStart = useEffectEvent(() => startAt > 0 && onScroll(position.current.distance));
+  useEffect(() => void reportStart(), []);
 
   const afterTouch = useRef<ReturnType<typeof setTimeout>>(undefined);
   function onTouch(down: boolean): void {
