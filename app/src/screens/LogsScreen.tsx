@@ -1,4 +1,5 @@
 import { useLayoutEffect, type ReactNode } from 'react';
+import { DynoSheet } from '../features/apps/DynoSheet';
 import { EndedBanner } from '../features/logs/bar/EndedBanner';
 import { LogBar } from '../features/logs/bar/LogBar';
 import { ViewControls } from '../features/logs/bar/ViewControls';
@@ -38,6 +39,7 @@ export function LogsScreen({ route, navigation }: ScreenProps<'Logs'>): ReactNod
       <LogLines view={view} />
       {sheet?.kind === 'filter' && <FilterSheet filter={filter} actions={actions} />}
       {sheet?.kind === 'summary' && <SummarySheet actions={actions} />}
+      {sheet?.kind === 'dyno' && <DynoSheet name={sheet.name} onClose={actions.closeSheet} />}
       {sheet?.kind === 'line' && <LineSheet key={sheet.id} line={sheet} actions={actions} />}
     </>
   );

@@ -17,6 +17,7 @@ import {
   type PathFigures,
   type Traffic,
 } from '@heroku-management/loglines';
+import { timeZone } from '../../../services/time';
 import { capitalised } from '../../../services/words';
 import type { Tone } from '../../../theme';
 import type { LiveSummary } from './useLogSummary';
@@ -77,8 +78,6 @@ export const describeMark = ({ kind, name }: Mark): string =>
 export function summaryText(appName: string, summary: LiveSummary): string {
   const { now, findings, traffic, memory, hasGap } = summary;
   const inFirstPerson = (text: string): string => text.replace(/(^|after |since )you /i, '$1I ');
-  const hours = -new Date(now).getTimezoneOffset() / 60;
-  const zone = hours === 0 ? 'UTC' : `UTC${hours > 0 ? '+' : ''}${hours}`;
   return [
     `${appName}: ${inFirstPerson(describeState(summary).words)}`,
     ...findings
@@ -97,7 +96,7 @@ export function summaryText(appName: string, summary: LiveSummary): string {
     ...recentMarks(summary).map(
       (mark) => `${describeTime(mark.at, now)} ${inFirstPerson(describeMark(mark))}`,
     ),
-    `${describePeriod(summary)} (${zone})${hasGap ? ', with a gap' : ''}`,
+    `${describePeriod(summary)} (${timeZone()})${hasGap ? ', with a gap' : ''}`,
   ]
     .filter(Boolean)
     .join('\n');
