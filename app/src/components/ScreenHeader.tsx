@@ -10,6 +10,8 @@ interface ScreenHeaderProps {
   title: string;
   /** A string, or a row of your own such as a status. */
   subtitle?: ReactNode;
+  /** The subtitle runs under the buttons, where they would leave it too little room on a phone. */
+  wideSubtitle?: boolean;
   hideBack?: boolean;
   /** For a screen whose Back first closes a part of it. */
   onBack?: () => void;
@@ -17,34 +19,41 @@ interface ScreenHeaderProps {
   children?: ReactNode;
 }
 
-export function ScreenHeader({ title, subtitle, hideBack, onBack, children }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader(props: ScreenHeaderProps): ReactNode {
+  const { title, subtitle, wideSubtitle, hideBack, onBack, children } = props;
   const styles = useStyles();
   const navigation = useNavigation();
   const stage = use(ShownAppContext)?.stage;
-  return (
-    <View style={[styles.bar, hideBack && styles.withoutBack]}>
-      {!hideBack && (
-        <IconButton icon="chevron-left" label="Back" onPress={onBack ?? (() => navigation.goBack())} />
-      )}
-      <View style={styles.titles}>
-        <OneLine role="heading" aria-level={1} variant={subtitle ? 'heading' : 'title'}>
-          {title}
-        </OneLine>
-        <View style={styles.subtitleRow}>
-          {stage && <StagePill stage={stage} />}
-          <View style={styles.subtitle}>
-            {typeof subtitle === 'string' ? (
-              <OneLine variant="caption" color="muted">
-                {subtitle}
-              </OneLine>
-            ) : (
-              subtitle
-            )}
-          </View>
-        </View>
+  const subtitleRow = (
+    <View style={[styles.subtitleRow, wideSubtitle && styles.underButtons]}>
+      {stage && <StagePill stage={stage} />}
+      <View style={styles.subtitle}>
+        {typeof subtitle === 'string' ? (
+          <OneLine variant="caption" color="muted">
+            {subtitle}
+          </OneLine>
+        ) : (
+          subtitle
+        )}
       </View>
-      {children}
     </View>
+  );
+  return (
+    <>
+      <View style={[styles.bar, hideBack && styles.withoutBack, wideSubtitle && styles.titleOnly]}>
+        {!hideBack && (
+          <IconButton icon="chevron-left" label="Back" onPress={onBack ?? (() => navigation.goBack())} />
+        )}
+        <View style={styles.titles}>
+          <OneLine role="heading" aria-level={1} variant={subtitle ? 'heading' : 'title'}>
+            {title}
+          </OneLine>
+          {!wideSubtitle && subtitleRow}
+        </View>
+        {children}
+      </View>
+      {wideSubtitle && subtitleRow}
+    </>
   );
 }
 
@@ -58,6 +67,14 @@ const useStyles = makeStyles((palette) => ({
   },
   withoutBack: { paddingLeft: space.lg },
   subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
+  titleOnly: { minHeight: TOUCH_TARGET },
+  underButtons: {
+    marginTop: -space.sm,
+    paddingLeft: space.xs + TOUCH_TARGET,
+    paddingRight: space.sm,
+    paddingBottom: space.xs,
+    pointerEvents: 'none',
+  },
   subtitle: { flex: 1 },
   titles: { flex: 1, paddingRight: space.xs },
 }));

@@ -1,4 +1,5 @@
 import { useLayoutEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { DynoSheet } from '../features/apps/DynoSheet';
 import { EndedBanner } from '../features/logs/bar/EndedBanner';
 import { LogBar } from '../features/logs/bar/LogBar';
@@ -35,8 +36,10 @@ export function LogsScreen({ route, navigation }: ScreenProps<'Logs'>): ReactNod
         actions={actions}
       />
       <EndedBanner />
-      <ViewControls view={view} />
-      <LogLines view={view} />
+      <View style={styles.lines}>
+        <ViewControls view={view} />
+        <LogLines view={view} />
+      </View>
       {sheet?.kind === 'filter' && <FilterSheet filter={filter} actions={actions} />}
       {sheet?.kind === 'summary' && <SummarySheet actions={actions} />}
       {sheet?.kind === 'dyno' && <DynoSheet name={sheet.name} onClose={actions.closeSheet} />}
@@ -44,3 +47,5 @@ export function LogsScreen({ route, navigation }: ScreenProps<'Logs'>): ReactNod
     </>
   );
 }
+
+const styles = StyleSheet.create({ lines: { flex: 1 } });

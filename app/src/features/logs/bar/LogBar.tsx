@@ -6,6 +6,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Touchable } from '../../../components/Touchable';
 import { counted } from '../../../services/words';
 import { space, TOUCH_TARGET } from '../../../theme';
+import { useLayout } from '../../../theme/layout';
 import { useOpenApp } from '../../apps/OpenApp';
 import { useLogSummary } from '../summary/useLogSummary';
 import type { LogActions } from '../useLogView';
@@ -19,9 +20,15 @@ interface LogBarProps {
 }
 
 export const LogBar = memo(function LogBar({ pausedAt, searching, actions }: LogBarProps): ReactNode {
+  const { name, stage } = useOpenApp();
+  const { short } = useLayout();
   const paused = pausedAt !== undefined;
   return (
-    <ScreenHeader title={useOpenApp().name} subtitle={<StreamStatus pausedAt={pausedAt} />}>
+    <ScreenHeader
+      title={name}
+      wideSubtitle={stage !== undefined && !short}
+      subtitle={<StreamStatus pausedAt={pausedAt} />}
+    >
       <ErrorCount onPress={() => actions.openSheet({ kind: 'summary' })} />
       <IconButton
         icon="search"

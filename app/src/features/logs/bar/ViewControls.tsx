@@ -1,6 +1,6 @@
 import { plainText } from '@heroku-management/loglines';
 import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
@@ -8,7 +8,7 @@ import { Text } from '../../../components/Text';
 import { shareText } from '../../../services/share';
 import { toastFailure } from '../../../services/toast';
 import { counted } from '../../../services/words';
-import { space, usePalette } from '../../../theme';
+import { makeStyles, radius, space, usePalette } from '../../../theme';
 import { useOpenApp } from '../../apps/OpenApp';
 import { isFiltering, sourceNames, type LogFilter } from '../filter/filter';
 import { useLog } from '../stream/useLog';
@@ -18,9 +18,10 @@ import { useReadable } from './useReadable';
 
 const LONGEST_QUERY = 500;
 
-/** Stands under the bar once the user has paused or narrowed the list. It names what is in view, and shares it. */
+/** Names whatever narrows the list, and offers to share the lines once they are narrowed or paused. */
 export function ViewControls({ view }: { view: LogView }): ReactNode {
   const { buffer, filter, query, filtered, overlays, actions } = view;
+  const styles = useStyles();
   const { name } = useOpenApp();
   const overlay = overlays.at(-1);
   // The lines are read at the tap, so that a flood does not redraw the button.
@@ -32,9 +33,19 @@ export function ViewControls({ view }: { view: LogView }): ReactNode {
     shareText(`${name}-logs.txt`, text).catch(() => toastFailure('The lines could not be shared'));
   }, [name]);
 
+  const isKeptStill = view.pausedByButton || view.scrolledUp;
   const searching = query !== undefined && !overlay;
   const chips = isFiltering(filter) && <FilterChips filter={filter} actions={actions} />;
-  if (!overlay && !searching && !chips && !view.pausedByButton) return null;
+  if (!overlay && !searching && !chips) {
+    // A pause must not move the lines, so the button floats over them.
+    return (
+      isKeptStill && (
+        <View style={styles.floating}>
+          <ShareButton onPress={share} />
+        </View>
+      )
+    );
+  }
 
   return (
     <View style={styles.controls}>
@@ -47,15 +58,17 @@ export function ViewControls({ view }: { view: LogView }): ReactNode {
           ) : searching ? (
             <Search query={query} matches={filtered.matches} onChange={actions.setQuery} />
           ) : (
-            chips || <Note>{counted(buffer.entries.length, 'line')}</Note>
+            chips
           )}
         </View>
-        {overlay?.amount !== undefined && <Note>{overlay.amount}</Note>}
+        {overlay?.amount !== undefined && (
+          <Text variant="caption" color="muted">
+            {overlay.amount}
+          </Text>
+        )}
         <ShareButton onPress={share} />
       </View>
-      {searching && (
-        <Unsearched pausedAt={view.pausedByButton || view.scrolledUp ? buffer.received : undefined} />
-      )}
+      {searching && <Unsearched pausedAt={isKeptStill ? buffer.received : undefined} />}
       {searching && chips}
     </View>
   );
@@ -95,6 +108,7 @@ const Search = memo(function Search({ query, matches, onChange }: SearchProps): 
 
 /** Names the lines that a search does not cover, so that no match is not taken for no such line. */
 function Unsearched({ pausedAt }: { pausedAt: number | undefined }): ReactNode {
+  const styles = useStyles();
   const newer = useReadable(useLog(({ buffer }) => buffer.received - (pausedAt ?? buffer.received)));
   const awaitsEarlier = useLog((log) => log.history && log.awaitsEarlier);
   const missesNewer = pausedAt !== undefined && newer > 0;
@@ -113,7 +127,7 @@ const FilterChips = memo(function FilterChips(props: { filter: LogFilter; action
   const { source, errorsOnly, process } = props.filter;
   const change = props.actions.changeFilter;
   return (
-    <Row style={styles.chips}>
+    <Row style={useStyles().chips}>
       {source !== 'all' && (
         <Removable label={sourceNames[source]} onPress={() => change({ source: 'all' })} />
       )}
@@ -127,18 +141,19 @@ function Removable({ label, onPress }: { label: string; onPress: () => void }): 
   return <Chip chosen label={label} icon="x" aria-label={`Remove filter: ${label}`} onPress={onPress} />;
 }
 
-function Note({ children }: { children: string }): ReactNode {
-  return (
-    <Text testID="lines-in-view" variant="caption" color="muted">
-      {children}
-    </Text>
-  );
-}
-
-const styles = StyleSheet.create({
+const useStyles = makeStyles((palette) => ({
+  floating: {
+    position: 'absolute',
+    top: space.xs,
+    right: space.xs,
+    zIndex: 1,
+    borderRadius: radius.pill,
+    backgroundColor: palette.field,
+    boxShadow: `0 2px 8px ${palette.shadow}`,
+  },
   controls: { paddingLeft: space.sm, paddingRight: space.xs, paddingBottom: space.xs },
   first: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   subject: { flex: 1 },
   chips: { rowGap: 0 },
   unsearched: { paddingTop: space.xs },
-});
+}));
