@@ -45,10 +45,11 @@ describe('Continue in browser', () => {
   }
   const staysOpen = () => new Promise(() => {});
 
-  test('finishes with the browser’s result, as on iOS', async () => {
+  test('finishes with the browser’s result, as on iOS, and says why an app may be missing', async () => {
     await openBrowser((url) => ({ type: 'success', url }));
     await seeApps();
     expect([...keychain.keys()]).toEqual(['session']);
+    expect(screen.getByText(/Its team may bar OAuth clients.*API key/)).toBeTruthy();
   });
 
   test('finishes once when Android gives both a result and a link', async () => {
@@ -128,6 +129,7 @@ describe('the code screen', () => {
     await restart(app);
     await type('Code', account.code);
     await seeApps();
+    expect(screen.queryByText(/OAuth clients/)).toBeNull();
   });
 
   test('is not shown again once its challenge has expired', async () => {
