@@ -53,14 +53,14 @@ function slowTexts(parts) {
 }
 const expand = ({ start, repeated, end }, length) => start + repeated.repeat(length / repeated.length) + end;
 
-test('each pattern takes time in proportion to its text', () => {
+test('each pattern takes time in proportion to its text', async () => {
   expect(patterns.size).toBeGreaterThan(60);
   for (const [name, pattern] of patterns) {
     const literals = pattern.source
       .replace(/\\[a-z]|\{[\d,]+\}|\(\?[:=!]/gi, '|')
       .match(/[\w :='"/#-]+/g) ?? ['a'];
-    const examples = CHARACTERS.map((repeated) => [{ start: '', repeated, end: '!' }]);
-    fc.assert(
+    const examples = CHARACTERS.flatMap((repeated) => ['', '!'].map((end) => [{ start: '', repeated, end }]));
+    await fc.assert(
       fc.property(slowTexts(literals), (shape) => {
         const text = expand(shape, LENGTH);
         expect(
@@ -73,9 +73,9 @@ test('each pattern takes time in proportion to its text', () => {
   }
 });
 
-test('any line is read in proportion to its length, and keeps no control character', () => {
+test('any line is read in proportion to its length, and keeps no control character', async () => {
   const words = failureCases.flatMap(({ rows }) => rows.flatMap(({ text }) => text.match(/\S+ ?/g)));
-  fc.assert(
+  await fc.assert(
     fc.property(
       slowTexts(words),
       fc.constantFrom('web.1', 'H web.1', 'router', 'postgres.1'),
