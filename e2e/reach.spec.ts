@@ -10,6 +10,7 @@ import {
   sizes,
   test,
   toast,
+  writes,
 } from './support/fixtures.ts';
 
 test('no toast covers a question, whether it came before or comes after', async ({
@@ -44,7 +45,7 @@ test('a question goes with its screen, and sends nothing', async ({ page, sandbo
 
   await button(page, 'Restart').click();
   await expect(page.getByRole('dialog', { name: 'Restart storefront?' })).toBeVisible();
-  expect(sandbox.journal.count({ method: 'POST', path: /^\/apps/ })).toBe(0);
+  expect(writes(sandbox)).toEqual([]);
 });
 
 test('an old App Detail claims no health until it is read again', async ({ page, sandbox, openSignedIn }) => {
@@ -53,7 +54,7 @@ test('an old App Detail claims no health until it is read again', async ({ page,
   await button(page, 'Back').click();
 
   await page.clock.setSystemTime(Date.now() + 10 * 60_000);
-  sandbox.faults.add({ path: '/apps/*/dynos', kind: 'hold' });
+  sandbox.faults.add({ path: '/apps/*/dynos', kind: 'hold', times: Infinity });
   await appCard(page, 'storefront').click();
   await expect(page.getByTestId('app-summary')).toContainText('Checking');
   await expect(shownText(page, /^Last updated/)).toBeVisible();
@@ -72,7 +73,7 @@ test('a large app with long names keeps its controls in view on the smallest pho
   await page.setViewportSize(sizes.smallPhone);
   await openSignedIn();
 
-  sandbox.faults.add({ path: '/apps/*/dynos', kind: 'hold' });
+  sandbox.faults.add({ path: '/apps/*/dynos', kind: 'hold', times: Infinity });
   await appCard(page, name).click();
   const restartWhileLoading = await button(page, 'Restart').boundingBox();
   sandbox.faults.clear();
