@@ -33,7 +33,7 @@ class World {
   app = this.api.apps.find('shop');
   reads = 'work';
   nextWrite = 'works';
-  /** Each state that the app has been in, and until when. */
+  /** Each state that the app has been in since the user's last write, and until when. */
   past = [];
   changedAt = Date.now();
   lastReadFailed = false;
@@ -70,6 +70,7 @@ class World {
     await pause(SLOW_MS / 2);
     const answer = this.change(() => write.isMade && work());
     write.endedAt = Date.now();
+    this.past = [];
     // A colleague may already have done what a lost request asked for.
     write.isAsWanted = how !== 'is refused' && this.app.maintenance === this.wanted;
     if (how === 'is refused') refuse('refused', 'No.');
@@ -90,8 +91,9 @@ function expectOnlyWhatIsKnown(world, toasts) {
   if (['Checking', 'State unknown'].includes(headline)) {
     expect(card.queryByText(/^Last updated/)).not.toBeNull();
   } else if (!isSending) {
-    const since = Math.max(Date.now() - CURRENT_MS, write?.endedAt ?? 0);
-    const recent = world.past.filter(({ until }) => until > since).map(({ state }) => state);
+    const recent = world.past
+      .filter(({ until }) => until > Date.now() - CURRENT_MS)
+      .map(({ state }) => state);
     expect([world.state, ...recent]).toContain(`${headline}, maintenance ${isOn}`);
   }
   if (world.lastReadFailed && world.reads === 'fail') {
