@@ -113,9 +113,10 @@ test('a detached run has the chosen size, and opens its log through to the exit 
   page,
   terminal,
 }) => {
+  await page.getByRole('combobox', { name: 'Dyno size' }).selectOption('Performance-M');
   await terminal.request(`rails runner 'puts "closed".upcase; exit 3'`, 'Run detached');
   await expect(page).toHaveURL(/logs$/);
   await expect(shownText(page, 'CLOSED').first()).toBeVisible();
   await expect(shownText(page, 'Process exited with status 3').first()).toBeVisible();
-  expect(terminal.dyno).toMatchObject({ attached: false });
+  expect(terminal.dyno).toMatchObject({ attached: false, size: 'Performance-M' });
 });

@@ -27,7 +27,6 @@ describe('the official CLI’s one-off dynos against the sandbox', { timeout: 90
 
   test('keys:add, run over SSH on Fir, and keys:remove', async ({ sandbox, skip }) => {
     skip(!findOnPath('ssh'), 'The CLI needs OpenSSH’s ssh, which is not installed');
-    sandbox.updateApp(sandbox.apps.fir, { consoleTransport: 'ssh' });
     const folder = scratchFolder();
     onTestFinished(folder.remove);
     const sshKeyFile = path.join(folder.path, 'key');

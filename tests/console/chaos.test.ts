@@ -44,7 +44,7 @@ test.for(SEEDS)(
     const accounts = [twoFactor, twoFactor, colleague, colleague];
     const devices: Client[] = await Promise.all(accounts.map((account) => stack.signIn(account)));
     const access = { [twoFactor.email]: 'write', [colleague.email]: 'write' } as const;
-    sandbox.updateApp(sandbox.apps.fir, { access, consoleTransport: 'ssh' });
+    sandbox.updateApp(sandbox.apps.fir, { access });
     const apps = [sandbox.apps.main, sandbox.apps.eco, sandbox.apps.fir];
     // Heroku ends a dyno that nothing attaches to, which a start whose answer was lost may need.
     oneOffs.configure({ attachTimeoutMs: 3000 });

@@ -28,7 +28,6 @@ test.for([VAULT, '/apps/search-api/console'])(
       program: 'pty',
       tuning: { consoleRetryMs: 50 },
     });
-    sandbox.updateApp(sandbox.apps.fir, { consoleTransport: 'ssh' });
     oneOffs.configure({ notFoundMs: 300, keyDelayMs: 400 });
     sandbox.setTimings({ oneOffBootMs: 100 });
     const { socket } = await openConsole(client, 'irb', path);

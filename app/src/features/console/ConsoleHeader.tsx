@@ -1,10 +1,10 @@
 import type { ConsoleSession } from '@heroku-management/contract';
-import { use, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { OneLine } from '../../components/OneLine';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { ShownAppContext, StagePill } from '../../components/StagePill';
+import { StagePill } from '../../components/StagePill';
 import { StatusDot } from '../../components/StatusDot';
 import { Text } from '../../components/Text';
 import { useNow } from '../../services/time';
@@ -37,8 +37,7 @@ interface ConsoleHeaderProps {
 
 export function ConsoleHeader({ state, slim, onOptions, onEnd }: ConsoleHeaderProps): ReactNode {
   const styles = useStyles();
-  const appName = useOpenApp().name;
-  const stage = use(ShownAppContext)?.stage;
+  const { name: appName, stage } = useOpenApp();
   const status = state.phase === 'idle' ? undefined : <Status state={state} />;
   return (
     <>

@@ -9,6 +9,7 @@ import { Card } from '../../../components/Card';
 import { EvenRow } from '../../../components/EvenRow';
 import { Field } from '../../../components/Field';
 import { KeyboardAwareScrollView } from '../../../components/keyboard';
+import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useColumnStyle } from '../../../components/useColumnStyle';
@@ -16,6 +17,7 @@ import { describeFailure } from '../../../services/api/failure';
 import { formatAge, useNow } from '../../../services/time';
 import { MONO_FONT, space, TOUCH_TARGET } from '../../../theme';
 import { useOpenApp } from '../../apps/OpenApp';
+import { SizePicker } from '../../scale/SizePicker';
 import { useCodeField } from '../input/useCodeField';
 import { ConsoleBanner } from '../OpenConsoleNotice';
 import { findMissingValue } from './recentCommands';
@@ -76,6 +78,16 @@ export function StartForm({ starter, request, onChange, consoles, onOpen }: Star
           enterKeyHint="go"
           style={styles.command}
         />
+        <Row spread>
+          <Text aria-hidden variant="label">
+            Dyno size
+          </Text>
+          <SizePicker
+            label="Dyno size"
+            size={request.size}
+            onChoose={(size) => onChange({ ...request, size })}
+          />
+        </Row>
         <EvenRow narrowest={140}>
           <Button
             label="Start console"

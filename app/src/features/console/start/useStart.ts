@@ -44,6 +44,7 @@ export function useStart(controller: ConsoleController): Starter {
   const isResting = useIsWithin(RATE_LIMIT_REST_MS, wasRateLimited ? last.at : undefined);
   const blockedBy =
     useOfflineLabel() ??
+    app.viewOnlyLabel ??
     (unanswered && 'Checking the last start') ??
     (isResting ? 'Rate limited' : undefined);
 
