@@ -25,12 +25,6 @@ export interface DynoClient {
   drop: () => void;
 }
 
-/** A server that clients attach through. */
-export interface Listener {
-  port: number;
-  close: () => void;
-}
-
 export interface DynoLimits {
   /** How long a booted dyno waits for its client (R13). */
   attachTimeoutMs: number;

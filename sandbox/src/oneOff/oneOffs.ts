@@ -8,10 +8,10 @@ import { findSize, tooManyDynos } from '../platform/sizes.ts';
 import type { Schedule, Timings } from '../timings.ts';
 import { AccountKeys } from './accountKeys.ts';
 import { startEchoProgram } from './echoProgram.ts';
+import type { Listener } from './listener.ts';
 import {
   OneOffDyno,
   type DynoLimits,
-  type Listener,
   type OneOffRecord,
   type Program,
   type ProgramEvents,

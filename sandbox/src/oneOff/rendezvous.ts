@@ -1,9 +1,8 @@
-import { once } from 'node:events';
-import { createServer, type AddressInfo, type Socket } from 'node:net';
+import { createServer } from 'node:net';
 import { TLSSocket } from 'node:tls';
-import { LOOPBACK } from '../http/server.ts';
 import { certificate } from './certificate.ts';
-import type { DynoClient, Listener } from './oneOffDyno.ts';
+import { listen, type Listener } from './listener.ts';
+import type { DynoClient } from './oneOffDyno.ts';
 
 /** `silent` is a firewall that drops packets: the connection gets no answer at all. */
 export type RendezvousFault = 'reset' | 'silent' | 'untrustedCertificate';
@@ -15,11 +14,8 @@ export async function startRendezvous(
   currentFault: () => RendezvousFault | null,
   onClient: (secret: string, client: DynoClient) => void,
 ): Promise<Listener> {
-  const connections = new Set<Socket>();
-
   const server = createServer({ noDelay: true, pauseOnConnect: true }, async (connection) => {
-    connections.add(connection);
-    connection.on('close', () => connections.delete(connection)).on('error', () => connection.destroy());
+    connection.on('error', () => connection.destroy());
     const fault = currentFault();
     if (fault === 'reset') return connection.resetAndDestroy();
     if (fault === 'silent') return connection.resume();
@@ -45,12 +41,5 @@ export async function startRendezvous(
     return client.on('data', readSecret).on('error', () => client.destroy());
   });
 
-  await once(server.listen(0, LOOPBACK), 'listening');
-  return {
-    port: (server.address() as AddressInfo).port,
-    close() {
-      server.close();
-      for (const connection of connections) connection.destroy();
-    },
-  };
+  return listen(server);
 }

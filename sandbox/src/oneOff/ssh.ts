@@ -1,11 +1,10 @@
 import { generateKeyPairSync } from 'node:crypto';
-import { once } from 'node:events';
 import { createServer } from 'node:https';
-import type { AddressInfo, Socket } from 'node:net';
+import type { Socket } from 'node:net';
 import ssh2, { type AuthContext, type ParsedKey } from 'ssh2';
-import { LOOPBACK } from '../http/server.ts';
 import { certificate } from './certificate.ts';
-import type { DynoClient, Listener } from './oneOffDyno.ts';
+import { listen, type Listener } from './listener.ts';
+import type { DynoClient } from './oneOffDyno.ts';
 
 /** What a secret address leads to. */
 export interface SshTarget {
@@ -67,12 +66,10 @@ export async function startSshHost(
   currentSettings: () => SshSettings,
   findTarget: (secret: string) => SshTarget | undefined,
 ): Promise<Listener> {
-  const connections = new Set<Socket>();
   const [trusted, untrusted] = await Promise.all([certificate('sandbox'), certificate('stranger')]);
   const server = createServer({ noDelay: true }, (_request, response) => response.writeHead(426).end());
 
   server.prependListener('connection', (connection: Socket) => {
-    connections.add(connection.once('close', () => connections.delete(connection)));
     const { pem: cert, key } = currentSettings().sshFault === 'untrustedCertificate' ? untrusted : trusted;
     server.setSecureContext({ cert, key });
   });
@@ -87,12 +84,5 @@ export async function startSshHost(
     serveSsh(socket, target, sshSendsExitStatus);
   });
 
-  await once(server.listen(0, LOOPBACK), 'listening');
-  return {
-    port: (server.address() as AddressInfo).port,
-    close() {
-      server.close();
-      for (const connection of connections) connection.destroy();
-    },
-  };
+  return listen(server);
 }
