@@ -47,7 +47,7 @@ const viewport: Viewport = new Viewport(
 let chosenFontSize: number | undefined;
 /** How wide the columns were at the type size that they were opened with. */
 let openedWidth = 0;
-/** Kept from before a keyboard made the view shorter. */
+/** This never shrinks, so that an open keyboard does not reduce a new dyno's rows. */
 let longestSide = 0;
 let answersQueries = false;
 let reportedModes = '';

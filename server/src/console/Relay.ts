@@ -76,29 +76,29 @@ export class Relay {
     this.#keepActiveTimer = setInterval(() => this.#keepActive(), this.#times.keepActiveMs);
     this.#sendStatus();
     dyno.setEncoding('utf8').on('readable', () => this.#read());
-    this.#settle();
+    this.#reconcile();
   }
 
   attach(socket: ViewerSocket, from: number): Attachment {
-    this.#dismiss((old) => old.end(TAKEN_OVER));
+    this.#removeViewer((old) => old.end(TAKEN_OVER));
     const viewer = (this.#viewer = new Viewer(socket, this.#backlog, from));
     this.#replayEnd = this.#backlog.end;
     this.#reportedBusy = undefined;
     this.#sendStatus();
     if (from < this.#backlog.start) socket.send({ type: 'gap' });
     if (this.isOpen) viewer.flush();
-    else viewer.finish(() => this.#viewer === viewer && this.#dismiss(() => socket.end(this.#error)));
-    this.#settle();
+    else viewer.finish(() => this.#viewer === viewer && this.#removeViewer(() => socket.end(this.#error)));
+    this.#reconcile();
 
     return {
       receive: (frame) => {
         if (this.#viewer !== viewer) return;
         if (frame.type === 'input') this.#input(frame.data, frame.id);
         else if (viewer.acknowledge(frame.offset)) this.#stallTimer?.refresh();
-        this.#settle();
+        this.#reconcile();
       },
       detach: () => {
-        if (this.#viewer === viewer) this.#dismiss(() => {});
+        if (this.#viewer === viewer) this.#removeViewer(() => {});
       },
     };
   }
@@ -114,9 +114,9 @@ export class Relay {
     viewer?.finish(() => {
       if (this.#viewer !== viewer) return;
       this.#sendStatus();
-      this.#dismiss((socket) => socket.end(error));
+      this.#removeViewer((socket) => socket.end(error));
     });
-    this.#settle();
+    this.#reconcile();
   }
 
   /** Takes all that has arrived at once. A flood of short lines would otherwise be handled line by line. */
@@ -126,7 +126,7 @@ export class Relay {
       if (text === null) break;
       this.#output(text);
     }
-    this.#settle();
+    this.#reconcile();
   }
 
   #output(text: string): void {
@@ -141,7 +141,7 @@ export class Relay {
   #input(text: string, id: string | undefined): void {
     if (!this.#dyno || text === '') return;
     if (this.#dyno.writableLength > MAX_UNREAD_INPUT)
-      return this.#dismiss((socket) => socket.end(INPUT_UNREAD));
+      return this.#removeViewer((socket) => socket.end(INPUT_UNREAD));
     this.#dyno.write(text);
     this.#noteTraffic();
     this.#prompt.sawInput(text);
@@ -175,20 +175,20 @@ export class Relay {
     });
   }
 
-  #dismiss(farewell: (socket: ViewerSocket) => void): void {
+  #removeViewer(closeSocket: (socket: ViewerSocket) => void): void {
     const viewer = this.#viewer;
     this.#viewer = undefined;
     viewer?.release();
-    if (viewer) farewell(viewer.socket);
-    this.#settle();
+    if (viewer) closeSocket(viewer.socket);
+    this.#reconcile();
   }
 
   /** Brings the reading, both timers and the socket's idea of `busy` into line with the present state. */
-  #settle(): void {
+  #reconcile(): void {
     const behind = this.isOpen && (this.#viewer?.holdsUpDyno ?? false);
     if (this.#stallTimer && !behind) queueMicrotask(() => this.#read());
     this.#stallTimer = keepTimer(this.#stallTimer, behind, this.#times.stallMs, () =>
-      this.#dismiss((socket) => socket.drop()),
+      this.#removeViewer((socket) => socket.drop()),
     );
 
     const unwatched = this.isOpen && !this.#viewer && this.#prompt.atPrompt;

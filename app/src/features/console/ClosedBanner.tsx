@@ -14,7 +14,7 @@ import type { ConsoleController } from './ConsoleController';
 import { endedBadly } from './consoleState';
 import { withoutValues } from './start/recentCommands';
 
-/** Says why a console is closed, and offers the way on. */
+/** Says why a console is closed, and offers what can be done next. */
 export function ClosedBanner({ controller }: { controller: ConsoleController }): ReactNode {
   const { phase, failure } = useObserved(controller);
   if (phase === 'ended') return <Ending controller={controller} />;
@@ -39,7 +39,7 @@ function Ending({ controller }: { controller: ConsoleController }): ReactNode {
   const [isStopping, setStopping] = useState(false);
   if (!session) return null;
   const { command, ending, endedAt, dyno } = session;
-  // Until the backend has been asked, the socket's last words are all that is known.
+  // Until the backend has been asked, only the socket's end frame says why the console ended.
   const cause = hasAllOutput ? failure : undefined;
 
   const stopAgain = async (): Promise<void> => {

@@ -27,7 +27,7 @@ export const CONTROL_KEYS: KeyCap[] = [
   { key: 'none', name: 'Send with no Return', face: 'No Return' },
 ];
 
-/** Roughly by how often a Rails console needs them. */
+/** The symbols that a Rails console needs most come first. */
 export const SYMBOL_KEYS: KeyCap[] = [...'._():"=[]{}|\'&,?!><#@+-*/\\%$;~^`'].map((name) => ({ name }));
 
 interface KeyRowProps {

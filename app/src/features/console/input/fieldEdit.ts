@@ -46,7 +46,7 @@ function asTyped({ removed, inserted }: Change): string {
 
 /** Makes the text that is shown the same as the text that a line editor will take. */
 export function sendable(text: string, { bracketedPaste }: TerminalModes): string {
-  // A control character is invisible here, and a key there: it could end the paste and run the rest.
+  // A control character is invisible in the preview, but the program takes it as a key that could end the paste.
   const visible = text.replace(/\r\n?/g, '\n').replace(/(?![\t\n])\p{Cc}/gu, '');
   // Outside a bracketed paste, a tab would complete the code before it.
   return bracketedPaste ? visible : visible.replaceAll('\t', '  ');

@@ -47,7 +47,7 @@ export const fieldProps: TextInputProps = {
   importantForAutofill: 'no',
 };
 
-/** For buttons that must leave the keyboard open, as native ones do unasked. */
+/** These props keep the keyboard open when a button is pressed. Native buttons need none. */
 export const keepFocusProps: ViewProps = {};
 
 /** The key to send for a key press, unless it is the field's own. Return and Tab arrive as a submit and as text. */

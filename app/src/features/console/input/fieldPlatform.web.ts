@@ -1,7 +1,7 @@
 import type { KeyboardEvent, MouseEvent } from 'react';
 import type { Key } from './keys';
 
-/** A browser's field and its script take turns, and each Return is reported once. */
+/** A browser's field is never ahead of its script, and it reports each Return once. */
 export const mayPredate = (): boolean => false;
 export const isSameReturn = (): boolean => false;
 

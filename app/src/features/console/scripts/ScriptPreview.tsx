@@ -22,7 +22,7 @@ import type { SavedScript } from './savedScripts';
 import { SaveScriptSheet } from './SaveScriptSheet';
 import { useSavedScripts } from './useSavedScripts';
 
-/** Several lines that wait for the user's word. They have a name if they are a saved script. */
+/** The text that the preview opens with. It has a name if it is a saved script. */
 export interface Draft {
   text: string;
   name?: string;

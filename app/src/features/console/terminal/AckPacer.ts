@@ -1,12 +1,12 @@
 /**
  * Acks run ahead of what is drawn, so that the terminal never idles for a round trip. The lead is what this device
- * draws in this long, which is then all that it adds to Ctrl-C.
+ * draws in this time, so it delays the answer to Ctrl-C by no more than that.
  */
 const LEAD_MS = 60;
 const MIN_LEAD = 32 * 1024;
 const MAX_LEAD = 1024 * 1024;
 
-/** Well inside the backend's window, and large enough that keystrokes cost no acks. */
+/** This is much smaller than the backend's window, but large enough that typing sends no acks. */
 const ACK_STEP = 32 * 1024;
 
 /** Decides when to tell the backend that the terminal can take more. */

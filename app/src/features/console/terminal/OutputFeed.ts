@@ -11,7 +11,7 @@ const MOST_GATHERED = 128 * 1024;
 type Write = Extract<ToPage, { type: 'write' }>;
 type StatusFrame = Extract<ConsoleFrame, { type: 'status' }>;
 
-/** Draws a console's output once, over however many sockets, and keeps a replay from typing anything. */
+/** Draws a console's output once, over any number of sockets, and stops the terminal from answering replayed queries. */
 export class OutputFeed {
   /** How much output has arrived, and so where the next socket starts. */
   offset = 0;

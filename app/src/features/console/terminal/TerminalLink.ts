@@ -11,7 +11,7 @@ export interface TerminalState {
   /** Undefined until the page has loaded and measured itself. */
   size: TerminalSize | undefined;
   modes: TerminalModes;
-  /** False while the user reads back. */
+  /** This is false while the user has scrolled up. */
   following: boolean;
 }
 
@@ -28,7 +28,7 @@ const BLANK: TerminalState = {
   following: true,
 };
 
-/** The app's end of the conversation with the terminal page, whether a web view or a frame holds it. */
+/** Exchanges messages with the terminal page, whether a web view or a frame holds it. */
 export class TerminalLink extends Observable<TerminalState> {
   private listener: TerminalListener | undefined;
   private deliver: ((message: ToPage) => void) | undefined;

@@ -10,19 +10,19 @@ const SOURCE = { html: terminalHtml };
 /** An address outside this list would go to the system's browser, so all are let in here and refused below. */
 const EVERY_ORIGIN = ['*'];
 
-/** A list, since Android takes nothing else, and one list, since iOS warns of each new one. */
+/** Android accepts only an array here, and iOS warns whenever it is given a new array. */
 const NO_DETECTORS: ['none'] = ['none'];
 
 export function TerminalView({ link, covered }: { link: TerminalLink; covered: boolean }): ReactNode {
   const view = useRef<WebView<object>>(null);
   // A view whose process the system killed cannot be used again, so a new one takes its place.
-  const [life, setLife] = useState(0);
-  const revive = (): void => setLife(life + 1);
+  const [generation, setGeneration] = useState(0);
+  const replaceView = (): void => setGeneration(generation + 1);
 
   return (
     <View aria-hidden={covered} style={StyleSheet.absoluteFill}>
       <WebView<object>
-        key={life}
+        key={generation}
         ref={view}
         source={SOURCE}
         style={{ backgroundColor: usePalette().terminal.background }}
@@ -31,8 +31,8 @@ export function TerminalView({ link, covered }: { link: TerminalLink; covered: b
         onMessage={({ nativeEvent }) =>
           link.receive(nativeEvent.data, (message) => view.current?.postMessage(JSON.stringify(message)))
         }
-        onContentProcessDidTerminate={revive}
-        onRenderProcessGone={revive}
+        onContentProcessDidTerminate={replaceView}
+        onRenderProcessGone={replaceView}
         dataDetectorTypes={NO_DETECTORS}
         allowsLinkPreview={false}
         setSupportMultipleWindows={false}

@@ -3,7 +3,7 @@ import type { TerminalLink } from './TerminalLink';
 
 const FILL: CSSProperties = { position: 'absolute', width: '100%', height: '100%', border: 0 };
 
-/** How long after its load the page has to speak, before it counts as an error page. */
+/** A page that has sent no message this long after loading is an error page, and is loaded again. */
 const RETRY_MS = 3000;
 
 export function TerminalView({ link, covered }: { link: TerminalLink; covered: boolean }): ReactNode {
