@@ -70,15 +70,17 @@ function Status({ state }: { state: ConsoleState }): ReactNode {
   const elapsed = session?.endedAt
     ? formatElapsed(Date.parse(session.endedAt) - Date.parse(session.startedAt))
     : phase !== 'ended' && formatElapsed(now - startedAt);
-  const activity = isReplaying && !failure ? 'Loading output' : phase === 'connected' && busy && 'Running';
+  const activity = isReplaying && !failure ? 'Loading' : phase === 'connected' && busy && 'Running';
+  // Only one of the two fits beside the stage, and a header that wrapped would move the terminal at every command.
+  const detail = activity || elapsed;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, styles.status]}>
       <StatusDot tone={tone} />
       <Text role="status" aria-live="polite" variant="caption" color="muted">
         {label}
       </Text>
       <Text variant="caption" color="muted" numberOfLines={1} style={[styles.shrinks, styles.figures]}>
-        {[elapsed, activity].flatMap((part) => (part ? `· ${part}` : [])).join(' ')}
+        {detail && `· ${detail}`}
       </Text>
     </View>
   );
@@ -97,8 +99,9 @@ function TimeLimitWarning({ session, startedAt }: { session: ConsoleSession; sta
 }
 
 const useStyles = makeStyles((palette) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: space.xs },
   slim: { columnGap: space.md, paddingHorizontal: space.sm, paddingVertical: 2 },
+  status: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
   shrinks: { flexShrink: 1 },
   figures: { fontVariant: ['tabular-nums'] },
   warning: {
