@@ -40,6 +40,10 @@
       #root:empty {
         background: url(/icons/icon.svg) center / 72px no-repeat;
       }
+      /* A browser scrolls a box with hidden overflow to show a focused field, which would lift the sheet too high. */
+      #sheets > div > div {
+        overflow: clip !important;
+      }
     </style>
   </head>
   <body>
