@@ -181,7 +181,9 @@ test.describe('with scripted dynos', () => {
       await terminal.start();
       const keyboard = await typeIn(terminal.input, ['Back', 'End console', 'Ctrl-C', '.', 'Send']);
       expect((await terminal.input.boundingBox())!.width).toBeGreaterThan(280);
-      expect(await heightOf(terminal.scroller)).toBeGreaterThan(170);
+      await terminal.send('sleep');
+      await expect(page.getByText('· Running')).toBeVisible();
+      expect(await heightOf(terminal.scroller)).toBeGreaterThan(175);
 
       // Safari lacks `field-sizing` before 26.2.
       await terminal.input.evaluate((field) => field.style.setProperty('field-sizing', 'fixed', 'important'));

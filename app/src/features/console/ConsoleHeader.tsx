@@ -74,7 +74,7 @@ function Status({ state }: { state: ConsoleState }): ReactNode {
   // Only one of the two fits beside the stage, and a header that wrapped would move the terminal at every command.
   const detail = activity || elapsed;
   return (
-    <View style={[styles.row, styles.status]}>
+    <View style={styles.row}>
       <StatusDot tone={tone} />
       <Text role="status" aria-live="polite" variant="caption" color="muted">
         {label}
@@ -101,7 +101,6 @@ function TimeLimitWarning({ session, startedAt }: { session: ConsoleSession; sta
 const useStyles = makeStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center', columnGap: space.xs },
   slim: { columnGap: space.md, paddingHorizontal: space.sm, paddingVertical: 2 },
-  status: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
   shrinks: { flexShrink: 1 },
   figures: { fontVariant: ['tabular-nums'] },
   warning: {
