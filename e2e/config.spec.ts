@@ -22,6 +22,7 @@ test('values are hidden until revealed, and hide again in the background', async
 });
 
 test('several edits make one release, and only they are sent', async ({ page, sandbox, openSignedIn }) => {
+  await page.clock.install();
   await openSignedIn('/app/storefront/config');
   await button(page, 'RAILS_ENV').click();
   await expect(field(page, 'Value')).toHaveValue('production');
@@ -36,6 +37,11 @@ test('several edits make one release, and only they are sent', async ({ page, sa
 
   await button(page, 'LANG').click();
   await button(page, 'Remove').click();
+  sandbox.addReleases('storefront', 1, {
+    description: 'Set LANG config vars',
+    userEmail: 'colleague@example.com',
+  });
+  await Promise.all([page.waitForResponse(/\/apps\/[^/]+$/), page.clock.fastForward(15_000)]);
 
   await button(page, 'Add a config var').click();
   await field(page, 'Name').fill('two words');
@@ -51,14 +57,14 @@ test('several edits make one release, and only they are sent', async ({ page, sa
   await answerSheet(page, 'Keep editing');
   await button(page, 'Apply').click();
   await expect(page.getByRole('dialog', { name: 'Change 3 config vars of storefront?' })).toContainText(
-    /Change RAILS_MAX_THREADS.*Remove LANG.*Add FLAGS.*FLAGS ends with a space/,
+    /Change RAILS_MAX_THREADS.*Remove LANG.*Add FLAGS.*FLAGS ends with a space.*colleague@example.com made v11: Set LANG/,
   );
   await answerSheet(page, 'Apply and restart');
   await expect(page.getByText('No changes')).toBeVisible();
   expect(writes(sandbox).map(({ body }) => body)).toEqual([
     { RAILS_MAX_THREADS: '8', LANG: null, FLAGS: 'a="b" ' },
   ]);
-  expect(sandbox.app('storefront').releases).toHaveLength(11);
+  expect(sandbox.app('storefront').releases).toHaveLength(12);
   await expect(button(page, 'LANG')).toHaveCount(0);
 });
 

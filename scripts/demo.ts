@@ -5,6 +5,7 @@ import { ensureWebBuild, webRoot } from './lib/webBuild.ts';
 ensureRuby();
 await ensureWebBuild();
 const { url, sandbox } = await runDemoStack({ webRoot });
+const { crashing, timingOut, outOfMemory } = sandbox.apps;
 
 console.log(`
 The demo is running at ${url}
@@ -12,5 +13,6 @@ It uses a local stand-in for Heroku, with new passwords each run. Its consoles r
 
 ${describeAccounts(sandbox)}
 
-For an incident to work through, open ${sandbox.apps.crashing}: its last release crashes.
+Three apps have an incident to work through: ${crashing} crashes, ${timingOut} times out,
+and ${outOfMemory} runs out of memory.
 Press Ctrl-C to stop.`);

@@ -96,7 +96,7 @@ export function AppDetailScreen(): ReactNode {
               <DynosCard read={read} />
               {/* These wait for the dynos, whose rows would push them from under a finger. */}
               {(read.value ?? read.failure ?? offlineLabel) !== undefined && (
-                <AppLinks app={app} detail={read.value} onHandOver={() => setHandingOver(true)} />
+                <AppLinks app={app} read={read} onHandOver={() => setHandingOver(true)} />
               )}
             </>
           ) : (

@@ -1,6 +1,7 @@
 import type { App, AppDetail } from '@heroku-management/contract';
 import type { ReactNode } from 'react';
 import { Linking, View } from 'react-native';
+import type { Read } from '../../account/useRead';
 import type { Question } from '../../components/Confirm';
 import { ListCell, RowButton, RowContent } from '../../components/ListCell';
 import { Toggle } from '../../components/Toggle';
@@ -11,12 +12,12 @@ import { useChange } from '../changes/useChange';
 
 interface AppLinksProps {
   app: App;
-  detail: AppDetail | undefined;
+  read: Read<AppDetail>;
   onHandOver: () => void;
 }
 
 /** The rest of an app, one row for each part. */
-export function AppLinks({ app, detail, onHandOver }: AppLinksProps): ReactNode {
+export function AppLinks({ app, read: { value: detail, isCurrent }, onHandOver }: AppLinksProps): ReactNode {
   const { open, viewOnlyLabel } = useOpenApp();
   const now = useNow();
   const [site, address] = /^https?:\/\/(.+?)\/?$/.exec(app.webUrl ?? '') ?? [];
@@ -50,7 +51,7 @@ export function AppLinks({ app, detail, onHandOver }: AppLinksProps): ReactNode 
         />
       </ListCell>
       <ListCell>
-        <MaintenanceRow app={app} />
+        <MaintenanceRow app={app} isCurrent={isCurrent} />
       </ListCell>
       {site && (
         <ListCell>
@@ -84,7 +85,7 @@ const maintenanceQuestion = (name: string, turnOn: boolean): Question =>
         look: 'primary',
       };
 
-function MaintenanceRow({ app }: { app: App }): ReactNode {
+function MaintenanceRow({ app, isCurrent }: { app: App; isCurrent: boolean }): ReactNode {
   const { state, unsettled, ask, make } = useChange('maintenance');
   const isOn = state.busy && unsettled?.intent.kind === 'maintenance' ? unsettled.intent.on : app.maintenance;
 
@@ -95,8 +96,9 @@ function MaintenanceRow({ app }: { app: App }): ReactNode {
     });
   }
 
-  const words =
-    unsettled?.outcome === 'unknown' ? 'Unknown' : isOn ? 'On: visitors get the maintenance page' : 'Off';
+  const [whenOn, whenOff] =
+    isCurrent || state.busy ? ['On: visitors get the maintenance page', 'Off'] : ['Was on', 'Was off'];
+  const words = unsettled?.outcome === 'unknown' ? 'Unknown' : isOn ? whenOn : whenOff;
   return (
     <RowContent title="Maintenance mode" note={[words, state.blockedBy].filter(Boolean).join(' · ')}>
       <Toggle

@@ -10,7 +10,6 @@ import { copyText } from '../../services/clipboard';
 import { shareMessage } from '../../services/share';
 import { formatMoment, isWithin, timeZone } from '../../services/time';
 import { toastFailure } from '../../services/toast';
-import { counted } from '../../services/words';
 import { useDeviceSelector } from '../../session/store';
 import { useOpenApp } from '../apps/OpenApp';
 import type { Change } from '../changes/changesSlice';
@@ -33,7 +32,7 @@ function describeFinding(finding: Finding): string {
   const { title, count, firstAt, lastAt, wasSeenToBegin, after } = finding;
   return [
     `Finding: ${title}`,
-    `${counted(count, 'time')}${finding.dynos.length > 0 ? ` on ${describeDynos(finding)}` : ''}`,
+    `${count === 1 ? 'once' : `${count} times`}${finding.dynos.length > 0 ? ` on ${describeDynos(finding)}` : ''}`,
     `${wasSeenToBegin ? 'from' : 'since before'} ${formatMoment(firstAt)}${after?.kind === 'release' ? ` (after ${after.name})` : ''}`,
     `last at ${formatMoment(lastAt)}`,
   ].join(', ');

@@ -56,7 +56,10 @@ export function AppList({ chosenApp, onOpen }: AppListProps): ReactNode {
   const stages = settledStages ?? NO_STAGES;
   const [visibleIds, setVisibleIds] = useState<string[]>([]);
   const checkAgain = useChecks({ apps, stages: settledStages, pins, visibleIds, now: useNow(10_000) });
-  const read = { ...listRead, refresh: () => [listRead.refresh, checkAgain].forEach((refresh) => refresh()) };
+  const read = {
+    ...listRead,
+    refresh: () => [listRead.refresh, stagesRead.refresh, checkAgain].forEach((refresh) => refresh()),
+  };
   const refreshControl = usePullToRefresh(read);
 
   const troubled = useAccountSelector((state) => troubledIds(state.checks, stages), shallowEqual);

@@ -25,6 +25,6 @@ export const useDetail = (app: string, options?: ReadOptions<AppDetail>): Read<A
 /** The app has been deleted, or is no longer this account's. */
 export const isGone = ({ failure }: Read): boolean => failure?.kind === 'not_found';
 
-/** Pipelines seldom change, so the stages are read once an hour. */
+/** Pipelines seldom change, so the stages are read at most every ten minutes. */
 export const useStages = (): Read<Record<string, string>> =>
-  useRead(appStages, undefined, { reuseMs: 3_600_000 });
+  useRead(appStages, undefined, { reuseMs: 600_000 });

@@ -7,6 +7,7 @@ import { counted } from '../../services/words';
 import { useDetail } from '../apps/api';
 import { useOpenApp } from '../apps/OpenApp';
 import { wasMade } from '../changes/changesSlice';
+import { findRelease } from '../changes/intents';
 import { useChange, useChanges, type ChangeControl } from '../changes/useChange';
 import { slipIn, verbFor, type Edits } from './configEdits';
 
@@ -28,7 +29,11 @@ export interface ConfigForm {
 export function useConfigForm(): ConfigForm {
   const app = useOpenApp();
   const read = useRead(configVars, { app: app.id }, { everyMs: 60_000 });
-  const newestVersion = useDetail(app.id).value?.recentReleases[0]?.version ?? 0;
+  const detail = useDetail(app.id);
+  const releases = detail.value?.recentReleases ?? [];
+  const newestVersion = releases[0]?.version ?? 0;
+  const [firstVersion, setFirstVersion] = useState<number>();
+  if (detail.isCurrent && firstVersion === undefined) setFirstVersion(newestVersion);
   const { state, refusal, ask, make } = useChange('config');
   const [edits, setEdits] = useState<Edits>(new Map());
 
@@ -53,6 +58,15 @@ export function useConfigForm(): ConfigForm {
       listed(name)?.addon && `An add-on sets ${name}.`,
       slipIn(value ?? '')?.message.replace('The value', name),
     ]);
+    const names = [...edits.keys()];
+    const rival = findRelease(
+      { kind: 'config', names, newestVersion: firstVersion ?? newestVersion },
+      releases,
+    );
+    if (rival)
+      warnings.push(
+        `While this screen was open, ${rival.userEmail} made v${rival.version}: ${rival.description}.`,
+      );
     const agreed = await ask({
       title: `Change ${counted(updates.length, 'config var')} of ${app.name}?`,
       message: 'This makes one release, and the app restarts.',
@@ -63,7 +77,7 @@ export function useConfigForm(): ConfigForm {
       confirmLabel: 'Apply and restart',
     });
     if (!agreed) return;
-    const change = await make({ kind: 'config', names: [...edits.keys()], newestVersion }, (client, id) =>
+    const change = await make({ kind: 'config', names, newestVersion }, (client, id) =>
       client.updateConfigVars({ app: id, body: { updates } }),
     );
     if (change) setSent({ id: change.id, edits });

@@ -1,6 +1,7 @@
 import type { DynoSize } from '@heroku-management/contract';
 import { routeRead } from '../../account/api';
 import { useRead, type Read } from '../../account/useRead';
+import { useDetail } from '../apps/api';
 import { useOpenApp } from '../apps/OpenApp';
 import { wasMade } from '../changes/changesSlice';
 import type { ScaleStep } from '../changes/intents';
@@ -17,7 +18,11 @@ export function useScaling(): Pick<ChangeControl, 'state' | 'unsettled' | 'refus
   scale(steps: ScaleStep[], options?: { alwaysAsk: boolean }): Promise<boolean>;
 } {
   const app = useOpenApp();
-  const { ask, make, ...control } = useChange('scale');
+  // A colleague's scaling would make the question's numbers and price untrue.
+  const numbers = useDetail(app.id, { skip: true }).value?.formation.map(
+    ({ quantity, size }) => quantity + size,
+  );
+  const { ask, make, ...control } = useChange('scale', numbers?.join());
 
   async function scale(steps: ScaleStep[], { alwaysAsk = false } = {}): Promise<boolean> {
     if ((alwaysAsk || needsQuestion(steps)) && !(await ask(questionAbout(app, steps)))) return false;
