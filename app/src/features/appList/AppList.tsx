@@ -25,8 +25,8 @@ const HEADING_HEIGHT = 30;
 const NO_APPS: App[] = [];
 const NO_STAGES: Record<string, string> = {};
 
-/** Rows that only pass by are not checked. */
-const VIEWABILITY = { itemVisiblePercentThreshold: 1, minimumViewTime: 200 };
+/** The list has come to rest after this long. Rows that only pass by are not checked. */
+const REST_MS = 150;
 
 /** Gives the value as it was when a finger came down, until the finger lifts. */
 function useHeldUnderFinger<Value>(value: Value): [Value, object] {
@@ -43,10 +43,11 @@ interface AppListProps {
 export function AppList({ chosenApp, onOpen }: AppListProps): ReactNode {
   const dispatch = useAccountDispatch();
   const list = useRef<FlatList>(null);
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, height } = useWindowDimensions();
   const search = useAccountSelector((state) => state.appList.search);
   const showsReviewApps = useAccountSelector((state) => state.appList.showsReviewApps);
-  const [firstTopRow] = useState(() => dispatch((_, getState) => getState().appList.topRow));
+  const topRow = useAccountSelector((state) => state.appList.topRow);
+  const [firstTopRow] = useState(topRow);
   const pins = useAccountSelector((state) => state.pins);
 
   const listRead = useRead(appList, undefined, { everyMs: 60_000, reuseMs: 60_000 });
@@ -54,13 +55,6 @@ export function AppList({ chosenApp, onOpen }: AppListProps): ReactNode {
   const stagesRead = useStages();
   const settledStages = stagesRead.value ?? (stagesRead.failure && NO_STAGES);
   const stages = settledStages ?? NO_STAGES;
-  const [visibleIds, setVisibleIds] = useState<string[]>([]);
-  const checkAgain = useChecks({ apps, stages: settledStages, pins, visibleIds, now: useNow(10_000) });
-  const read = {
-    ...listRead,
-    refresh: () => [listRead.refresh, stagesRead.refresh, checkAgain].forEach((refresh) => refresh()),
-  };
-  const refreshControl = usePullToRefresh(read);
 
   const troubled = useAccountSelector((state) => troubledIds(state.checks, stages), shallowEqual);
   const [rows, touchProps] = useHeldUnderFinger(
@@ -76,16 +70,31 @@ export function AppList({ chosenApp, onOpen }: AppListProps): ReactNode {
     return sums;
   }, [rows, fontScale]);
 
-  const noteVisible = useCallback(({ viewableItems }: { viewableItems: { item: ListRow }[] }) => {
-    setVisibleIds(viewableItems.flatMap(({ item }) => (item.kind === 'app' ? item.app.id : [])));
-  }, []);
+  const visibleIds = useMemo(
+    () =>
+      rows
+        .slice(topRow, topRow + Math.floor(height / ROW_HEIGHT))
+        .flatMap((row) => (row.kind === 'app' ? row.key : [])),
+    [rows, topRow, height],
+  );
+  const checkAgain = useChecks({ apps, stages: settledStages, pins, visibleIds, now: useNow(10_000) });
+  const refreshes = [listRead.refresh, stagesRead.refresh, checkAgain];
+  const read = { ...listRead, refresh: () => refreshes.forEach((refresh) => refresh()) };
+  const refreshControl = usePullToRefresh(read);
+
+  const resting = useRef<ReturnType<typeof setTimeout>>(undefined);
+  function noteScroll(offset: number): void {
+    clearTimeout(resting.current);
+    const row = tops.findIndex((top) => top > offset - ROW_HEIGHT / 2);
+    resting.current = setTimeout(() => dispatch(listScrolled(Math.max(0, row))), REST_MS);
+  }
 
   const renderRow = useCallback(
     ({ item, index }: { item: ListRow; index: number }) => {
-      const height = tops[index + 1]! - tops[index]!;
+      const size = { height: tops[index + 1]! - tops[index]! };
       if (item.kind === 'heading') {
         return (
-          <View style={[styles.heading, { height }]}>
+          <View style={[styles.heading, size]}>
             <Text role="heading" aria-level={2} variant="caption" color="muted">
               {item.title}
             </Text>
@@ -94,7 +103,7 @@ export function AppList({ chosenApp, onOpen }: AppListProps): ReactNode {
       }
       const isEdge = (neighbour: number): boolean => (rows[neighbour]?.kind ?? 'heading') === 'heading';
       return (
-        <ListCell isFirst={isEdge(index - 1)} isLast={isEdge(index + 1)} style={{ height }}>
+        <ListCell isFirst={isEdge(index - 1)} isLast={isEdge(index + 1)} style={size}>
           {item.kind === 'app' ? (
             <AppRow app={item.app} stage={stages[item.key]} chosen={item.key === chosenApp} onOpen={onOpen} />
           ) : (
@@ -145,12 +154,9 @@ export function AppList({ chosenApp, onOpen }: AppListProps): ReactNode {
           initialScrollIndex={firstTopRow < rows.length ? firstTopRow : undefined}
           onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
             // A browser reports a list that another screen hides as scrolled to its top.
-            if (layoutMeasurement.height > 0)
-              dispatch(listScrolled(tops.findIndex((top) => top > contentOffset.y - ROW_HEIGHT / 2)));
+            if (layoutMeasurement.height > 0) noteScroll(contentOffset.y);
           }}
           scrollEventThrottle={50}
-          viewabilityConfig={VIEWABILITY}
-          onViewableItemsChanged={noteVisible}
           initialNumToRender={14}
           // Small batches of new rows each fit in a frame.
           maxToRenderPerBatch={3}
