@@ -19,18 +19,20 @@ async function capture(name: string, colorScheme: 'light' | 'dark'): Promise<voi
   await page.screenshot({ path: `docs/images/${name}.png` });
 }
 
-await page.goto(`${url}/app/${sandbox.apps.main}`);
+await page.goto(url);
 await enterApiKey(page, sandbox.accounts.twoFactor.apiKey);
+await capture('list', 'light');
+await appCard(page, sandbox.apps.crashing).click();
 await capture('detail', 'light');
 
-await button(page, 'Logs').click();
-await capture('logs', 'dark');
 await page.setViewportSize(sizes.tablet);
-await appCard(page, sandbox.apps.releasePhase).click();
-await button(page, 'Logs').click();
+await appCard(page, sandbox.apps.timingOut).click();
 await capture('tablet', 'light');
 await appCard(page, sandbox.apps.main).click();
 await page.setViewportSize(sizes.phone);
+await button(page, 'Logs').click();
+await capture('logs', 'dark');
+await button(page, 'Back').click();
 
 await button(page, 'Console').click();
 const terminal = new ConsolePage(page, sandbox);
