@@ -127,6 +127,13 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   beside: { flexGrow: 0, width: COLUMN_WIDTH },
   beneath: { flexGrow: 0 },
-  lines: { flex: 1, minHeight: LINES_HEIGHT, marginHorizontal: space.lg, gap: space.sm, padding: space.md },
+  lines: {
+    flex: 1,
+    minHeight: LINES_HEIGHT,
+    marginHorizontal: space.lg,
+    marginTop: space.sm,
+    gap: space.sm,
+    padding: space.md,
+  },
   linesBeside: { marginLeft: 0, marginTop: space.xs },
 });

@@ -1,5 +1,5 @@
 import type { App, AppDetail } from '@heroku-management/contract';
-import type { Summary } from '@heroku-management/loglines';
+import { explainCode, MINUTE, type Summary } from '@heroku-management/loglines';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ageOf, ReadProblem } from '../../account/ReadStatus';
@@ -19,7 +19,7 @@ import { isUnsettled } from '../changes/changesSlice';
 import { useChanges } from '../changes/useChange';
 import { useLog } from '../logs/stream/useLog';
 import { useLogSummary, type LiveSummary } from '../logs/summary/useLogSummary';
-import { describeFinding, figuresOf } from '../logs/summary/wording';
+import { describeFinding, describeLastSeen, figuresOf } from '../logs/summary/wording';
 import { useCommitSubject } from '../releases/api';
 import { useRollback } from '../releases/useRollback';
 import { describeLogs, describeProgress, headlineOf } from './stateWords';
@@ -105,6 +105,10 @@ function Evidence({ detail, summary }: { detail: AppDetail; summary: LiveSummary
     );
   }
 
+  const background = subject
+    ? `${leading.after!.name} is “${subject}”`
+    : leading.code && explainCode(leading.code).meaning;
+  const isPast = !leading.isStillDown && summary.now - leading.lastAt > MINUTE;
   return (
     <>
       <View style={styles.fills}>
@@ -113,9 +117,10 @@ function Evidence({ detail, summary }: { detail: AppDetail; summary: LiveSummary
         </Text>
         <Text variant="caption" color="muted" numberOfLines={2}>
           {describeFinding(leading, summary.now)}
+          {isPast && ` · last ${describeLastSeen(leading, summary.now)}`}
         </Text>
-        <Text variant="caption" color={allClear ? 'healthy' : 'text'} numberOfLines={1}>
-          {progress ?? (subject && `${leading.after!.name} is “${subject}”`)}
+        <Text variant="caption" color={allClear ? 'healthy' : 'text'} numberOfLines={leading.code ? 2 : 1}>
+          {progress ?? background}
         </Text>
       </View>
       <View style={styles.actions}>
@@ -162,5 +167,10 @@ const styles = StyleSheet.create({
   actions: { flexDirection: 'row', justifyContent: 'space-between' },
   action: { minHeight: TOUCH_TARGET, paddingHorizontal: space.md },
   atEnd: { alignSelf: 'flex-end' },
-  link: { minHeight: TOUCH_TARGET, paddingHorizontal: space.md, marginRight: -space.md },
+  link: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.md,
+    marginRight: -space.md,
+  },
 });

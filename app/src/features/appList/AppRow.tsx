@@ -59,7 +59,7 @@ export const AppRow = memo(function AppRow({ app, stage, chosen, onOpen }: AppRo
     <Touchable
       aria-label={label.filter(Boolean).join(', ')}
       onPress={() => onOpen(app)}
-      style={[styles.row, chosen && styles.chosen]}
+      style={[styles.row, isNarrow && styles.narrow, chosen && styles.chosen]}
     >
       <StatusDot tone={tone} />
       <View style={styles.words}>
@@ -91,6 +91,7 @@ const useStyles = makeStyles((palette) => ({
     borderWidth: 2,
     borderColor: 'transparent',
   },
+  narrow: { gap: space.sm, paddingHorizontal: space.sm },
   chosen: { borderColor: palette.accentText },
   words: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
