@@ -161,6 +161,23 @@ test('an ended console whose replay is cut short is known to be incomplete, unti
   expect(await copyAll()).toBe('irb>\n');
 });
 
+test('an ended console whose socket is refused is not taken for one with no output', async () => {
+  const { api, controller, endElsewhere } = await setUp();
+  await api.client.startConsole({ app: 'shop', body: { command: 'irb', ...SIZE } });
+  await endElsewhere();
+  jest.spyOn(api.consoles, 'attach').mockImplementation((_url, _from, listener) => {
+    queueMicrotask(() => listener.onEnd({ kind: 'rate_limited', message: '' }));
+    return { close() {} };
+  });
+  controller.listed(await api.client.listAppConsoles({ app: 'shop' }));
+  await settle();
+  expect(controller.state).toMatchObject({
+    phase: 'ended',
+    hasAllOutput: false,
+    failure: { kind: 'rate_limited' },
+  });
+});
+
 describe('lines that were sent into a dead link', () => {
   async function sendTwoUnconfirmed() {
     const tools = await setUp();

@@ -36,6 +36,7 @@ export class ConsoleController extends Observable<ConsoleState> {
   /** The start that the user still waits for. */
   private request: Promise<unknown> | undefined;
   private isShown = false;
+  private socketSaidEnded = false;
   /** The screen opens on the newest console. One that is listed later may be in use on another device. */
   private opensNewest = true;
   /** The user ended the console with all of its output in view, so there is no result to keep for them. */
@@ -199,6 +200,7 @@ export class ConsoleController extends Observable<ConsoleState> {
         return this.sentLines.confirm(frame.id);
       case 'status':
         if (frame.status === 'closed' || frame.status === 'error') {
+          this.socketSaidEnded = true;
           // A backend that has restarted no longer knows its last input, so no line is called lost here.
           if (frame.lastInput) this.sentLines.confirm(frame.lastInput);
           this.noteEnding();
@@ -214,8 +216,8 @@ export class ConsoleController extends Observable<ConsoleState> {
 
   private socketEnded(failure: Failure | undefined): void {
     // An ended console's socket closes with the cause of the ending, once all of its output has been sent.
-    const wasCutOff = failure?.kind === 'unreachable' || failure?.kind === 'conflict';
-    const isOver = this.state.phase === 'ended' ? !wasCutOff : !failure || failure.kind === 'not_found';
+    const isCause = this.socketSaidEnded && !this.feed.isReplaying && failure?.kind !== 'unreachable';
+    const isOver = !failure || isCause || failure.kind === 'not_found';
     if (!isOver) return this.disconnect(failure);
     this.closeSocket();
     this.update({ failure, hasAllOutput: true });
@@ -243,6 +245,7 @@ export class ConsoleController extends Observable<ConsoleState> {
   private closeSocket(): void {
     this.socket?.close();
     this.socket = undefined;
+    this.socketSaidEnded = false;
     this.sentLines.doubt();
   }
 }
