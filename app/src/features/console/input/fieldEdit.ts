@@ -52,13 +52,16 @@ export function sendable(text: string, { bracketedPaste }: TerminalModes): strin
   return bracketedPaste ? visible : visible.replaceAll('\t', '  ');
 }
 
+/** Without the look-behind, a long run of blank lines would take quadratic time. */
+export const withoutFinalBreaks = (text: string): string => text.replace(/(?<!\n)\n+$/, '');
+
 export function interpretEdit(old: string, next: string, modes: TerminalModes): FieldEdit {
   if (next.length > MAX_INPUT_LENGTH) return { kind: 'tooLong' };
   const change = findChange(old, next);
   if (change.removed === '' && change.inserted === '\n') return { kind: 'key', key: 'return' };
   if (change.removed === '' && change.inserted === '\t') return { kind: 'key', key: 'tab' };
 
-  const text = sendable(change.before + asTyped(change) + change.after, modes).replace(/\n+$/, '');
+  const text = withoutFinalBreaks(sendable(change.before + asTyped(change) + change.after, modes));
   if (text.includes('\n')) return { kind: 'lines', text };
   return text === next
     ? { kind: 'text', text }

@@ -16,7 +16,7 @@ import { MONO_FONT, space, TOUCH_TARGET } from '../../../theme';
 import { useOpenApp } from '../../apps/OpenApp';
 import type { ConsoleController } from '../ConsoleController';
 import type { ConsoleState } from '../consoleState';
-import { MAX_INPUT_LENGTH, sendable, TOO_LONG } from '../input/fieldEdit';
+import { MAX_INPUT_LENGTH, sendable, TOO_LONG, withoutFinalBreaks } from '../input/fieldEdit';
 import { useCodeField } from '../input/useCodeField';
 import type { SavedScript } from './savedScripts';
 import { SaveScriptSheet } from './SaveScriptSheet';
@@ -57,7 +57,7 @@ export function ScriptPreview({ controller, draft, onClose }: ScriptPreviewProps
   const hasRun = useRef(false);
 
   const shown = sendable(edited, modes);
-  const script = shown.replace(/\n+$/, '');
+  const script = withoutFinalBreaks(shown);
   const field = useCodeField(shown, (text) =>
     text.length > MAX_INPUT_LENGTH ? toastFailure(TOO_LONG) : setEdited(text),
   );
@@ -128,7 +128,7 @@ export function ScriptPreview({ controller, draft, onClose }: ScriptPreviewProps
       </EvenRow>
       {isNaming && (
         <SaveScriptSheet
-          script={{ name: name ?? '', text: edited.replace(/\n+$/, '') }}
+          script={{ name: name ?? '', text: withoutFinalBreaks(edited) }}
           onSaved={saved}
           onClose={() => setNaming(false)}
         />

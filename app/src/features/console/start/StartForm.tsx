@@ -32,11 +32,13 @@ interface StartFormProps {
 }
 
 function faultIn(command: string, { detached }: { detached: boolean }): string | undefined {
+  const { error } = DetachedRunRequest.shape.command.safeParse(command);
+  if (error) return error.issues[0]?.message;
   const missing = findMissingValue(command);
   if (missing) return `Enter the value of ${missing} in place of “…”. Recent commands do not keep values.`;
   if (detached && isInteractiveCommand(command))
     return 'This command waits for input, which a detached run cannot give. Use Start console.';
-  return DetachedRunRequest.shape.command.safeParse(command).error?.issues[0]?.message;
+  return undefined;
 }
 
 /** Chat apps curl the quotes of a command. Inside straight quotes they are only text. */
