@@ -69,7 +69,7 @@ export async function startSshHost(
   const [trusted, untrusted] = await Promise.all([certificate('sandbox'), certificate('stranger')]);
   const server = createServer({ noDelay: true }, (_request, response) => response.writeHead(426).end());
 
-  server.prependListener('connection', (connection: Socket) => {
+  server.prependListener('connection', () => {
     const { pem: cert, key } = currentSettings().sshFault === 'untrustedCertificate' ? untrusted : trusted;
     server.setSecureContext({ cert, key });
   });
