@@ -19,6 +19,8 @@ module.exports = {
   ),
   setupFilesAfterEnv: ['./testing/jestAfterEnv.js'],
   testTimeout: 60_000,
+  // After the default half second, Jest would report a short timer or a slow exit as a leak.
+  workerGracefulExitTimeout: 3000,
   // Jest would leave one core free, which is half of a small machine.
   maxWorkers: Math.min(4, availableParallelism()),
 };
