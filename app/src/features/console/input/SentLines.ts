@@ -16,6 +16,7 @@ export interface SentLine {
 export class SentLines extends Observable<{ lines: SentLine[] }> {
   /** Tells this view's input from that of another device or tab. */
   private readonly prefix = `${randomUUID().slice(0, 8)}-`;
+  private readonly timers: ReturnType<typeof setTimeout>[] = [];
   private count = 0;
   /** The last input that the backend is known to have had, from any device. */
   private lastConfirmed: string | undefined;
@@ -34,7 +35,7 @@ export class SentLines extends Observable<{ lines: SentLine[] }> {
   keep(text: string): void {
     const line: SentLine = { number: this.count, text, fate: 'on_its_way' };
     this.update({ lines: [...this.state.lines, line] });
-    setTimeout(() => this.state.lines.includes(line) && this.doubt(), OVERDUE_MS);
+    this.timers.push(setTimeout(() => this.state.lines.includes(line) && this.doubt(), OVERDUE_MS));
   }
 
   /** Input arrives in order, so this confirms all that the socket was sent before it too. */
@@ -47,6 +48,7 @@ export class SentLines extends Observable<{ lines: SentLine[] }> {
   }
 
   doubt(): void {
+    for (const timer of this.timers.splice(0)) clearTimeout(timer);
     this.mark('unconfirmed');
   }
 
