@@ -19,6 +19,12 @@ test('values are hidden until revealed, and hide again in the background', async
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(secret);
   await setInForeground(page, false);
   await expect(page.getByText(secret)).toHaveCount(0);
+
+  await setInForeground(page, true);
+  await button(page, 'SECRET_KEY_BASE').click();
+  await expect(field(page, 'Value')).toHaveValue(secret);
+  await setInForeground(page, false);
+  await expect(field(page, 'Value')).toHaveValue('');
 });
 
 test('several edits make one release, and only they are sent', async ({ page, sandbox, openSignedIn }) => {
@@ -68,6 +74,60 @@ test('several edits make one release, and only they are sent', async ({ page, sa
   await expect(button(page, 'LANG')).toHaveCount(0);
 });
 
+test('line breaks arrive intact, and edits outlast a wrong 404', async ({ page, sandbox, openSignedIn }) => {
+  const key = '-----BEGIN KEY-----\nQUJD\n-----END KEY-----';
+  sandbox.addReleases('storefront', 1, { sets: { BANNER: 'one\r\ntwo' } });
+  await page.clock.install();
+  await openSignedIn('/app/storefront/config');
+  await button(page, 'BANNER').click();
+  await expect(field(page, 'Value')).toHaveValue('one\ntwo');
+  await field(page, 'Value').fill('one\ntwo!');
+  await button(page, 'Done').click();
+  for (const enter of [() => page.keyboard.insertText(`PEM=${key}`), () => page.keyboard.type('POOL=25')]) {
+    await button(page, 'Add a config var').click();
+    await expect(field(page, 'Name')).toBeFocused();
+    await enter();
+    await button(page, 'Done').click();
+  }
+
+  sandbox.faults.add({
+    path: '/apps/storefront',
+    kind: 'error',
+    status: 404,
+    body: { id: 'not_found', message: 'Gone.' },
+  });
+  await page.clock.fastForward(15_000);
+  await button(page, 'Try again').click();
+  await button(page, 'Apply').click();
+  await answerSheet(page, 'Apply and restart');
+  await expect.poll(() => writes(sandbox)[0]?.body).toEqual({ BANNER: 'one\r\ntwo!', PEM: key, POOL: '25' });
+});
+
+test('an old release of the same var is not taken for a write whose answer was lost', async ({
+  page,
+  sandbox,
+  openSignedIn,
+}) => {
+  await page.clock.install();
+  sandbox.faults.add({ path: '/apps/*/releases', kind: 'html', times: Infinity });
+  sandbox.faults.add({ method: 'PATCH', kind: 'html' });
+  await openSignedIn('/app/storefront');
+  await expect(button(page, /^Releases, Could not be read/)).toBeVisible();
+  await button(page, 'Config vars').click();
+  await button(page, 'RAILS_MAX_THREADS').click();
+  await button(page, 'Remove').click();
+  await button(page, 'Apply').click();
+  await answerSheet(page, 'Apply and restart');
+  await expect(page.getByText('Outcome unknown on storefront')).toBeVisible();
+
+  sandbox.faults.clear();
+  await expect(async () => {
+    await page.clock.fastForward(16_000);
+    await expect(toast(page)).toContainText('shows no sign of your request', { timeout: 2000 });
+  }).toPass();
+  await expect(page.getByText('1 change, not applied yet')).toBeVisible();
+});
+
 test('an edit whose answer is lost is found in the releases, and its failed release is told', async ({
   page,
   sandbox,
@@ -81,7 +141,7 @@ test('an edit whose answer is lost is found in the releases, and its failed rele
   await button(page, 'Remove').click();
   await button(page, 'Apply').click();
   await answerSheet(page, 'Apply and restart');
-  await expect(toast(page)).toContainText('orders-api: Changed LANG');
+  await expect(toast(page)).toContainText('orders-api: v65 is pending, to change LANG');
   await expect(page.getByText('No changes')).toBeVisible();
 
   sandbox.finishTransitions();

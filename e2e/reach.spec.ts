@@ -22,7 +22,7 @@ test('no toast covers a question, whether it came before or comes after', async 
   await openSignedIn('/app/orders-api/releases');
   await button(page, /^v63,/).click();
   await answerSheet(page, 'Roll back to v63');
-  await expect(toast(page)).toContainText('as v65');
+  await expect(toast(page)).toContainText('v65 is pending');
 
   await button(page, /^v62,/).click();
   const question = page.getByRole('dialog');

@@ -75,12 +75,12 @@ export const AppDetail = App.extend({
   currentRelease: Release.nullable(),
   /** Up to 15, newest first. */
   recentReleases: z.array(Release).default([]),
-  /** Heroku does not show this credential the app's releases, so the two fields above say nothing. */
-  releasesRefused: z.boolean().optional(),
+  /** The releases could not be read, so the two fields above say nothing. */
+  releasesError: ErrorDetail.optional(),
 });
 export type AppDetail = z.infer<typeof AppDetail>;
 
-/** As little as tells an app's health. */
+/** The few facts that are needed to tell an app's health. */
 export const DynoStates = z.object({
   dynos: z.array(Dyno.pick({ type: true, state: true, updatedAt: true })),
   /** When the web process type last changed. It is given where the app has that type and no web dyno. */

@@ -17,8 +17,8 @@ export const ConfigVarValue = z
 /** A value is never part of a list. It is read by itself, when the user asks for it. */
 export const ConfigVar = z.object({
   name: z.string(),
-  /** The add-on that sets it, where Heroku says so. */
-  addon: z.string().optional(),
+  /** The add-on that sets it, if one does. It is null when the add-ons could not be read. */
+  addon: z.string().nullish(),
 });
 export type ConfigVar = z.infer<typeof ConfigVar>;
 

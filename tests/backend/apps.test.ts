@@ -95,7 +95,7 @@ describe('an app’s detail', () => {
     const body = { id: 'forbidden', message: 'No.' };
     sandbox.faults.add({ path: '/apps/*/releases', kind: 'error', status: 403, body });
     expect((await client.get('/apps/storefront')).body).toMatchObject({
-      releasesRefused: true,
+      releasesError: { kind: 'forbidden' },
       dynos: [{ state: 'up' }, { state: 'up' }],
     });
   });

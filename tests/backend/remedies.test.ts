@@ -96,7 +96,7 @@ describe('config vars', () => {
       { name: 'SECRET_KEY_BASE' },
     ]);
     sandbox.faults.add({ path: '/apps/*/addon-attachments', kind: 'html', status: 503 });
-    expect((await client.get(path)).body).toContainEqual({ name: 'REDIS_URL' });
+    expect((await client.get(path)).body).toContainEqual({ name: 'REDIS_URL', addon: null });
   });
 
   test('change together in one release, exactly as given', async () => {

@@ -21,7 +21,9 @@ describe('a key with a narrow scope', () => {
   test('shows an app without its releases, and is blamed only for what its scope refuses', async () => {
     const { sandbox, signIn, apiKey } = await withKey(['identity', 'read']);
     const client = await signIn({ apiKey });
-    expect((await client.get('/apps/storefront')).body).toMatchObject({ releasesRefused: true });
+    expect((await client.get('/apps/storefront')).body).toMatchObject({
+      releasesError: { kind: 'forbidden' },
+    });
     expect(await hintOf(client.get('/apps/storefront/releases'))).toMatch(/key’s scope.*global scope/);
     expect(await hintOf(client.post('/apps/storefront/restart'))).toMatch(/key’s scope/);
 

@@ -15,38 +15,50 @@ interface ApplyBarProps {
   /** Why the last Apply changed nothing. */
   refusal: string | undefined;
   onApply: () => void;
+  /** Notices stand above the bar, where they move none of the form's controls. */
+  children: ReactNode;
 }
 
 /** Stays in view beneath a form of any length, and above a number pad, which has no Return on iOS. */
-export function ApplyBar({ plan, note, isReady, state, refusal, onApply }: ApplyBarProps): ReactNode {
+export function ApplyBar({
+  plan,
+  note,
+  isReady,
+  state,
+  refusal,
+  onApply,
+  children,
+}: ApplyBarProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
-      {isReady && refusal !== undefined && (
-        <ScrollView style={styles.refusal}>
-          <Banner tone="danger" title="Not applied" message={refusal} />
-        </ScrollView>
-      )}
-      <View style={styles.row}>
-        <View style={styles.plan}>
-          <Text color={isReady ? 'text' : 'muted'} numberOfLines={3}>
-            {plan}
-          </Text>
-          {note !== undefined && (
-            <Text variant="caption" color="muted">
-              {note}
+    <>
+      {' '}
+      <ScrollView style={styles.notices} contentContainerStyle={styles.noticeList}>
+        {children}
+        {isReady && refusal !== undefined && <Banner tone="danger" title="Not applied" message={refusal} />}
+      </ScrollView>
+      <View style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
+        <View style={styles.row}>
+          <View style={styles.plan}>
+            <Text color={isReady ? 'text' : 'muted'} numberOfLines={3}>
+              {plan}
             </Text>
-          )}
+            {note !== undefined && (
+              <Text variant="caption" color="muted">
+                {note}
+              </Text>
+            )}
+          </View>
+          <Button
+            label="Apply"
+            look={isReady ? 'primary' : 'plain'}
+            {...state}
+            disabled={!isReady}
+            onPress={onApply}
+          />
         </View>
-        <Button
-          label="Apply"
-          look={isReady ? 'primary' : 'plain'}
-          {...state}
-          disabled={!isReady}
-          onPress={onApply}
-        />
       </View>
-    </View>
+    </>
   );
 }
 
@@ -66,6 +78,7 @@ const useStyles = makeStyles((palette) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  refusal: { alignSelf: 'stretch', maxHeight: 140, marginHorizontal: space.lg, marginTop: space.sm },
+  notices: { flexGrow: 0, flexShrink: 0, maxHeight: 160, marginBottom: space.xs },
+  noticeList: { gap: space.xs, paddingHorizontal: space.lg },
   plan: { flex: 1, minWidth: 0 },
 }));

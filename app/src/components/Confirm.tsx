@@ -19,6 +19,8 @@ export interface Question {
   warning?: string | undefined;
   /** More about the consequences, which may load while the question is open. */
   details?: ReactNode;
+  /** The answer yes waits a few seconds for this, so that no one agrees just before a warning arrives. */
+  detailsLoaded?: Promise<unknown>;
   /** The answer yes sends something, so it is disabled while there is no link. */
   needsBackend?: boolean;
   confirmLabel: string;
@@ -118,6 +120,8 @@ export function ConfirmProvider({
   );
 }
 
+const LONGEST_WAIT_MS = 4000;
+
 function QuestionSheet({
   question,
   offlineLabel,
@@ -127,6 +131,15 @@ function QuestionSheet({
   offlineLabel: string | undefined;
   onAnswer: (confirmed: boolean) => void;
 }): ReactNode {
+  const [isLoading, setLoading] = useState(question.detailsLoaded !== undefined);
+  useEffect(() => {
+    if (!question.detailsLoaded) return;
+    const end = (): void => setLoading(false);
+    question.detailsLoaded.then(end, end);
+    const timer = setTimeout(end, LONGEST_WAIT_MS);
+    return () => clearTimeout(timer);
+  }, [question.detailsLoaded]);
+
   return (
     <Sheet title={question.title} onClose={() => onAnswer(false)}>
       {question.stage && (
@@ -142,6 +155,7 @@ function QuestionSheet({
         <ArmedButton
           label={question.confirmLabel}
           look={question.look ?? 'danger'}
+          busy={isLoading}
           blockedBy={question.needsBackend ? offlineLabel : undefined}
           onPress={() => onAnswer(true)}
         />

@@ -13,14 +13,12 @@ interface ScreenHeaderProps {
   /** The subtitle runs under the buttons, where they would leave it too little room on a phone. */
   wideSubtitle?: boolean;
   hideBack?: boolean;
-  /** For a screen whose Back first closes a part of it. */
-  onBack?: () => void;
   /** Buttons at the end of the bar. */
   children?: ReactNode;
 }
 
 export function ScreenHeader(props: ScreenHeaderProps): ReactNode {
-  const { title, subtitle, wideSubtitle, hideBack, onBack, children } = props;
+  const { title, subtitle, wideSubtitle, hideBack, children } = props;
   const styles = useStyles();
   const navigation = useNavigation();
   const stage = use(ShownAppContext)?.stage;
@@ -41,9 +39,7 @@ export function ScreenHeader(props: ScreenHeaderProps): ReactNode {
   return (
     <>
       <View style={[styles.bar, hideBack && styles.withoutBack, wideSubtitle && styles.titleOnly]}>
-        {!hideBack && (
-          <IconButton icon="chevron-left" label="Back" onPress={onBack ?? (() => navigation.goBack())} />
-        )}
+        {!hideBack && <IconButton icon="chevron-left" label="Back" onPress={() => navigation.goBack()} />}
         <View style={styles.titles}>
           <OneLine role="heading" aria-level={1} variant={subtitle ? 'heading' : 'title'}>
             {title}

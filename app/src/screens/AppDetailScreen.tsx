@@ -9,6 +9,7 @@ import { EvenRow } from '../components/EvenRow';
 import { IconButton } from '../components/IconButton';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { useColumnStyle } from '../components/useColumnStyle';
+import { useHeldUnderFinger } from '../components/useHeldUnderFinger';
 import { AppLinks } from '../features/appDetail/AppLinks';
 import { DynosCard } from '../features/appDetail/DynosCard';
 import { HandOverSheet } from '../features/appDetail/HandOverSheet';
@@ -39,6 +40,7 @@ export function AppDetailScreen(): ReactNode {
   // Until the app has been read by itself, its facts are as old as the list that they came from.
   const listedAt = useRead(appList, undefined, { skip: true }).readAt;
   const read = { ...detailRead, readAt: detailRead.readAt ?? listedAt };
+  const [heldRead, touchProps] = useHeldUnderFinger(read);
   const app = useAccountSelector((state) => selectApp(state, (each) => each.id === id));
   const isPinned = useAccountSelector((state) => state.pins.includes(id));
   const column = useColumnStyle();
@@ -66,6 +68,7 @@ export function AppDetailScreen(): ReactNode {
       </ScreenHeader>
       <View
         style={[styles.fills, linesAt === 'beside' && styles.row]}
+        {...touchProps}
         onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       >
         <ScrollView
@@ -93,9 +96,9 @@ export function AppDetailScreen(): ReactNode {
                 />
               </EvenRow>
               <OpenConsoleNotice />
-              <DynosCard read={read} />
+              <DynosCard read={heldRead} />
               {/* These wait for the dynos, whose rows would push them from under a finger. */}
-              {(read.value ?? read.failure ?? offlineLabel) !== undefined && (
+              {(heldRead.value ?? heldRead.failure ?? offlineLabel) !== undefined && (
                 <AppLinks app={app} read={read} onHandOver={() => setHandingOver(true)} />
               )}
             </>

@@ -34,15 +34,18 @@ export function ConfigScreen(): ReactNode {
   const mayDiscard = (): Promise<boolean> =>
     confirm({
       title: 'Discard your edits?',
-      message: 'They have not been applied.',
+      message: applyState.busy
+        ? 'They are being sent. If Heroku refuses them, they will be lost.'
+        : 'Edits that have not been applied will be lost.',
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',
     });
   async function closeEditor(): Promise<void> {
     if (!draft?.isTouched || (await mayDiscard())) setDraft(undefined);
   }
-  usePreventRemove((edits.size > 0 && !applyState.busy) || draft?.isTouched === true, async ({ data }) => {
-    if (await mayDiscard()) navigation.dispatch(data.action);
+  usePreventRemove(edits.size > 0 || draft !== undefined, async ({ data: { action } }) => {
+    if (draft && ['GO_BACK', 'POP'].includes(action.type)) return closeEditor();
+    if ((edits.size === 0 && !draft?.isTouched) || (await mayDiscard())) navigation.dispatch(action);
   });
 
   if (draft && vars) {
@@ -51,7 +54,6 @@ export function ConfigScreen(): ReactNode {
         <ScreenHeader
           title={vars.some(({ name }) => name === draft.name) ? 'Edit a config var' : 'Add a config var'}
           subtitle={app.name}
-          onBack={closeEditor}
         />
         <ConfigEditor
           draft={draft}
@@ -78,7 +80,6 @@ export function ConfigScreen(): ReactNode {
       ) : (
         <>
           <View style={[column, { flexGrow: 0, paddingBottom: column.paddingTop }]}>
-            <ReadProblem read={read} />
             <SearchField label="Search config vars" value={search} onChangeText={setSearch} />
           </View>
           <FlatList
@@ -121,7 +122,9 @@ export function ConfigScreen(): ReactNode {
             state={applyState}
             refusal={refusal}
             onApply={apply}
-          />
+          >
+            <ReadProblem read={read} />
+          </ApplyBar>
         </>
       )}
     </>

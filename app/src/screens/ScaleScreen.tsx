@@ -31,7 +31,7 @@ export function ScaleScreen(): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={useColumnStyle()}
       >
-        {processes ? <ReadProblem read={read} /> : <NothingLoaded read={read} subject="the formation" />}
+        {!processes && <NothingLoaded read={read} subject="the formation" />}
         {processes?.map((entry) => (
           <ProcessCard
             key={entry.type}
@@ -50,7 +50,7 @@ export function ScaleScreen(): ReactNode {
           />
         )}
       </KeyboardAwareScrollView>
-      {Boolean(processes?.length) && (
+      {processes && (
         <ApplyBar
           plan={isReady ? `Scales ${describeSteps(steps, app)}` : idle}
           note={isReady ? describeCost(steps) : undefined}
@@ -58,7 +58,9 @@ export function ScaleScreen(): ReactNode {
           state={form.applyState}
           refusal={form.refusal}
           onApply={form.apply}
-        />
+        >
+          <ReadProblem read={read} />
+        </ApplyBar>
       )}
     </>
   );

@@ -2,6 +2,7 @@ import {
   routes,
   type AppCheck,
   type AppDetail,
+  type ErrorDetail,
   type FormationEntry,
   type FormationUpdate,
 } from '@heroku-management/contract';
@@ -11,7 +12,6 @@ import { getApp, listApps, listDynos, restartDynos, setMaintenance } from '../he
 import type { HerokuClient } from '../heroku/client.ts';
 import { getConfigValue, listConfigVars, previewRollback, updateConfigVars } from '../heroku/configVars.ts';
 import { stopDyno } from '../heroku/console/oneOffDynos.ts';
-import { ifRefused } from '../heroku/errors.ts';
 import { getFormation, updateFormation } from '../heroku/formation.ts';
 import {
   getCommitSubject,
@@ -33,15 +33,23 @@ function requireEachOnce(names: string[], noun: string): void {
   if (new Set(names).size < names.length) throw new ApiError('invalid', `updates: Name each ${noun} once`);
 }
 
+/** The failure of one part of an answer. An ended session, or a fault in the backend, fails the whole call. */
+function partialFailure(error: unknown): ErrorDetail {
+  if (error instanceof ApiError && error.detail.kind !== 'session_expired') return error.detail;
+  throw error;
+}
+
 async function getDetail(heroku: HerokuClient, app: string): Promise<AppDetail> {
   const [fields, formation, dynos, releases] = await Promise.all([
     getApp(heroku, app),
     getFormation(heroku, app),
     listDynos(heroku, app),
-    // A key with a narrow scope may read an app and not its releases.
-    readRecentReleases(heroku, app).catch(
-      ifRefused([403], { currentRelease: null, recentReleases: [], releasesRefused: true }),
-    ),
+    // The dynos are worth showing without the releases, which a key with a narrow scope may be refused.
+    readRecentReleases(heroku, app).catch((error: unknown) => ({
+      currentRelease: null,
+      recentReleases: [],
+      releasesError: partialFailure(error),
+    })),
   ]);
   return { ...fields, formation, dynos: sortByName(dynos), ...releases };
 }
@@ -61,9 +69,7 @@ async function checkApp(heroku: HerokuClient, appId: string): Promise<AppCheck> 
       currentRelease: releases?.currentRelease ?? undefined,
     };
   } catch (error) {
-    if (error instanceof ApiError && error.detail.kind !== 'session_expired')
-      return { appId, error: error.detail };
-    throw error;
+    return { appId, error: partialFailure(error) };
   }
 }
 

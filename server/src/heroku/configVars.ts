@@ -14,22 +14,22 @@ const WireAttachment = z.object({ name: z.string(), addon: z.object({ name: z.st
 const readConfig = (heroku: HerokuClient, app: string): Promise<Map<string, string | null>> =>
   heroku.get(herokuPath`/apps/${app}/config-vars`, WireConfig);
 
-/** The add-on behind each config var. This only adds a label, so a failed read leaves the label out. */
-async function readAddons(heroku: HerokuClient, app: string): Promise<Map<string, string>> {
+/** Gives the way to look up the add-on behind a config var. This only adds a label, so a failed read fails nothing. */
+async function readAddons(heroku: HerokuClient, app: string): Promise<(name: string) => ConfigVar['addon']> {
   const [addons, attachments] = await Promise.all([
-    heroku.list(herokuPath`/apps/${app}/addons`, WireAddon).catch(() => []),
+    heroku.list(herokuPath`/apps/${app}/addons`, WireAddon).catch(() => undefined),
     // An add-on that another app owns shows only as an attachment.
-    heroku.list(herokuPath`/apps/${app}/addon-attachments`, WireAttachment).catch(() => []),
+    heroku.list(herokuPath`/apps/${app}/addon-attachments`, WireAttachment).catch(() => undefined),
   ]);
-  return new Map([
-    ...attachments.map(({ name, addon }) => [`${name}_URL`, addon.name] as const),
-    ...addons.flatMap((addon) => addon.config_vars.map((name) => [name, addon.name] as const)),
-  ]);
+  return (name) =>
+    addons?.find(({ config_vars }) => config_vars.includes(name))?.name ??
+    attachments?.find((attachment) => `${attachment.name}_URL` === name)?.addon.name ??
+    (addons && attachments ? undefined : null);
 }
 
 export async function listConfigVars(heroku: HerokuClient, app: string): Promise<ConfigVar[]> {
-  const [config, addons] = await Promise.all([readConfig(heroku, app), readAddons(heroku, app)]);
-  return [...config.keys()].map((name) => ({ name, addon: addons.get(name) }));
+  const [config, addonOf] = await Promise.all([readConfig(heroku, app), readAddons(heroku, app)]);
+  return [...config.keys()].map((name) => ({ name, addon: addonOf(name) }));
 }
 
 export async function getConfigValue(heroku: HerokuClient, app: string, name: string): Promise<string> {
@@ -54,7 +54,7 @@ export async function previewRollback(
   app: string,
   version: number,
 ): Promise<ConfigVarChange[]> {
-  const [now, then, addons] = await Promise.all([
+  const [now, then, addonOf] = await Promise.all([
     readConfig(heroku, app),
     heroku.get(herokuPath`/apps/${app}/releases/${String(version)}/config-vars`, WireConfig),
     readAddons(heroku, app),
@@ -63,7 +63,7 @@ export async function previewRollback(
     .filter((name) => now.get(name) !== then.get(name))
     .map((name) => ({
       name,
-      addon: addons.get(name),
+      addon: addonOf(name),
       change: !then.has(name) ? 'removed' : now.has(name) ? 'changed' : 'added',
     }));
 }

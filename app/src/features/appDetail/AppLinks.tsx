@@ -24,10 +24,11 @@ export function AppLinks({ app, read: { value: detail, isCurrent }, onHandOver }
   const newest = detail?.recentReleases[0];
   const unreleased = newest && ['pending', 'failed'].includes(newest.status) ? newest : undefined;
   const releaseFacts = [
+    detail?.releasesError && 'Could not be read',
     unreleased && `v${unreleased.version} ${unreleased.status}`,
     [
       detail?.currentRelease && `v${detail.currentRelease.version}`,
-      app.releasedAt ? `deployed ${formatAge(app.releasedAt, now)}` : 'never deployed',
+      app.releasedAt ? `released ${formatAge(app.releasedAt, now)}` : 'never released',
     ]
       .filter(Boolean)
       .join(' '),

@@ -17,8 +17,9 @@ import { space, TOUCH_TARGET, usePalette } from '../../theme';
 import { DynoSheet, useRestart } from '../apps/DynoSheet';
 import { inReadingOrder, isOneOff, scalableProcesses, toneOf } from '../apps/health';
 import { useOpenApp } from '../apps/OpenApp';
+import { describeSteps } from '../changes/intents';
 import { useChanges } from '../changes/useChange';
-import { describeEarlier, scaledUp } from '../scale/scalePlan';
+import { scaledUp } from '../scale/scalePlan';
 import { useScaling } from '../scale/useScaling';
 
 const FIRST_DYNOS = 4;
@@ -143,7 +144,7 @@ function ScaledUpRow({
   const app = useOpenApp();
   const { state, scale } = useScaling();
   return (
-    <RowContent title={`Scaled up ${formatAge(at, now)}`} note={`From ${describeEarlier(stepsBack, app)}`}>
+    <RowContent title={`Scaled up ${formatAge(at, now)}`} note={`From ${describeSteps(stepsBack, app, ' ')}`}>
       <Button
         label="Scale back"
         look="link"

@@ -8,27 +8,26 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { copyText } from '../../services/clipboard';
 import { shareMessage } from '../../services/share';
-import { formatMoment, isWithin, timeZone } from '../../services/time';
+import { DAY_MS, formatMoment, isWithin, timeZone } from '../../services/time';
 import { toastFailure } from '../../services/toast';
 import { useDeviceSelector } from '../../session/store';
 import { useOpenApp } from '../apps/OpenApp';
 import type { Change } from '../changes/changesSlice';
-import { describeIntent } from '../changes/intents';
+import { describeIntent, describeSteps } from '../changes/intents';
 import { useChanges } from '../changes/useChange';
 import { useLogSummary, type LiveSummary } from '../logs/summary/useLogSummary';
-import { describeEarlier, scaledUp } from '../scale/scalePlan';
+import { scaledUp } from '../scale/scalePlan';
 import { headlineOf } from './stateWords';
-
-const DAY_MS = 24 * 3_600_000;
 
 const OUTCOME_NOTES: Partial<Record<Change['outcome'], string>> = {
   sending: ' (outcome unknown)',
   unknown: ' (outcome unknown)',
+  unknowable: ' (outcome unknown)',
   releasing: ' (release pending)',
   release_failed: ' (release failed)',
 };
 
-function describeFinding(finding: Finding): string {
+function findingLine(finding: Finding): string {
   const { title, count, firstAt, lastAt, wasSeenToBegin, after } = finding;
   return [
     `Finding: ${title}`,
@@ -56,14 +55,15 @@ function handOverText({ title, link, read, summary, changes }: HandOver): string
   return [
     `${title}, ${formatMoment(Date.now(), 0)}. Times are ${timeZone()}.`,
     `State: ${detail && read.isCurrent ? headlineOf(detail, summary).label + release : 'unknown'}`,
-    finding && describeFinding(finding),
+    finding && findingLine(finding),
+    !summary.isLive && 'The logs are not live on this device, so errors may be missing',
     summary.allClear && describeAllClear({ ...summary.allClear, since: undefined }),
     done.length > 0 && 'Done from this device, not counting consoles:',
     ...done.map(
       ({ sentAt, intent, outcome }) =>
         `- ${formatMoment(sentAt)} ${describeIntent(intent).did}${OUTCOME_NOTES[outcome] ?? ''}`,
     ),
-    up && `Still scaled up${asOf}, from ${describeEarlier(up.stepsBack, detail)}`,
+    up && `Still scaled up${asOf}, from ${describeSteps(up.stepsBack, detail, ' ')}`,
     detail?.maintenance && `Still in maintenance${asOf}`,
     link,
   ]

@@ -35,6 +35,7 @@ interface StateCardProps {
 /** What is wrong, why, and what to do. It is always the same height, so that nothing beneath it moves. */
 export function StateCard({ app, read }: StateCardProps): ReactNode {
   const summary = useLogSummary();
+  const action = useSuggestedAction(read, summary);
   const { fontScale } = useWindowDimensions();
   const isBlocked = useOfflineLabel() !== undefined || read.failure !== undefined || read.isPaused;
   const detail = read.isCurrent ? read.value : undefined;
@@ -59,10 +60,10 @@ export function StateCard({ app, read }: StateCardProps): ReactNode {
         </Text>
         {app.maintenance && <Pill label="Maintenance" tone="caution" />}
       </Row>
-      {detail ? (
-        <Evidence detail={detail} summary={summary} />
-      ) : isBlocked ? (
+      {!detail && isBlocked ? (
         <ReadProblem read={read} />
+      ) : read.value ? (
+        <Evidence detail={read.value} summary={summary} age={ageOf(read)} action={action} />
       ) : (
         <Text color="muted">{ageOf(read)}</Text>
       )}
@@ -70,9 +71,16 @@ export function StateCard({ app, read }: StateCardProps): ReactNode {
   );
 }
 
-function Evidence({ detail, summary }: { detail: AppDetail; summary: LiveSummary }): ReactNode {
-  const { id, open } = useOpenApp();
-  const changes = useChanges(id);
+interface EvidenceProps {
+  detail: AppDetail;
+  summary: LiveSummary;
+  /** How old the app's state is, while it is being read again. */
+  age: string | undefined;
+  action: ReactNode;
+}
+
+function Evidence({ detail, summary, age, action }: EvidenceProps): ReactNode {
+  const { open } = useOpenApp();
   const { leading, traffic, allClear } = summary;
   const hasEnded = useLog(({ status }) => status === 'ended');
   const progress = describeProgress(summary);
@@ -83,8 +91,8 @@ function Evidence({ detail, summary }: { detail: AppDetail; summary: LiveSummary
   if (!leading) {
     return (
       <>
-        <Text color={allClear ? 'healthy' : 'muted'} numberOfLines={3} style={styles.fills}>
-          {progress ?? describeLogs(summary, hasEnded)}
+        <Text color={allClear && !age ? 'healthy' : 'muted'} numberOfLines={3} style={styles.fills}>
+          {age ?? progress ?? describeLogs(summary, hasEnded)}
         </Text>
         {hasEnded && (
           <Button
@@ -124,9 +132,7 @@ function Evidence({ detail, summary }: { detail: AppDetail; summary: LiveSummary
         </Text>
       </View>
       <View style={styles.actions}>
-        <View style={styles.shrinks}>
-          {!changes.some(isUnsettled) && <SuggestedAction detail={detail} summary={summary} />}
-        </View>
+        <View style={styles.shrinks}>{age ? <Text color="muted">{age}</Text> : action}</View>
         <Button
           label="See the lines"
           look="link"
@@ -138,11 +144,13 @@ function Evidence({ detail, summary }: { detail: AppDetail; summary: LiveSummary
   );
 }
 
-function SuggestedAction({ detail, summary }: { detail: AppDetail; summary: Summary }): ReactNode {
-  const { open } = useOpenApp();
-  const restarting = useRestart(detail.dynos);
-  const rollback = useRollback(detail.recentReleases);
-  const suggestion = suggestionFor(detail, summary);
+/** The card itself asks the questions, so that one stays open when a failed read takes its button away. */
+function useSuggestedAction({ value: detail, isCurrent }: Read<AppDetail>, summary: Summary): ReactNode {
+  const { id, open } = useOpenApp();
+  const restarting = useRestart(detail?.dynos ?? []);
+  const rollback = useRollback(detail?.recentReleases ?? []);
+  const isSettled = !useChanges(id).some(isUnsettled);
+  const suggestion = detail && isCurrent && isSettled ? suggestionFor(detail, summary) : undefined;
   // A suggestion that changes under a finger is a new button, which that finger has not pressed.
   const button = (props: object): ReactNode => (
     <Button key={suggestion!.label} label={suggestion!.label} style={styles.action} {...props} />
@@ -164,7 +172,7 @@ const styles = StyleSheet.create({
   headline: { flexGrow: 1, flexShrink: 1, flexBasis: 100, lineHeight: typography.figure.lineHeight },
   fills: { flexGrow: 1, gap: space.xs },
   shrinks: { flexShrink: 1 },
-  actions: { flexDirection: 'row', justifyContent: 'space-between' },
+  actions: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   action: { minHeight: TOUCH_TARGET, paddingHorizontal: space.md },
   atEnd: { alignSelf: 'flex-end' },
   link: {

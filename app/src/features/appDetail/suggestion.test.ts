@@ -42,6 +42,10 @@ test.each([
     { ...crash, ...afterDeploy, descriptions: ['Rollback to v8', 'Deploy b', 'Deploy a'] },
   ],
   ['a crash that the dyno has come up from', { ...afterDeploy, crashed: true }],
+  [
+    'a crash after an add-on’s new credential',
+    { ...crash, ...afterDeploy, descriptions: ['Update DATABASE by heroku-postgresql', 'Deploy b'] },
+  ],
   ['timeouts on every dyno', { code: 'H12' }],
   ['timeouts on the only dyno', { code: 'H12', dynos: ['web.1'], states: ['up'] }],
   ['one timeout', { ...oneTimesOut, count: 1 }],

@@ -16,10 +16,13 @@ const STILL_HAPPENING_MS = 2 * MINUTE;
 /** The router reports a request that a restart cut off up to this much later. */
 const LATE_TIMEOUT_MS = 30 * SECOND;
 
-/** The release to go back to, if the failure began with the current one. A rollback is never itself undone. */
+/**
+ * The release to go back to, if the failure began with the current one and that one brought new code. Undoing any
+ * other kind of release could bring back a credential that has been replaced.
+ */
 function releaseBefore(finding: Finding, { currentRelease, recentReleases }: AppDetail): Release | undefined {
   if (!currentRelease || finding.after?.name !== `v${currentRelease.version}`) return undefined;
-  if (/^Rollback/i.test(currentRelease.description)) return undefined;
+  if (!/^(Deploy|Promote)/i.test(currentRelease.description)) return undefined;
   const abandoned = rolledBackVersions(recentReleases);
   return recentReleases.find(
     (release) =>

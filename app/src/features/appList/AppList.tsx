@@ -5,11 +5,13 @@ import { shallowEqual } from 'react-redux';
 import { NothingLoaded, ReadProblem, RefreshButton, usePullToRefresh } from '../../account/ReadStatus';
 import { useAccountDispatch, useAccountSelector } from '../../account/store';
 import { useRead, type Read } from '../../account/useRead';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListCell, RowButton } from '../../components/ListCell';
 import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
+import { useHeldUnderFinger } from '../../components/useHeldUnderFinger';
 import { useNow } from '../../services/time';
 import { counted } from '../../services/words';
 import { MissingAppsHint } from '../../session/MissingAppsHint';
@@ -27,13 +29,6 @@ const NO_STAGES: Record<string, string> = {};
 
 /** The list has come to rest after this long. Rows that only pass by are not checked. */
 const REST_MS = 150;
-
-/** Gives the value as it was when a finger came down, until the finger lifts. */
-function useHeldUnderFinger<Value>(value: Value): [Value, object] {
-  const [held, setHeld] = useState<Value>();
-  const release = (): void => setHeld(undefined);
-  return [held ?? value, { onTouchStart: () => setHeld(value), onTouchEnd: release, onTouchCancel: release }];
-}
 
 interface AppListProps {
   chosenApp: string | undefined;
@@ -77,10 +72,22 @@ export function AppList({ chosenApp, onOpen }: AppListProps): ReactNode {
         .flatMap((row) => (row.kind === 'app' ? row.key : [])),
     [rows, topRow, height],
   );
-  const checkAgain = useChecks({ apps, stages: settledStages, pins, visibleIds, now: useNow(10_000) });
+  const { checkAgain, failedCount } = useChecks({
+    apps,
+    stages: settledStages,
+    pins,
+    visibleIds,
+    now: useNow(10_000),
+  });
   const refreshes = [listRead.refresh, stagesRead.refresh, checkAgain];
   const read = { ...listRead, refresh: () => refreshes.forEach((refresh) => refresh()) };
   const refreshControl = usePullToRefresh(read);
+  const unread = [
+    failedCount > 0 && `the health of ${counted(failedCount, 'app')}`,
+    stagesRead.failure && 'the pipeline stages',
+  ]
+    .filter(Boolean)
+    .join(' or ');
 
   const resting = useRef<ReturnType<typeof setTimeout>>(undefined);
   function noteScroll(offset: number): void {
@@ -171,6 +178,14 @@ export function AppList({ chosenApp, onOpen }: AppListProps): ReactNode {
           ListEmptyComponent={<NoApps read={read} isSearching={apps.length > 0} />}
         />
       </View>
+      {unread && listRead.isCurrent && (
+        <Banner
+          tone="caution"
+          message={`Could not read ${unread}.`}
+          action={{ label: 'Retry', onPress: read.refresh }}
+          style={styles.notice}
+        />
+      )}
     </>
   );
 }
@@ -202,6 +217,7 @@ function NoApps({ read, isSearching }: { read: Read; isSearching: boolean }): Re
 const styles = StyleSheet.create({
   top: { gap: space.sm, paddingHorizontal: space.lg },
   searchRow: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginRight: -space.sm },
+  notice: { marginHorizontal: space.lg, marginVertical: space.xs },
   fills: { flex: 1 },
   rows: { flexGrow: 1, paddingHorizontal: space.lg, paddingBottom: space.lg },
   heading: { justifyContent: 'flex-end', paddingBottom: space.xs, paddingLeft: space.xs },

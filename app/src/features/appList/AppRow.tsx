@@ -31,7 +31,7 @@ function useStatus(id: string, stage?: string): { words?: string; tone?: Tone; i
       ? { words: trouble, tone: health.tone ?? 'caution', isTrouble: true }
       : { words: health.label === 'Dynos up' ? 'Up' : health.label, tone: health.tone };
   }
-  const oldTrouble = trouble && `${health!.label} at ${formatMoment(found.readAt)}`;
+  const oldTrouble = trouble && `${health!.label} when checked at ${formatMoment(found.readAt)}`;
   return { words: [oldTrouble, failure && 'Check failed'].filter(Boolean).join(' · ') };
 }
 

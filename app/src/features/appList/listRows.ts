@@ -1,9 +1,7 @@
 import type { App, DynoStates } from '@heroku-management/contract';
-import { formatAge } from '../../services/time';
+import { DAY_MS, formatAge } from '../../services/time';
 import { healthOf } from '../apps/health';
 import type { Check } from './appListSlice';
-
-const DAY_MS = 24 * 3_600_000;
 
 export type ListRow = { key: string } & (
   { kind: 'heading'; title: string } | { kind: 'app'; app: App } | { kind: 'reviewApps'; count: number }

@@ -1,17 +1,23 @@
 import { MAX_CHECKED_APPS, type App } from '@heroku-management/contract';
-import { useEffect, useEffectEvent } from 'react';
-import { useAccountDispatch, type AccountThunk } from '../../account/store';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { shallowEqual } from 'react-redux';
+import { useAccountDispatch, useAccountSelector, type AccountThunk } from '../../account/store';
 import { selectIsSparingCalls, useIsActive } from '../../account/useRead';
-import { failureOf } from '../../services/api/failure';
+import { failureOf, type Failure } from '../../services/api/failure';
+import { onForegroundChange } from '../../services/foreground';
 import { isWithin } from '../../services/time';
 import { checksAsked, checksEnded } from './appListSlice';
 
 const MOST_ON_OPENING = 100;
-/** Coming back to the list counts as opening it after this long. */
+/** Coming back from another screen counts as opening the list after this long. Coming back to the app always does. */
 const REOPENING_MS = 5 * 60_000;
 export const RECHECK_MS = 60_000;
 const RETRY_MS = 15_000;
 const SHORTEST_PAUSE_MS = 2000;
+
+/** An app that is locked to this user, or has been deleted, stays so. */
+const isWorthRetrying = (failure?: Failure): boolean =>
+  !!failure && !['forbidden', 'not_found'].includes(failure.kind);
 
 /** Checks those of the apps that are due, a batch at a time, and stops when the account's calls run low. */
 const checkApps =
@@ -53,8 +59,11 @@ interface ChecksOptions {
   now: number;
 }
 
-/** Checks up to a hundred apps when the list opens, and then the visible rows. It gives the way to check again. */
-export function useChecks({ apps, stages, pins, visibleIds, now }: ChecksOptions): () => void {
+/** Checks up to a hundred apps when the list opens, and then the visible rows and those whose check failed. */
+export function useChecks({ apps, stages, pins, visibleIds, now }: ChecksOptions): {
+  failedCount: number;
+  checkAgain(): void;
+} {
   const dispatch = useAccountDispatch();
   const isActive = useIsActive();
 
@@ -72,13 +81,26 @@ export function useChecks({ apps, stages, pins, visibleIds, now }: ChecksOptions
 
   // Only an account with more apps than are checked has to wait until it knows which are in production.
   const canChoose = apps.length > 0 && (stages !== undefined || apps.length <= MOST_ON_OPENING);
-  const checkOnOpening = useEffectEvent(() => dispatch(checkApps(mostWanted(), REOPENING_MS)));
+  const wasAway = useRef(false);
+  useEffect(() => onForegroundChange(() => (wasAway.current = true)), []);
+  const checkOnOpening = useEffectEvent(() => {
+    void dispatch(checkApps(mostWanted(), wasAway.current ? RETRY_MS : REOPENING_MS));
+    wasAway.current = false;
+  });
   useEffect(() => {
-    if (isActive && canChoose) void checkOnOpening();
+    if (isActive && canChoose) checkOnOpening();
   }, [isActive, canChoose]);
-  useEffect(() => {
-    if (isActive) void dispatch(checkApps(visibleIds, RECHECK_MS));
-  }, [dispatch, isActive, visibleIds, now]);
 
-  return () => void dispatch(checkApps(mostWanted(), SHORTEST_PAUSE_MS, { askedByUser: true }));
+  const failedIds = useAccountSelector(
+    ({ checks }) => Object.keys(checks).filter((id) => isWorthRetrying(checks[id]!.failure)),
+    shallowEqual,
+  );
+  useEffect(() => {
+    if (isActive) void dispatch(checkApps([...new Set([...visibleIds, ...failedIds])], RECHECK_MS));
+  }, [dispatch, isActive, visibleIds, failedIds, now]);
+
+  return {
+    failedCount: failedIds.length,
+    checkAgain: () => void dispatch(checkApps(mostWanted(), SHORTEST_PAUSE_MS, { askedByUser: true })),
+  };
 }

@@ -41,7 +41,8 @@ export function useRestart(dynos: Dyno[]): Pick<ChangeControl, 'state'> & {
       confirmLabel: 'Confirm restart',
     });
     if (!agreed) return;
-    void make({ kind: 'restart', ...target, dynosChangedAt: lastDynoChange(dynos) }, (client, app) => {
+    const names = restarted.map((each) => each.name);
+    void make({ kind: 'restart', ...target, names, dynosChangedAt: lastDynoChange(dynos) }, (client, app) => {
       if (dyno) return client.restartDyno({ app, params: { dyno } });
       return type ? client.restartType({ app, params: { type } }) : client.restart({ app });
     });

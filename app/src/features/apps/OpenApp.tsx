@@ -2,6 +2,7 @@ import type { App } from '@heroku-management/contract';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { createContext, use, useEffect, useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { cachedReadings, storeReadings } from '../../account/api';
 import { NothingLoaded } from '../../account/ReadStatus';
 import { useAccountDispatch, useAccountSelector, type AccountState } from '../../account/store';
@@ -69,7 +70,8 @@ export function OpenApp({ appName, appId, children }: OfApp & { children: ReactN
   const id = useAccountSelector((state) => appId ?? selectApp(state, isWanted)?.id);
   const name = useAccountSelector((state) => selectApp(state, isWanted)?.name) ?? appName;
   const inShieldSpace = useAccountSelector((state) => selectApp(state, isWanted)?.inShieldSpace);
-  const stage = useStages().value?.[id ?? ''];
+  const stages = useStages();
+  const stage = stages.value ? stages.value[id ?? ''] : stages.failure && 'stage unknown';
   const permissions = useRead(appPermissions, { app: id ?? '' }, { skip: !id, reuseMs: 3_600_000 });
   const viewOnlyLabel = permissions.value?.viewOnly && !permissions.failure ? 'View only' : undefined;
   // A permission can be granted in the middle of an incident, so a no is soon asked about again.
@@ -90,11 +92,14 @@ export function OpenApp({ appName, appId, children }: OfApp & { children: ReactN
   );
 
   const wasGone = isGone(useDetail(id ?? '', { skip: true }));
-  if (app && wasGone) return <GoneApp {...app} />;
   if (!app || (appId === undefined && isGone(lookUp))) return <NoApp name={name} read={lookUp} />;
   return (
     <OpenAppContext key={id} value={app}>
-      <ShownAppContext value={app}>{children}</ShownAppContext>
+      {wasGone && <GoneApp {...app} />}
+      {/* The screen is only hidden, so that a wrong 404 does not cost the user's edits. */}
+      <View style={{ flex: 1, display: wasGone ? 'none' : 'flex' }}>
+        <ShownAppContext value={app}>{children}</ShownAppContext>
+      </View>
     </OpenAppContext>
   );
 }

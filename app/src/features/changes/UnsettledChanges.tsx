@@ -7,7 +7,7 @@ import { space } from '../../theme';
 import { isGone, useDetail } from '../apps/api';
 import { changeUpdated, type Change } from './changesSlice';
 import { describeIntent } from './intents';
-import { settleChange } from './outcomes';
+import { isUnknowable, settleChange } from './outcomes';
 
 /** Stands above every screen. It reads until each write's outcome is known, and says meanwhile which are not. */
 export function UnsettledChanges(): ReactNode {
@@ -31,12 +31,16 @@ function UnsettledChange({ change }: { change: Change }): ReactNode {
   }, [dispatch, change, detail, readAt, isCurrent, appIsGone]);
 
   if (!isUnknown) return null;
+  const isStuck = isUnknowable(change, detail);
+  const next = isStuck ? 'and this sign-in may not read the releases to check' : 'so the app is checking';
+  const dismiss = (): unknown => dispatch(changeUpdated({ id: change.id, outcome: 'unknowable' }));
   return (
     <Banner
       tone="caution"
       icon="help-circle"
       title={`Outcome unknown on ${change.appName}`}
-      message={`Your request to ${describeIntent(change.intent).toDo} got no clear answer, so the app is checking.`}
+      message={`Your request to ${describeIntent(change.intent).toDo} got no clear answer, ${next}.`}
+      action={isStuck ? { label: 'Dismiss', onPress: dismiss } : undefined}
       style={styles.banner}
     />
   );

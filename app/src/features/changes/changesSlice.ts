@@ -13,8 +13,8 @@ const Change = z.object({
   sentAt: z.number(),
   /** When its answer came, or the wait for one ended. */
   endedAt: z.number().optional(),
-  /** `releasing` is a write that was made, and whose release is still pending. */
-  outcome: z.enum(['sending', 'unknown', 'releasing', 'release_failed', 'done', 'not_done']),
+  /** `releasing` is a write that was made, and whose release is still pending. No read can settle `unknowable`. */
+  outcome: z.enum(['sending', 'unknown', 'unknowable', 'releasing', 'release_failed', 'done', 'not_done']),
   /** The release that it made. */
   version: z.int().optional(),
   /** The kind of failure that it met. Heroku's message is not kept, since it could quote a config value. */

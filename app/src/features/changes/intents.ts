@@ -14,6 +14,8 @@ export const Intent = z.discriminatedUnion('kind', [
     /** With neither of these, every dyno restarts. */
     dyno: z.string().optional(),
     type: z.string().optional(),
+    /** The names of the dynos that should restart, where they are known. */
+    names: z.array(z.string()),
     dynosChangedAt: z.number(),
   }),
   z.object({ kind: z.literal('stop'), dyno: z.string() }),
@@ -21,16 +23,23 @@ export const Intent = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('scale'), steps: z.array(ScaleStep), inShieldSpace: z.boolean().optional() }),
   z.object({ kind: z.literal('rollback'), version: z.int(), newestVersion: z.int() }),
   /** Only the names are here. A value is never kept. */
-  z.object({ kind: z.literal('config'), names: z.array(z.string()), newestVersion: z.int() }),
+  z.object({
+    kind: z.literal('config'),
+    names: z.array(z.string()),
+    newestVersion: z.int(),
+    /** Where the newest version was not known for sure, its release is also no older than this. */
+    notBefore: z.number().optional(),
+  }),
 ]);
 export type Intent = z.infer<typeof Intent>;
 
 export type RestartTarget = Pick<Intent & { kind: 'restart' }, 'dyno' | 'type'>;
 
-export const describeSteps = (steps: ScaleStep[], app: Pick<App, 'inShieldSpace'>): string =>
+/** As in "web to 2 × Standard-1X". */
+export const describeSteps = (steps: ScaleStep[], app: Pick<App, 'inShieldSpace'>, joiner = ' to '): string =>
   steps
     .filter(({ type }) => type !== 'release')
-    .map(({ type, to }) => `${type} to ${to.quantity} × ${sizeLabel(to.size, app)}`)
+    .map(({ type, to }) => `${type}${joiner}${to.quantity} × ${sizeLabel(to.size, app)}`)
     .join(', ');
 
 export const describeTarget = ({ dyno, type }: RestartTarget): string =>
@@ -81,9 +90,12 @@ export const restartedBy = (dynos: Dyno[], { dyno, type }: RestartTarget): Dyno[
 /** The phone's clock may differ from Heroku's by about this much. */
 const CLOCK_SKEW_MS = 2 * 60_000;
 
-/** Dynos that were read long ago may have restarted since, so the time is never taken to be far in the past. */
+/** The earliest time, by Heroku's clock, at which a write that is sent now can take effect. */
+export const earliestEffect = (): number => Date.now() - CLOCK_SKEW_MS;
+
+/** A dyno that starts after this time was started by a write that is sent now, or by something later. */
 export const lastDynoChange = (dynos: Dyno[]): number =>
-  Math.max(Date.now() - CLOCK_SKEW_MS, ...dynos.map(({ updatedAt }) => Date.parse(updatedAt) || 0));
+  Math.max(earliestEffect(), ...dynos.map(({ updatedAt }) => Date.parse(updatedAt) || 0));
 
 /** The release that a rollback or a change of config vars has made. */
 export function findRelease(intent: Intent, releases: Release[]): Release | undefined {
@@ -91,8 +103,9 @@ export function findRelease(intent: Intent, releases: Release[]): Release | unde
   const wanted = intent.kind === 'rollback' ? [`v${intent.version}`] : intent.names;
   const kindWords = intent.kind === 'rollback' ? /roll/i : /config/i;
   return releases.findLast(
-    ({ version, description }) =>
+    ({ version, description, createdAt }) =>
       version > intent.newestVersion &&
+      (intent.kind === 'rollback' || Date.parse(createdAt) >= (intent.notBefore ?? 0)) &&
       kindWords.test(description) &&
       description.split(/[\s,]+/).some((word) => wanted.includes(word)),
   );
@@ -103,14 +116,16 @@ export function isShownBy(intent: Intent, detail: AppDetail): boolean {
   switch (intent.kind) {
     case 'restart': {
       const dynos = restartedBy(detail.dynos, intent);
-      // On Fir a restarted dyno comes back under a new name.
-      if (intent.dyno && dynos.length === 0) return true;
-      return dynos.some(
-        (dyno) => Date.parse(isStarting(dyno) ? dyno.updatedAt : dyno.createdAt) > intent.dynosChangedAt,
-      );
+      const hasStarted = (dyno: Dyno): boolean =>
+        Date.parse(isStarting(dyno) ? dyno.updatedAt : dyno.createdAt) > intent.dynosChangedAt;
+      // A dyno that a colleague has added is no sign of a restart. On Fir, every restarted dyno has a new name.
+      const known = dynos.filter(({ name }) => intent.names.includes(name));
+      return known.length > 0 ? known.some(hasStarted) : dynos.every(hasStarted);
     }
     case 'stop':
-      return !detail.dynos.some(({ name, state }) => name === intent.dyno && state === 'up');
+      return !detail.dynos.some(
+        (dyno) => dyno.name === intent.dyno && (dyno.state === 'up' || isStarting(dyno)),
+      );
     case 'maintenance':
       return detail.maintenance === intent.on;
     case 'scale':

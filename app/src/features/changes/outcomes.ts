@@ -18,8 +18,11 @@ const LATE_ARRIVAL_MS = 15_000;
 /** Sends the write. Where that makes a release, it gives the release. */
 export type Send = (client: PlatformApi, app: string) => Promise<Release | null | void>;
 
-export const describeChange = ({ appName, intent }: Change): string =>
-  `${appName}: ${capitalised(describeIntent(intent).did)}`;
+function describeChange({ appName, intent }: Change, release: Release | undefined): string {
+  const { toDo, did } = describeIntent(intent);
+  if (release?.status === 'pending') return `${appName}: v${release.version} is pending, to ${toDo}`;
+  return `${appName}: ${capitalised(did)}${release ? `, as v${release.version}` : ''}`;
+}
 
 /** Sends a write once, records it, and says how it went. An unknown outcome is left to `settleChange`. */
 export const sendChange =
@@ -59,9 +62,10 @@ export const sendChange =
     // A toast that came and went in a pocket would have told no one.
     void untilInForeground().then(() => {
       if (!isOpen() || outcome === 'unknown') return;
-      if (refusal !== undefined) return toastFailure(refusal);
+      if (refusal !== undefined)
+        return toastFailure(`${app.name}: Could not ${describeIntent(intent).toDo}. ${refusal}`);
       confirmByTouch();
-      toastSuccess(describeChange(ended) + (release ? `, as v${release.version}` : ''));
+      toastSuccess(describeChange(ended, release ?? undefined));
     });
     return { ...ended, refusal };
   };
@@ -78,11 +82,21 @@ const showAtOnce =
     );
   };
 
+/** The change would show only in the releases, which Heroku does not let this credential read. */
+export const isUnknowable = ({ intent }: Change, detail: AppDetail | undefined): boolean =>
+  'newestVersion' in intent && detail?.releasesError?.kind === 'forbidden';
+
 /** Decides an unknown or pending change from a read that began after it, and says what came of it. */
 export const settleChange =
   (change: Change, detail: AppDetail, readAt: number): AccountThunk<void> =>
   (dispatch) => {
     const { id, intent, outcome, endedAt = 0 } = change;
+    if (detail.releasesError && 'newestVersion' in intent) {
+      // Only the releases can settle this change. One that is known to be made need not be followed for ever.
+      if (outcome === 'releasing' && isUnknowable(change, detail))
+        dispatch(changeUpdated({ id, outcome: 'done' }));
+      return;
+    }
     const release = change.version
       ? detail.recentReleases.find(({ version }) => version === change.version)
       : findRelease(intent, detail.recentReleases);
@@ -100,7 +114,7 @@ export const settleChange =
         toastSuccess(`v${release.version} of ${detail.name} is released`);
     } else if (isShownBy(intent, detail)) {
       settle(release?.status === 'pending' ? 'releasing' : 'done');
-      toastSuccess(describeChange(change));
+      toastSuccess(describeChange(change, release));
     } else if (Math.abs(readAt - endedAt) >= LATE_ARRIVAL_MS) {
       settle('not_done');
       toastFailure(`${detail.name} shows no sign of your request to ${describeIntent(intent).toDo}.`);

@@ -9,7 +9,8 @@ import { Field } from '../../components/Field';
 import { KeyboardAwareScrollView } from '../../components/keyboard';
 import { useColumnStyle } from '../../components/useColumnStyle';
 import { describeFailure } from '../../services/api/failure';
-import { MONO_FONT } from '../../theme';
+import { useInForeground } from '../../services/foreground';
+import { MONO_FONT, space } from '../../theme';
 import { useOpenApp } from '../apps/OpenApp';
 import { useCodeField } from '../console/input/useCodeField';
 import { slipIn } from './configEdits';
@@ -41,9 +42,18 @@ export function ConfigEditor({ draft, vars, onTouch, onSave }: ConfigEditorProps
   const [typedName, setTypedName] = useState(draft.name ?? '');
   const [typedValue, setTypedValue] = useState(draft.value ?? undefined);
   const [wasTried, setTried] = useState(false);
+  const [isHidden, setHidden] = useState(false);
+  if (!useInForeground() && !isHidden) setHidden(true);
 
   const name = typedName.trim();
-  const value = typedValue ?? current.value ?? '';
+  // A browser's field turns CRLF into LF, so a value that uses CRLF gets it back when it is saved.
+  const usesCrlf = current.value?.includes('\r\n');
+  const value = typedValue ?? (isHidden ? undefined : current.value?.replaceAll('\r\n', '\n')) ?? '';
+  const placeholder = isHidden
+    ? 'Hidden. Type or paste a new value.'
+    : current.value === undefined
+      ? 'Loading the value'
+      : '';
   const nameProblem = ConfigVarName.safeParse(name).error?.issues[0]?.message;
   const valueProblem = ConfigVarValue.safeParse(value).error?.issues[0]?.message;
   const namesake = !existing && vars.find((each) => each.name.toUpperCase() === name.toUpperCase())?.name;
@@ -53,18 +63,20 @@ export function ConfigEditor({ draft, vars, onTouch, onSave }: ConfigEditorProps
     onTouch();
   });
 
+  /** People type or paste a whole `NAME=value` here. The field takes several lines so that a paste keeps its breaks. */
   function changeName(text: string): void {
-    // People paste a whole line of a .env file here.
-    const [, pastedName, pastedValue] = /^\s*(?:export\s+)?([^\s=]+)=([^]*)$/.exec(text) ?? [];
-    setTypedName(pastedName ?? text);
-    if (pastedValue) setTypedValue(pastedValue);
+    const [, before, after] = /^\s*(?:export\s+)?([^\s=]+)(?:[ ]*=|\n$)([^]*)$/.exec(text) ?? [];
+    setTypedName(before ?? text);
+    if (after) setTypedValue(after);
+    if (before) valueField.ref.current?.focus();
     onTouch();
   }
 
   function save(): void {
     setTried(true);
     if (nameProblem || valueProblem) return;
-    onSave(name, existing && (typedValue === undefined || typedValue === current.value) ? undefined : value);
+    const saved = usesCrlf ? value.replace(/\r?\n/g, '\r\n') : value;
+    onSave(name, existing && (typedValue === undefined || saved === current.value) ? undefined : saved);
   }
 
   return (
@@ -77,13 +89,15 @@ export function ConfigEditor({ draft, vars, onTouch, onSave }: ConfigEditorProps
         <Field
           label="Name"
           autoFocus
+          multiline
+          numberOfLines={1}
           autoCapitalize="characters"
           autoComplete="off"
           value={typedName}
           onChangeText={changeName}
           error={wasTried ? nameProblem : undefined}
           hint={namesake ? `The app already has ${namesake}.` : undefined}
-          style={styles.code}
+          style={[styles.code, styles.name]}
         />
       )}
       <Field
@@ -92,19 +106,17 @@ export function ConfigEditor({ draft, vars, onTouch, onSave }: ConfigEditorProps
         autoFocus={draft.name !== undefined && !existing}
         importantForAutofill="no"
         smartInsertDelete={false}
-        placeholder={
-          existing && current.value === undefined && !current.failure ? 'Loading the value' : undefined
-        }
+        placeholder={existing && !current.failure && typedValue === undefined ? placeholder : undefined}
         {...valueField}
         error={valueProblem}
-        hint={existing?.addon && `The add-on ${existing.addon} sets this, and may set it again.`}
+        hint={existing?.addon ? `The add-on ${existing.addon} sets this, and may set it again.` : undefined}
         style={[styles.code, styles.value]}
       />
       {slip && (
         <Banner
           tone="caution"
           message={slip.message}
-          action={{ label: slip.fixLabel, onPress: () => setTypedValue(slip.fixed) }}
+          action={slip.fix && { label: slip.fix.label, onPress: () => setTypedValue(slip.fix?.value) }}
         />
       )}
       <EvenRow>
@@ -120,5 +132,6 @@ export function ConfigEditor({ draft, vars, onTouch, onSave }: ConfigEditorProps
 
 const styles = StyleSheet.create({
   code: { fontFamily: MONO_FONT },
+  name: { paddingVertical: space.md - 1 },
   value: { height: 112, textAlignVertical: 'top' },
 });

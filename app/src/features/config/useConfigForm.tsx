@@ -7,7 +7,7 @@ import { counted } from '../../services/words';
 import { useDetail } from '../apps/api';
 import { useOpenApp } from '../apps/OpenApp';
 import { wasMade } from '../changes/changesSlice';
-import { findRelease } from '../changes/intents';
+import { earliestEffect, findRelease } from '../changes/intents';
 import { useChange, useChanges, type ChangeControl } from '../changes/useChange';
 import { slipIn, verbFor, type Edits } from './configEdits';
 
@@ -32,14 +32,22 @@ export function useConfigForm(): ConfigForm {
   const detail = useDetail(app.id);
   const releases = detail.value?.recentReleases ?? [];
   const newestVersion = releases[0]?.version ?? 0;
+  const knowsReleases = detail.isCurrent && !detail.value?.releasesError;
   const [firstVersion, setFirstVersion] = useState<number>();
-  if (detail.isCurrent && firstVersion === undefined) setFirstVersion(newestVersion);
-  const { state, refusal, ask, make } = useChange('config');
+  if (knowsReleases && firstVersion === undefined) setFirstVersion(newestVersion);
+  const changes = useChanges(app.id);
   const [edits, setEdits] = useState<Edits>(new Map());
+  const names = [...edits.keys()];
+  // This is someone else's change to one of the edited vars, which Apply would overwrite.
+  const rival = findRelease(
+    { kind: 'config', names, newestVersion: firstVersion ?? newestVersion },
+    releases.filter(({ version }) => !changes.some((own) => own.version === version)),
+  );
+  const { state, refusal, ask, make } = useChange('config', rival?.version);
 
   // Edits stay until their write is known to be made, which for a lost answer is learnt later.
   const [sent, setSent] = useState<{ id: string; edits: Edits }>();
-  if (useChanges(app.id).some((change) => change.id === sent?.id && wasMade(change))) {
+  if (changes.some((change) => change.id === sent?.id && wasMade(change))) {
     setEdits(new Map([...edits].filter(([name, value]) => sent!.edits.get(name) !== value)));
     setSent(undefined);
   }
@@ -56,13 +64,9 @@ export function useConfigForm(): ConfigForm {
     const listed = (name: string): ConfigVar | undefined => read.value?.find((each) => each.name === name);
     const warnings = updates.flatMap(({ name, value }) => [
       listed(name)?.addon && `An add-on sets ${name}.`,
+      value === '' && `${name} is empty.`,
       slipIn(value ?? '')?.message.replace('The value', name),
     ]);
-    const names = [...edits.keys()];
-    const rival = findRelease(
-      { kind: 'config', names, newestVersion: firstVersion ?? newestVersion },
-      releases,
-    );
     if (rival)
       warnings.push(
         `While this screen was open, ${rival.userEmail} made v${rival.version}: ${rival.description}.`,
@@ -77,7 +81,8 @@ export function useConfigForm(): ConfigForm {
       confirmLabel: 'Apply and restart',
     });
     if (!agreed) return;
-    const change = await make({ kind: 'config', names, newestVersion }, (client, id) =>
+    const notBefore = knowsReleases ? undefined : earliestEffect();
+    const change = await make({ kind: 'config', names, newestVersion, notBefore }, (client, id) =>
       client.updateConfigVars({ app: id, body: { updates } }),
     );
     if (change) setSent({ id: change.id, edits });

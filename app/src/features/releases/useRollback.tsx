@@ -1,5 +1,6 @@
-import type { Release } from '@heroku-management/contract';
+import type { ConfigVarChange, Release } from '@heroku-management/contract';
 import type { ReactNode } from 'react';
+import { useClient } from '../../account/store';
 import { useAnswer } from '../../account/useAnswer';
 import { Banner } from '../../components/Banner';
 import { QuestionList } from '../../components/Confirm';
@@ -16,22 +17,25 @@ export function useRollback(
   releases: Release[],
 ): Pick<ChangeControl, 'state' | 'unsettled'> & { rollBackTo(target: Release): Promise<boolean> } {
   const app = useOpenApp();
+  const client = useClient();
   const newestVersion = releases[0]?.version ?? 0;
   // A colleague's release would make the question's list of undone releases untrue.
   const { state, unsettled, ask, make } = useChange('rollback', newestVersion);
 
   async function rollBackTo({ id: releaseId, version, description }: Release): Promise<boolean> {
     const wasLeft = rolledBackVersions(releases).has(version);
+    const preview = client.previewRollback({ app: app.id, params: { version } });
     const agreed = await ask({
       title: `Roll ${app.name} back to v${version}?`,
       message: `This makes a new release from v${version} (${description}) and restarts the dynos. Database migrations are not undone.`,
-      details: <RollbackDetails appId={app.id} version={version} undone={releasesAfter(version, releases)} />,
+      details: <RollbackDetails preview={preview} undone={releasesAfter(version, releases)} />,
+      detailsLoaded: preview,
       warning: wasLeft ? `Someone has already rolled back from v${version}.` : undefined,
       confirmLabel: `Roll back to v${version}`,
     });
     const change =
       agreed &&
-      (await make({ kind: 'rollback', version, newestVersion }, (client, id) =>
+      (await make({ kind: 'rollback', version, newestVersion }, (_, id) =>
         client.rollback({ app: id, body: { releaseId } }),
       ));
     return Boolean(change && wasMade(change));
@@ -41,18 +45,14 @@ export function useRollback(
 }
 
 function RollbackDetails({
-  appId,
-  version,
+  preview,
   undone,
 }: {
-  appId: string;
-  version: number;
+  preview: Promise<ConfigVarChange[]>;
   undone: Release[];
 }): ReactNode {
   const subjects = useKnownSubjects(undone);
-  const { value: changes, failure } = useAnswer((client) =>
-    client.previewRollback({ app: appId, params: { version } }),
-  );
+  const { value: changes, failure } = useAnswer(() => preview);
   const ofAddons = changes?.filter(({ addon }) => addon).map(({ name, addon }) => `${name} (${addon})`) ?? [];
   const unknown = failure
     ? `Config vars go back too, but the app could not read which. ${describeFailure(failure)}`
@@ -70,6 +70,9 @@ function RollbackDetails({
         <QuestionList title="Config vars" items={changes.map(({ name, change }) => `${name} is ${change}`)} />
       ) : (
         <Text color={failure ? 'caution' : 'muted'}>{changes ? 'No config var changes.' : unknown}</Text>
+      )}
+      {changes?.some(({ addon }) => addon === null) && (
+        <Text color="caution">The app could not read whether an add-on sets any of these.</Text>
       )}
       {ofAddons.length > 0 && (
         <Banner

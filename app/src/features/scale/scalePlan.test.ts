@@ -49,6 +49,8 @@ test.each([
   ['up', [2, 8], 8, 2],
   ['up and part of the way down', [2, 8, 4], 4, 2],
   ['up, back and up again', [2, 8, 2, 5], 5, 2],
+  ['web up from 0', [0, 1], 1, undefined],
+  ['web up from 0 and then further', [0, 1, 4], 4, 1],
   ['up and back', [2, 8, 2], 2, undefined],
   ['down and back', [3, 0, 3], 3, undefined],
   ['up, and then changed by a colleague', [2, 8], 6, undefined],

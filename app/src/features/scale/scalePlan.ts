@@ -1,14 +1,13 @@
 import {
   MAX_QUANTITY,
   Quantity,
-  sizeLabel,
   type App,
   type DynoSize,
   type FormationEntry,
   type FormationUpdate,
 } from '@heroku-management/contract';
 import type { Question } from '../../components/Confirm';
-import { isWithin } from '../../services/time';
+import { DAY_MS, isWithin } from '../../services/time';
 import { wasMade, type Change } from '../changes/changesSlice';
 import { describeSteps, type ScaleStep } from '../changes/intents';
 
@@ -23,7 +22,6 @@ export type Edits = ReadonlyMap<string, Edit>;
 
 /** A change that adds more than this many dollars a month is asked about first. */
 const UNASKED_DOLLARS = 250;
-const DAY_MS = 24 * 3_600_000;
 
 export const sameSize = (a: string, b: string): boolean => a.toLowerCase() === b.toLowerCase();
 
@@ -124,11 +122,16 @@ const resizes = ({ from, to }: ScaleStep): boolean => !sameSize(from.size, to.si
 export const needsQuestion = (steps: ScaleStep[]): boolean =>
   steps.some(stops) || steps.some(resizes) || !(addedCost(steps) <= UNASKED_DOLLARS);
 
-export function questionAbout(app: Pick<App, 'name' | 'inShieldSpace'>, steps: ScaleStep[]): Question {
+export function questionAbout(
+  app: Pick<App, 'name' | 'inShieldSpace'>,
+  steps: ScaleStep[],
+  doubt?: string,
+): Question {
   const typesOf = (chosen: ScaleStep[]): string => chosen.map(({ type }) => type).join(' and ');
   const stopped = typesOf(steps.filter(stops));
   const restarted = typesOf(steps.filter((step) => resizes(step) && step.from.quantity > 0 && !stops(step)));
   const warnings = [
+    doubt,
     steps.some((step) => stops(step) && step.type === 'web') &&
       'With no web dynos, the site will go offline.',
     restarted && `A new size restarts the ${restarted} dynos.`,
@@ -153,6 +156,8 @@ export function scaledUp(
   const runs = new Map<string, ScaleStep & { at: number; lastAt: number }>();
   for (const { intent, sentAt } of changes.filter(wasMade)) {
     for (const step of intent.kind === 'scale' ? intent.steps : []) {
+      // Bringing web up from 0 ends an outage, which is nothing to go back to.
+      if (step.type === 'web' && step.from.quantity === 0) continue;
       const run = runs.get(step.type);
       const goesOn =
         run && isSame(run.to, step.from) && sentAt - run.lastAt < DAY_MS && !isSame(run.from, run.to);
@@ -177,10 +182,3 @@ export function scaledUp(
     stepsBack: back.map(({ type, from, to }) => ({ type, from: to, to: from })),
   };
 }
-
-/** As in "web 2 × Standard-1X". */
-export const describeEarlier = (stepsBack: ScaleStep[], app: Pick<App, 'inShieldSpace'>): string =>
-  stepsBack
-    .filter(({ type }) => type !== 'release')
-    .map(({ type, to }) => `${type} ${to.quantity} × ${sizeLabel(to.size, app)}`)
-    .join(', ');

@@ -1,5 +1,6 @@
 import type { FormationEntry } from '@heroku-management/contract';
 import { useState } from 'react';
+import { ageOf } from '../../account/ReadStatus';
 import type { Read } from '../../account/useRead';
 import { useDetail } from '../apps/api';
 import { scalableProcesses } from '../apps/health';
@@ -23,14 +24,16 @@ export interface ScaleForm {
   apply(): Promise<void>;
 }
 
+const numbersOf = ({ quantity, size }: ScaleStep['from']): string => `${quantity} × ${size}`;
+
 export function useScaleForm(): ScaleForm {
   const app = useOpenApp();
   const read = useDetail(app.id);
   const sizes = useSizes().value ?? [];
   const { state, unsettled, refusal, scale } = useScaling();
   const [edits, setEdits] = useState<Edits>(new Map());
-  const [wasCurrent, setWasCurrent] = useState(false);
-  if (read.isCurrent && !wasCurrent) setWasCurrent(true);
+  // By process type: the numbers that were on the screen when the user last edited it.
+  const [seen, setSeen] = useState<Record<string, string>>({});
 
   const formation = read.value?.formation ?? [];
   const sending = state.busy && unsettled && withIntent({ formation }, unsettled.intent).formation;
@@ -43,19 +46,26 @@ export function useScaleForm(): ScaleForm {
     return sent ? { quantity: String(sent.quantity), size: sent.size } : (edits.get(type) ?? {});
   }
   const steps = stepsFor(formation, editOf, sizes);
+  const moved = steps.find(({ type, from }) => (seen[type] ?? numbersOf(from)) !== numbersOf(from));
+  const doubt = read.isCurrent
+    ? moved && `Since your edit, ${moved.type} has been scaled to ${numbersOf(moved.from)}.`
+    : `${ageOf(read)}. Someone may have scaled the app since.`;
 
   return {
     read,
     processes: read.value && scalableProcesses(formation),
-    isEditable: wasCurrent && !state.busy && !app.viewOnlyLabel,
+    isEditable: (read.isCurrent || steps.length > 0) && !state.busy && !app.viewOnlyLabel,
     editOf,
-    edit: (entry, fields) => setEdits((before) => withEdit(before, formation, entry, fields)),
+    edit(entry, fields) {
+      setEdits((before) => withEdit(before, formation, entry, fields));
+      setSeen({ ...seen, [entry.type]: numbersOf(entry) });
+    },
     steps,
     isValid: formation.every((entry) => !quantityProblem(entry, editOf(entry))),
     applyState: state,
     refusal,
     async apply() {
-      if (await scale(steps)) setEdits(new Map());
+      if (await scale(steps, { doubt })) setEdits(new Map());
     },
   };
 }

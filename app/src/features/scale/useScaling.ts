@@ -13,9 +13,15 @@ const dynoSizes = routeRead('listSizes');
 export const useSizes = (): Read<DynoSize[]> =>
   useRead(dynoSizes, { app: useOpenApp().id }, { reuseMs: 3_600_000 });
 
+interface ScaleOptions {
+  alwaysAsk?: boolean;
+  /** Why the user may be wrong about today's numbers. It becomes a warning in the question. */
+  doubt?: string | undefined;
+}
+
 /** `scale` asks first where the change calls for that, and says whether the change was made. */
 export function useScaling(): Pick<ChangeControl, 'state' | 'unsettled' | 'refusal'> & {
-  scale(steps: ScaleStep[], options?: { alwaysAsk: boolean }): Promise<boolean>;
+  scale(steps: ScaleStep[], options?: ScaleOptions): Promise<boolean>;
 } {
   const app = useOpenApp();
   // A colleague's scaling would make the question's numbers and price untrue.
@@ -24,8 +30,9 @@ export function useScaling(): Pick<ChangeControl, 'state' | 'unsettled' | 'refus
   );
   const { ask, make, ...control } = useChange('scale', numbers?.join());
 
-  async function scale(steps: ScaleStep[], { alwaysAsk = false } = {}): Promise<boolean> {
-    if ((alwaysAsk || needsQuestion(steps)) && !(await ask(questionAbout(app, steps)))) return false;
+  async function scale(steps: ScaleStep[], { alwaysAsk, doubt }: ScaleOptions = {}): Promise<boolean> {
+    if ((alwaysAsk || doubt || needsQuestion(steps)) && !(await ask(questionAbout(app, steps, doubt))))
+      return false;
     const change = await make(
       { kind: 'scale', steps, inShieldSpace: app.inShieldSpace },
       async (client, id) => {
