@@ -1,4 +1,13 @@
-import { answerSheet, button, expect, setInForeground, test, toast, writes } from './support/fixtures.ts';
+import {
+  answerSheet,
+  button,
+  expect,
+  setInForeground,
+  test,
+  toast,
+  whilePolling,
+  writes,
+} from './support/fixtures.ts';
 import { keyboardModes, openKeyboard } from './support/keyboard.ts';
 
 const field = (page, name) => page.getByRole('textbox', { name });
@@ -47,7 +56,10 @@ test('several edits make one release, and only they are sent', async ({ page, sa
     description: 'Set LANG config vars',
     userEmail: 'colleague@example.com',
   });
-  await Promise.all([page.waitForResponse(/\/apps\/[^/]+$/), page.clock.fastForward(15_000)]);
+  await whilePolling(
+    page,
+    page.waitForResponse(/\/apps\/[^/]+$/).then((answer) => answer.finished()),
+  );
 
   await button(page, 'Add a config var').click();
   await field(page, 'Name').fill('two words');
@@ -94,11 +106,12 @@ test('line breaks arrive intact, and edits outlast a wrong 404', async ({ page, 
     path: '/apps/storefront',
     kind: 'error',
     status: 404,
+    times: Infinity,
     body: { id: 'not_found', message: 'Gone.' },
   });
-  await page.clock.fastForward(15_000);
-  await button(page, 'Try again').click();
-  await button(page, 'Apply').click();
+  await whilePolling(page, expect(button(page, 'Apply')).toBeHidden());
+  sandbox.faults.clear();
+  await whilePolling(page, button(page, 'Apply').click());
   await answerSheet(page, 'Apply and restart');
   await expect.poll(() => writes(sandbox)[0]?.body).toEqual({ BANNER: 'one\r\ntwo!', PEM: key, POOL: '25' });
 });
@@ -121,10 +134,7 @@ test('an old release of the same var is not taken for a write whose answer was l
   await expect(page.getByText('Outcome unknown on storefront')).toBeVisible();
 
   sandbox.faults.clear();
-  await expect(async () => {
-    await page.clock.fastForward(16_000);
-    await expect(toast(page)).toContainText('shows no sign of your request', { timeout: 2000 });
-  }).toPass();
+  await whilePolling(page, expect(toast(page)).toContainText('shows no sign of your request'));
   await expect(page.getByText('1 change, not applied yet')).toBeVisible();
 });
 

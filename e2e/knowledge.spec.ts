@@ -12,6 +12,7 @@ import {
   sizes,
   test,
   toast,
+  whilePolling,
   writes,
 } from './support/fixtures.ts';
 
@@ -39,13 +40,11 @@ test('an open App Detail shows a crash, a web at 0 and a finished release phase 
   await expect(page.getByTestId('dyno-release.1065')).toHaveCount(0);
 
   sandbox.crashDyno('orders-api', 'web.2');
-  await page.clock.fastForward(15_000);
-  await expect(appState(page)).toHaveText('1 of 5 crashed');
+  await whilePolling(page, expect(appState(page)).toHaveText('1 of 5 crashed'));
   await expect(appCard(page, 'orders-api')).toContainText('web crashed');
 
   sandbox.scale('orders-api', { type: 'web', quantity: 0 });
-  await page.clock.fastForward(15_000);
-  await expect(appState(page)).toHaveText('No web dynos');
+  await whilePolling(page, expect(appState(page)).toHaveText('No web dynos'));
 });
 
 for (const [status, words] of [
@@ -68,8 +67,7 @@ for (const [status, words] of [
 
     sandbox.crashDyno('storefront', 'web.1');
     sandbox.faults.clear();
-    await page.clock.fastForward(15_000);
-    await expect(appState(page)).toHaveText('1 of 2 crashed');
+    await whilePolling(page, expect(appState(page)).toHaveText('1 of 2 crashed'));
   });
 }
 
@@ -90,8 +88,7 @@ test('maintenance whose answer is lost stays unknown until a read succeeds', asy
   await expect(shownText(page, /^Unknown$/)).toBeVisible();
 
   sandbox.faults.clear();
-  await page.clock.fastForward(15_000);
-  await expect(toast(page)).toContainText('storefront: Turned maintenance on');
+  await whilePolling(page, expect(toast(page)).toContainText('storefront: Turned maintenance on'));
   await expect(maintenance(page)).toBeChecked();
   await expect(unknownOutcome(page)).toHaveCount(0);
 });
@@ -112,8 +109,7 @@ test('a rollback whose answer is lost leaves no release current, and offers no s
   await expect(button(page, /Roll back$/)).toHaveCount(0);
 
   sandbox.faults.clear();
-  await page.clock.fastForward(15_000);
-  await expect(page.getByTestId('release-v11')).toContainText('Current');
+  await whilePolling(page, expect(page.getByTestId('release-v11')).toContainText('Current'));
   await expect(unknownOutcome(page)).toHaveCount(0);
 });
 
@@ -153,8 +149,10 @@ test('a write that Heroku answers with 500 is unknown, and then known not to be 
   await expect(toast(page)).toHaveCount(0);
 
   sandbox.scale('storefront', { type: 'worker', quantity: 2 });
-  await page.clock.fastForward(16_000);
-  await expect(toast(page)).toContainText('storefront shows no sign of your request to restart all dynos.');
+  await whilePolling(
+    page,
+    expect(toast(page)).toContainText('storefront shows no sign of your request to restart all dynos.'),
+  );
   await expect(unknownOutcome(page)).toHaveCount(0);
 });
 
@@ -320,8 +318,10 @@ test('a colleague’s release withdraws an open rollback question', async ({ pag
   await button(page, /^v9,/).click();
   await expect(page.getByRole('dialog')).toContainText('No config var changes.');
   sandbox.addReleases('storefront', 1);
-  await page.clock.fastForward(15_000);
-  await expect(toast(page)).toContainText('The app has just changed, so nothing was sent.');
+  await whilePolling(
+    page,
+    expect(toast(page)).toContainText('The app has just changed, so nothing was sent.'),
+  );
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 

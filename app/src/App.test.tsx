@@ -3,6 +3,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { InMemoryBackend } from '../testing/inMemoryBackend';
 import { press, renderApp } from '../testing/renderApp';
+import { type } from '../testing/signInHelpers';
 
 test('a restart is asked about by name and sent once, however often it is tapped', async () => {
   const { api } = await renderApp();
@@ -25,6 +26,35 @@ test('on iOS a size is chosen from a list, in two taps', async () => {
   await press('Size of web dynos: Standard-1X');
   await press('Standard-2X, 1 GB, about $50 a month');
   expect(await screen.findByText('Scales web to 1 × Standard-2X')).toBeTruthy();
+});
+
+test('each remedy works in the native app, whose sheets are drawn outside their screen', async () => {
+  const { api } = await renderApp({ path: '/app/shop' });
+  await press(/^web.1, up/);
+  await press('Restart web.1');
+  await press('Confirm restart');
+
+  await press(/^Releases/);
+  await press(/^v9,/);
+  await press('Roll back to v9');
+  await screen.findByText('Rollback to v9');
+  await press('Back');
+
+  await press('Config vars');
+  await press('Reveal RAILS_ENV');
+  await screen.findByText('production');
+  await press('Add a config var');
+  await type('Name', 'POOL=5 ');
+  await press('Trim');
+  await press('Done');
+  await press('Apply');
+  await press('Apply and restart');
+  await screen.findByText('No changes');
+  expect(api.apps.find('shop').config.POOL).toBe('5');
+
+  await press('Back');
+  await press('Hand over');
+  expect(await screen.findByText(/restarted web.1.*rolled back to v9.*changed POOL/)).toBeTruthy();
 });
 
 test('a pull refreshes the list', async () => {

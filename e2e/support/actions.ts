@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Locator, Page } from '@playwright/test';
 import type { Sandbox } from '../../sandbox/src/index.ts';
 
@@ -17,7 +18,7 @@ export const appCard = (page: Page, appName: string): Locator => button(page, ne
 export const appState = (page: Page): Locator => page.getByTestId('app-summary').getByRole('heading');
 
 /** App Detail's row for a dyno, once it is known to be up. */
-export const dynoUp = (page: Page, name = 'web.1'): Locator => button(page, `${name}, up`);
+export const dynoUp = (page: Page, name = 'web.1'): Locator => button(page, new RegExp(`^${name}, up`));
 
 export const quantity = (page: Page, type: string): Locator =>
   page.getByRole('textbox', { name: `Number of ${type} dynos` });
@@ -49,6 +50,14 @@ export async function answerSheet(page: Page, label: string): Promise<void> {
 export async function restartAll(page: Page): Promise<void> {
   await button(page, 'Restart').click();
   await answerSheet(page, 'Confirm restart');
+}
+
+/** Moves the page's installed clock on, one poll at a time, until the expectation has ended. */
+export async function whilePolling(page: Page, expectation: Promise<unknown>): Promise<void> {
+  const hasEnded = Promise.allSettled([expectation]);
+  do await page.clock.fastForward(15_000);
+  while (!(await Promise.race([hasEnded, sleep(3000)])));
+  await expectation;
 }
 
 /** Sends the app to the background or brings it back, as the system would. */

@@ -32,7 +32,6 @@ export function ApplyBar({
   const styles = useStyles();
   return (
     <>
-      {' '}
       <ScrollView style={styles.notices} contentContainerStyle={styles.noticeList}>
         {children}
         {isReady && refusal !== undefined && <Banner tone="danger" title="Not applied" message={refusal} />}

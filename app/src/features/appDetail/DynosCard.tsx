@@ -112,11 +112,12 @@ function DynoRow({
   onPress,
 }: RowProps & { dyno: Dyno; onPress: () => void }): ReactNode {
   const tone = isCurrent ? toneOf(dyno) : undefined;
+  const age = isCurrent && formatAge(dyno.updatedAt, now).replace(' ago', '');
   const state = isCurrent ? dyno.state : `was ${dyno.state}`;
   return (
     <Touchable
       testID={`dyno-${dyno.name}`}
-      aria-label={`${dyno.name}, ${state}`}
+      aria-label={[dyno.name, state, age].filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.dyno}
     >
@@ -125,9 +126,9 @@ function DynoRow({
         {dyno.name}
       </OneLine>
       <Text color={tone === 'danger' ? tone : 'muted'}>{state}</Text>
-      {isCurrent && (
+      {age && (
         <Text variant="caption" color="muted">
-          {formatAge(dyno.updatedAt, now).replace(' ago', '')}
+          {age}
         </Text>
       )}
       <Icon name="chevron-right" color={usePalette().muted} />

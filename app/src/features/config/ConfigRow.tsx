@@ -27,7 +27,11 @@ export function ConfigRow({ name, addon, verb, onEdit, onUndo }: ConfigRowProps)
   return (
     <>
       <View style={styles.row}>
-        <Touchable aria-label={[name, verb].filter(Boolean).join(', ')} onPress={onEdit} style={styles.words}>
+        <Touchable
+          aria-label={[name, addon, verb].filter(Boolean).join(', ')}
+          onPress={onEdit}
+          style={styles.words}
+        >
           <Text variant="mono">{name}</Text>
           <Text variant="caption" color="muted" numberOfLines={1}>
             {addon ? `••••••••  ${addon}` : '••••••••'}
