@@ -13,19 +13,21 @@ export type ListRow = LogEntry | Repeats;
 const FEWEST_REPEATS = 3;
 
 /** Wherever one failure comes several times with no other line between, shows it once, with a count. */
-export function collapseRepeats(entries: readonly LogEntry[]): ListRow[] {
+export function collapseRepeats(entries: readonly LogEntry[]): readonly ListRow[] {
+  // This runs for every drawn batch of a flood, so entries are copied only up to where something collapses.
   const rows: ListRow[] = [];
+  let copied = 0;
   for (let start = 0, end = 1; start < entries.length; start = end++) {
-    const first = eventOf(entries[start]!);
-    if (!first || marksGap(entries[start]!)) {
-      rows.push(entries[start]!);
-      continue;
-    }
+    const entry = entries[start]!;
+    if (entry.kind === 'gap' || !entry.event || marksGap(entry)) continue;
+    const first = eventOf(entry)!;
     while (end < entries.length && eventOf(entries[end]!)?.key === first.key) end++;
     const lines = entries.slice(start, end) as LogLine[];
     const count = new Set(lines.map(eventOf)).size;
-    if (count < FEWEST_REPEATS) rows.push(...lines);
-    else rows.push(...lines.filter((line) => eventOf(line) === first), { kind: 'repeats', count, lines });
+    if (count < FEWEST_REPEATS) continue;
+    const shown = lines.filter((line) => eventOf(line) === first);
+    rows.push(...entries.slice(copied, start), ...shown, { kind: 'repeats', count, lines });
+    copied = end;
   }
-  return rows;
+  return copied === 0 ? entries : rows.concat(entries.slice(copied));
 }

@@ -1,4 +1,5 @@
 import { SECOND, type Mark, type Summary } from '@heroku-management/loglines';
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useNow } from '../../../services/time';
 import { useDetail } from '../../apps/api';
@@ -25,6 +26,8 @@ export function useLogSummary(): LiveSummary {
   const release = useDetail(id, { skip: true }).value?.currentRelease;
   const changes = useChanges(id);
   const now = useNow(SECOND);
+  // A screen that lies beneath another does not spend time on sums that no one sees.
+  const readAt = useIsFocused() ? now : undefined;
 
   return useMemo(() => {
     const marks = changes.filter(wasMade).map(({ sentAt, intent }): Mark => ({
@@ -35,6 +38,6 @@ export function useLogSummary(): LiveSummary {
     if (release)
       marks.push({ at: Date.parse(release.createdAt), kind: 'release', name: `v${release.version}` });
     return { ...stream.summarise(marks), isLive, awaitsEarlier };
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- The tallies change in place, and `now` and `hasLines` say when to read them.
-  }, [stream, changes, release, isLive, awaitsEarlier, hasLines, now]);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- The tallies change in place, and `readAt` and `hasLines` say when to read them.
+  }, [stream, changes, release, isLive, awaitsEarlier, hasLines, readAt]);
 }
