@@ -19,8 +19,12 @@ const CRASH = [
 ].map((text, index) => stamped(index === 0 ? text : `app[web.2]: ${text}`));
 const RESTART = stamped('heroku[web.3]: State changed from up to starting');
 
+const closers = [];
 beforeEach(() => vi.useFakeTimers());
-afterEach(() => vi.useRealTimers());
+afterEach(() => {
+  closers.splice(0).forEach((close) => close());
+  vi.useRealTimers();
+});
 
 function connect({ kilobits, roundTripMs }) {
   const link = { kilobits, roundTripMs, busyUntil: 0, lastArrival: 0 };
@@ -56,7 +60,7 @@ function connect({ kilobits, roundTripMs }) {
     sendJson: (json) => carry(json.length, () => receive(JSON.parse(json))),
     ping: (onPong) => carry(6, () => setTimeout(onPong, link.roundTripMs / 2)),
     signal: new AbortController().signal,
-    onClose() {},
+    onClose: (close) => closers.push(close),
   };
   const outbox = new Outbox(socket, defaultLogTiming, true);
 
@@ -191,4 +195,11 @@ test('200 busy logs share 800 frames a second, and lose nothing', () => {
   });
   expect(inEachSecond.at(-1)).toBeLessThanOrEqual(800);
   expect(all[0].skippedLines()).toEqual([]);
+});
+
+test('Heroku’s stream waits sooner when many logs share the memory', () => {
+  const open = () => connect({ kilobits: 400, roundTripMs: 150 });
+  const megabyte = Array(5000).fill(OK);
+  expect(open().write(megabyte)).toBeUndefined();
+  expect(Array.from({ length: 200 }, open)[0].write(megabyte)).toBeInstanceOf(Promise);
 });

@@ -5,8 +5,12 @@ import { SendWindow } from '../http/SendWindow.ts';
 import type { LogTiming } from './timing.ts';
 import { UnsentLines } from './UnsentLines.ts';
 
+/** The outboxes in this process share this much, so that memory stays bounded if all of them fall behind. */
+const UNSENT_BYTES_IN_ALL = 64 * 1024 * 1024;
+let openOutboxes = 0;
+
 /** With this much unsent, Heroku's stream is made to wait, unless the link is full and lines are skipped instead. */
-const MOST_UNSENT_BYTES = 4 * 1024 * 1024;
+const mostUnsentBytes = (): number => Math.min(4 * 1024 * 1024, UNSENT_BYTES_IN_ALL / openOutboxes);
 
 /** This much is sent without waiting for the rest of its batch. */
 const BATCH_BYTES = 512 * 1024;
@@ -47,7 +51,9 @@ export class Outbox {
       onRoom: () => this.#sendWhatFits(),
     });
     this.#idle = setTimeout(() => this.#send({ type: 'ping' }), timing.idleMs);
+    openOutboxes++;
     socket.onClose(() => {
+      openOutboxes--;
       [this.#idle, this.#batchTimer].forEach(clearTimeout);
       batching.delete(this);
       this.#room?.resolve();
@@ -58,7 +64,7 @@ export class Outbox {
   addLines(lines: readonly string[], hashes: Uint32Array): Promise<void> | undefined {
     this.#unsent.addLines(lines, hashes);
     this.#sendWhatFits();
-    if (this.#unsent.bytes <= MOST_UNSENT_BYTES || this.#socket.signal.aborted) return undefined;
+    if (this.#unsent.bytes <= mostUnsentBytes() || this.#socket.signal.aborted) return undefined;
     return (this.#room ??= Promise.withResolvers()).promise;
   }
 
@@ -88,10 +94,10 @@ export class Outbox {
     if (this.#socket.signal.aborted) return;
     const [window, unsent] = [this.#window, this.#unsent];
     // Lines are skipped as late as possible, since the link may recover first.
-    if (window.isLinkFull && (window.hasRoom || unsent.bytes > MOST_UNSENT_BYTES)) {
+    if (window.isLinkFull && (window.hasRoom || unsent.bytes > mostUnsentBytes())) {
       const deadline = performance.now() - this.#timing.patienceMs - window.roundTripMs;
-      const clearableBytes = Math.max(MOST_UNSENT_BYTES / 2, 2 * window.size);
-      unsent.skipOverdue(deadline, clearableBytes, Math.min(window.size, MOST_UNSENT_BYTES / 8));
+      const clearableBytes = Math.max(mostUnsentBytes() / 2, 2 * window.size);
+      unsent.skipOverdue(deadline, clearableBytes, Math.min(window.size, mostUnsentBytes() / 8));
     }
 
     // The first line after a quiet spell goes at once, and so does a backlog.
@@ -103,7 +109,7 @@ export class Outbox {
     while (this.#earlier && window.hasRoom && unsent.bytes < window.frameBytes)
       this.#sendEarlier(this.#earlier);
 
-    if (unsent.bytes > MOST_UNSENT_BYTES) return;
+    if (unsent.bytes > mostUnsentBytes()) return;
     this.#room?.resolve();
     this.#room = undefined;
   }
