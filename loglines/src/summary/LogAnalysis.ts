@@ -56,6 +56,8 @@ export class LogAnalysis {
   private grouper = this.createGrouper();
   private unsettled: LogEvent[] = [];
   private gaps: Period[] = [];
+  /** A break ends at the next line, which is long before the reconnection if Heroku replays its history. */
+  private unendedBreak: Period | undefined;
   private newestAt = 0;
   private expiredAt = 0;
   /** The first entries are kept to be read again after the history, since they may begin inside an event. */
@@ -122,7 +124,7 @@ export class LogAnalysis {
       now,
     );
 
-    const allClear = live ? allClearOf(findings, { ...context, minutes, lastOutput }) : undefined;
+    const allClear = live ? allClearOf(findings, { ...context, minutes, states, lastOutput }) : undefined;
     const recent = findings.filter(({ isRecent, severity }) => isRecent && severity === 'error');
     const fullness = ({ usedMb, quotaMb }: Memory): number => usedMb / (quotaMb ?? Infinity);
     return {
@@ -146,7 +148,12 @@ export class LogAnalysis {
         if (entry.requests)
           this.tallies.addSkippedRequests(this.newestAt || entry.receivedAt, entry.requests);
         this.addGap(entry.receivedAt);
+        this.unendedBreak = entry.dropped === undefined ? this.gaps.at(-1) : undefined;
         continue;
+      }
+      if (this.unendedBreak && timeOf(entry) > this.unendedBreak.from) {
+        this.unendedBreak.to = Math.min(this.unendedBreak.to, timeOf(entry));
+        this.unendedBreak = undefined;
       }
       // L10 is about a drain, and this stream lost nothing.
       if (marksGap(entry) && entry.code !== 'L10') this.addGap(timeOf(entry));

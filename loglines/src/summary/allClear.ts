@@ -1,7 +1,7 @@
 import { isOneOff, processType } from '../entries.ts';
 import { countOf, meanPause, rankFindings, type Finding, type FindingContext } from './findings.ts';
 import { MINUTE, SECOND } from '../numbers.ts';
-import { TALLY_MS, type Mark, type Minute } from './Tallies.ts';
+import { stateKey, TALLY_MS, type Mark, type Minute } from './Tallies.ts';
 import { countRequests } from './traffic.ts';
 
 /** The main failure has stopped, or if there is no `finding`, nothing has failed since the user's action. */
@@ -14,6 +14,7 @@ export interface AllClear {
 
 interface AllClearContext extends FindingContext {
   minutes: readonly Minute[];
+  states: ReadonlyMap<string, { at: number; state: string }>;
   /** When each dyno last wrote a line of its own. */
   lastOutput: ReadonlyMap<string, number>;
 }
@@ -23,6 +24,8 @@ const SHORTEST_QUIET_MS = 30 * SECOND;
 /** The calm must be this many times as long as the failure's usual pause, in time and in requests. */
 const USUAL_PAUSES = 3;
 const STOPPED_SOON_MS = 2 * MINUTE;
+/** Many apps always fail a few requests. More than this share is still an incident, whatever its cause. */
+const MOST_FAILING_SHARE = 0.02;
 
 export function allClearOf(findings: readonly Finding[], context: AllClearContext): AllClear | undefined {
   const { now, marks, gaps, minutes } = context;
@@ -50,13 +53,18 @@ export function allClearOf(findings: readonly Finding[], context: AllClearContex
   const quietMs = now - quietFrom;
   if (isReplaced || quietMs < Math.max(SHORTEST_QUIET_MS, USUAL_PAUSES * usualPauseMs)) return undefined;
 
+  const calm = { from: quietFrom + 1, to: Infinity };
+  const isFailing =
+    countRequests(minutes, 'failed', calm) > MOST_FAILING_SHARE * countRequests(minutes, 'requests', calm);
+  if (isFailing || mayHaveCrashedDyno(context, quietFrom)) return undefined;
+
   // Silence is no proof: the process that failed must have done work since.
   const types = finding?.dynos.map(processType) ?? [];
   if (types.length === 0 || types.includes('web')) {
     const during =
       finding && countRequests(minutes, 'requests', { from: finding.firstAt, to: finding.lastAt });
     const needed = run && during && !finding.crashed ? (USUAL_PAUSES * during) / countOf(run) : 1;
-    if (countRequests(minutes, 'served', { from: quietFrom + 1, to: Infinity }) < needed) return undefined;
+    if (countRequests(minutes, 'served', calm) < needed) return undefined;
   } else {
     const hasWorked = [...context.lastOutput].some(
       ([dyno, at]) => at > quietFrom && !isOneOff(dyno) && types.includes(processType(dyno)),
@@ -66,4 +74,12 @@ export function allClearOf(findings: readonly Finding[], context: AllClearContex
 
   const isCredited = action && unbrokenFrom <= action.at && quietFrom - action.at <= STOPPED_SOON_MS;
   return { finding, quietMs, since: isCredited ? action : undefined };
+}
+
+/** A gap can hide a crashed dyno coming up, so only a newer line of its own shows that it did. */
+function mayHaveCrashedDyno({ states, lastOutput }: AllClearContext, quietFrom: number): boolean {
+  const working = [...lastOutput].flatMap(([dyno, at]) => (at > quietFrom ? stateKey(dyno) : []));
+  return [...states].some(
+    ([dyno, { state }]) => state === 'crashed' && !isOneOff(dyno) && !working.includes(dyno),
+  );
 }

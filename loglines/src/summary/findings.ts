@@ -11,6 +11,7 @@ export interface Finding {
   code: string | undefined;
   /** A warning is a code that is no failure of the app, such as H27 or H80. */
   severity: 'error' | 'warning';
+  /** How many times it happened in its latest run. */
   count: number;
   /** The start of its latest run. A calm of 30 minutes ends a run, unless the finding is a crash. */
   firstAt: number;
@@ -81,7 +82,7 @@ export function findingOf(samples: LogEvent[], tallies: EventTally[], context: F
   return {
     ...{ key, kind, title, code: cause.code, severity },
     ...{
-      count: countOf(tallies),
+      count: countOf(run),
       firstAt,
       lastAt,
       wasSeenToBegin,

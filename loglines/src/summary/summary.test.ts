@@ -56,6 +56,20 @@ describe('findings', () => {
     expect([leading, errors]).toEqual([undefined, 0]);
   });
 
+  test('failures of days ago are not counted with the same failure now', () => {
+    const days = 5 * 86_400;
+    expect(summaryAt(days, [...each(0, 50, timeout), timeout(days)])).toMatchObject({
+      errors: 1,
+      leading: { count: 1 },
+    });
+  });
+
+  test('the history that follows a long break shows a failure begin', () => {
+    const history = [...each(3000, 3100, request), ...each(3100, 3600, timeout)];
+    const { leading, now } = summaryAt(3600, [request(0), gap(3600), ...history]);
+    expect(describeOnset(leading, now)).toMatch(/^began at \d\d:\d\d:40$/);
+  });
+
   test('a crash keeps its name after hundreds of failures that never repeat', () => {
     const unique = each(0, 300, (second) => request(second, { path: `/post-${second}`, status: 500 }));
     const { findings, errors } = summaryAt(600, [...unique, ...crash(310), request(600)]);
@@ -110,9 +124,29 @@ describe('the all-clear', () => {
     ['while the stream is not live', 180, calm(60, 180), { live: false }],
     ['while no request is served', 180, []],
     ['while another failure has taken its place', 180, [...calm(60, 180), request(179, { status: 500 })]],
+    [
+      'after a gap that may or may not hide a dyno coming up',
+      180,
+      [...crash(60, 'worker.1'), gap(100), ...calm(100, 180)],
+    ],
     ['while a dyno is down', 180, [...crash(60, 'worker.1'), ...calm(61, 180)]],
   ])('is not given %s', (_, seconds, after, options) => {
     expect(allClearAt(seconds, [...incident, ...after], options)).toBeUndefined();
+  });
+
+  test('is given once a dyno that crashed before a gap is seen at work', () => {
+    const after = [
+      ...crash(60, 'worker.1'),
+      gap(100),
+      ...calm(100, 180),
+      lineAt(179, 'worker.1', 'Sent 3 receipts'),
+    ];
+    expect(allClearAt(180, [...incident, ...after])).toBe('No H12 for 80 s');
+  });
+
+  test('is not given while an older failure goes on failing many requests', () => {
+    const failing = each(59, 180, (second) => [request(second), request(second, { status: 500 })]);
+    expect(allClearAt(180, [...incident, ...failing])).toBeUndefined();
   });
 
   test('is not given in a usual pause of a rare failure', () => {
