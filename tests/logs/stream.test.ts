@@ -141,6 +141,13 @@ describe('going on from a cursor', () => {
 });
 
 describe('a log that was empty before a break', () => {
+  test('is current again if it is still empty', async () => {
+    const { open } = await start({ settleMs: 20 });
+    const socket = await open(CEDAR, { after: START_CURSOR });
+    await socket.frame('ping', ({ asOf }) => asOf > 0);
+    expect(shown(socket.frames)).toEqual([]);
+  });
+
   test.each([
     [150, numbered(1, 150)],
     [1600, [GAP, ...numbered(101, 1500)]],
@@ -194,6 +201,19 @@ describe('earlier history', () => {
 });
 
 describe('Heroku’s stream', () => {
+  test('leaves the client behind for as long as it is broken', async () => {
+    const { logs, faults, open } = await start({ idleMs: 10, settleMs: 20 });
+    const socket = await open();
+    faults.add({ ...NEW_SESSION, kind: 'hold' });
+    logs.cut(CEDAR);
+    await expect.poll(() => faults.held()).toBeTruthy();
+    const seen = socket.ofType('ping').length;
+    const { asOf } = await socket.until(() => socket.ofType('ping')[seen + 5]);
+    expect(socket.ofType('ping')[seen + 4].asOf).toBe(asOf);
+    faults.release();
+    await socket.frame('ping', (ping) => ping.asOf > asOf);
+  });
+
   test.each([
     ['a busy Cedar app', 'main', 20],
     ['a busy Fir app', 'fir', 20],

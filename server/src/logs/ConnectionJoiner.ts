@@ -86,6 +86,12 @@ export class ConnectionJoiner {
     this.#search = this.#pause = this.#limit = undefined;
   }
 
+  /** The connection has broken, so the client falls behind until another has been joined. */
+  interrupt(): void {
+    this.suspend();
+    this.#outbox.interrupt();
+  }
+
   /** Reads the whole history, and sends its newest lines ahead of the rest. */
   #openOnWholeHistory(): void {
     const search = new CursorSearch(START, HISTORY_LINES);
@@ -109,6 +115,8 @@ export class ConnectionJoiner {
       return wait;
     };
     this.#search = { search, finish, pauseMs: this.#timing.settleMs };
+    // A log that is still empty sends no line to end the search, and the client is current all the same.
+    if (place === START) this.#pause = setTimeout(() => this.#outbox.endHistory(), this.#timing.settleMs);
   }
 
   #join(lines: string[], seen: number, isExact: boolean): Promise<void> | undefined {

@@ -36,6 +36,8 @@ export class Outbox {
   readonly #idle: NodeJS.Timeout;
   /** Lines read by this time are Heroku's history. The client is current only once it has all of them. */
   #historyReadAt = -Infinity;
+  /** When the backend lost Heroku's stream, if it has not found its place in a new one. */
+  #lostAt?: number;
   #earlier?: string[];
   #batchTimer?: NodeJS.Timeout;
   #room?: PromiseWithResolvers<void>;
@@ -62,6 +64,7 @@ export class Outbox {
 
   /** `hashes` ends with the hashes of these lines. If a promise comes back, read no more until it resolves. */
   addLines(lines: readonly string[], hashes: Uint32Array): Promise<void> | undefined {
+    this.#lostAt = undefined;
     this.#unsent.addLines(lines, hashes);
     this.#sendWhatFits();
     if (this.#unsent.bytes <= mostUnsentBytes() || this.#socket.signal.aborted) return undefined;
@@ -73,7 +76,13 @@ export class Outbox {
     this.#historyReadAt = Infinity;
   }
 
+  /** Stops `asOf` until `addLines` or `endHistory` is called, since the log may be growing unseen. */
+  interrupt(): void {
+    this.#lostAt ??= performance.now();
+  }
+
   endHistory(): void {
+    this.#lostAt = undefined;
     if (this.#historyReadAt !== Infinity) return;
     this.#historyReadAt = performance.now();
     if (this.#unsent.oldestReadAt === undefined) this.#send({ type: 'ping' });
@@ -134,7 +143,7 @@ export class Outbox {
   #send(frame: LogFrame): void {
     if (frame.type === 'lines' || frame.type === 'ping') {
       const { oldestReadAt = Infinity } = this.#unsent;
-      const sinceReadyMs = Math.min(oldestReadAt, performance.now()) - this.#readyAt;
+      const sinceReadyMs = Math.min(oldestReadAt, this.#lostAt ?? performance.now()) - this.#readyAt;
       frame.asOf = oldestReadAt > this.#historyReadAt ? Math.ceil(sinceReadyMs) : 0;
       this.#idle.refresh();
     }

@@ -69,7 +69,7 @@ class LogFollower {
     const held = renewing || (!connection.refusal && performance.now() - startedAt >= this.#timing.steadyMs);
     if (held) this.#tries = 0;
     if (held || this.#joiner.delivered > deliveredBefore) this.#fruitlessTries = 0;
-    if (!renewing) this.#joiner.suspend();
+    if (!renewing) this.#joiner.interrupt();
 
     return this.#replace(connection, ended);
   }
