@@ -9,7 +9,7 @@ import { continueInBrowser } from '../session/browserThunks';
 import { AddressForm } from '../session/forms/AddressForm';
 import { CredentialForms } from '../session/forms/CredentialForms';
 import { SignInCard } from '../session/forms/SignInCard';
-import { retryLockedStore } from '../session/restoreSession';
+import { rereadSavedSession } from '../session/restoreSession';
 import { noticeChanged, type SignInMethod } from '../session/sessionSlice';
 import { useDeviceDispatch, useDeviceSelector, useStepState, type DeviceState } from '../session/store';
 import { makeStyles, space, TOUCH_TARGET, useLayout, usePalette } from '../theme';
@@ -94,7 +94,7 @@ function ButtonsAboveForms({
         <ActivityIndicator aria-label="Reaching the backend" color={palette.muted} style={styles.waiting} />
       )}
       {notice?.cause === 'store_locked' && (
-        <Button label="Try again" look="plain" onPress={() => dispatch(retryLockedStore())} />
+        <Button label="Try again" look="plain" onPress={() => dispatch(rereadSavedSession())} />
       )}
       {resetUrl !== undefined && (
         <Button

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { failureOf } from '../services/api/failure';
-import { ownerOf, type SavedSession } from '../services/savedSession';
+import { ownerOf, readSavedSession, type SavedSession } from '../services/savedSession';
 import { sha256 } from '../services/sha256';
 import { storedSecret, succeeds } from '../services/storedSecret';
 import { noticeChanged } from './sessionSlice';
@@ -34,7 +34,7 @@ function owedCalls<Entry>(
 /** Sign-outs that their backends have not confirmed. A token's hash can end its session, and cannot use it. */
 const lateSignOuts = owedCalls('lateSignOuts', z.object({ backendUrl: z.string(), tokenHash: z.string() }));
 
-/** Challenges that were cancelled while the backend was out of reach. A code may have made a session from one. */
+/** Cancels that their backends have not confirmed. A code may have made a session from the challenge. */
 const lateCancels = owedCalls('lateCancels', z.object({ backendUrl: z.string(), challenge: z.string() }));
 
 /**
@@ -89,8 +89,12 @@ const sendCancel =
 export const cancelOnBackend =
   (backendUrl: string, challenge: string): DeviceThunk =>
   async (dispatch) => {
-    if (!(await dispatch(sendCancel(backendUrl, challenge))))
-      await lateCancels.add({ backendUrl, challenge });
+    // Tabs share a challenge, so a saved session may be the one that another tab made from it.
+    if ((await readSavedSession()).value) return;
+    // The entry is stored before the answer comes, since the app may be closed first.
+    const late = { backendUrl, challenge };
+    const [isSent] = await Promise.all([dispatch(sendCancel(backendUrl, challenge)), lateCancels.add(late)]);
+    if (isSent) await lateCancels.remove(late);
   };
 
 export const sendLateSignOuts = (): DeviceThunk => async (dispatch, getState, backends) => {

@@ -12,7 +12,7 @@ import { storedValue } from '../services/storedValue';
 import { finishInBrowser, isBrowserReturn } from './browserThunks';
 import { endOnBackend } from './endedSessions';
 import { notices, type Notice } from './notices';
-import { noticeChanged, signedOut, type SignedOutState } from './sessionSlice';
+import { signedOut, type SignedOutState } from './sessionSlice';
 import { enterSession } from './sessionThunks';
 import type { DeviceThunk } from './store';
 import { forgetPendingStep, interruptedSession, pendingSignIn } from './unfinishedSignIn';
@@ -110,12 +110,16 @@ export const restoreSession =
     await dispatch(finishInBrowser(launchPath));
   };
 
-/** Does nothing once the user has begun to sign in anew. */
-export const retryLockedStore = (): DeviceThunk => async (dispatch, getState) => {
-  const isWaiting = (): boolean => getState().session.notice?.cause === 'store_locked';
+/** Enters a session that another tab has saved, or that a locked store withheld, as a restart of the app would. */
+export const rereadSavedSession = (): DeviceThunk => async (dispatch, getState) => {
+  const isWaiting = (): boolean => {
+    const { status, steps = {} } = getState().session;
+    return status === 'signedOut' && !Object.values(steps).includes('running');
+  };
   if (!isWaiting()) return;
   const { value: saved, fault } = await readSessionWithRetries();
   if (fault === 'locked' || !isWaiting()) return;
-  dispatch(noticeChanged(undefined));
-  await dispatch(saved ? enterSession(saved) : resumeSignIn(false, fault && notices.storeDamaged));
+  if (saved) return dispatch(enterSession(saved));
+  if (getState().session.notice?.cause === 'store_locked')
+    await dispatch(resumeSignIn(false, fault && notices.storeDamaged));
 };

@@ -16,6 +16,7 @@ import {
   type,
 } from '../../testing/signInHelpers';
 import { shareText } from '../services/share';
+import { currentSession } from './sessionThunks';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -179,13 +180,15 @@ describe('signing out', () => {
   });
 });
 
-test('an expired session leaves a newer saved one alone', async () => {
+test('an expired session gives way to a newer one that another tab saved', async () => {
   const { api } = await renderApp();
   await seeApps();
   const newer = JSON.stringify({ ...JSON.parse(keychain.get('session')), token: 'newer' });
   keychain.set('session', newer);
   api.signIns.tokens.clear();
+  api.signIns.tokens.add('newer');
   await act(() => api.client.listApps().catch(() => {}));
-  await screen.findByText('Session expired');
+  await waitFor(() => expect(currentSession()?.token).toBe('newer'));
+  await seeApps();
   expect(keychain.get('session')).toBe(newer);
 });

@@ -33,6 +33,8 @@ export const enterSession =
   (session: SavedSession, { isNew = false } = {}): DeviceThunk =>
   async (dispatch, getState) => {
     await dispatch(loadLock(isNew ? 'open' : 'locked'));
+    // Two readings of the saved session can overlap, and the screens keep the one that came first.
+    if (!isNew && getState().session.status === 'signedIn') return;
     const { backendUrl, accountEmail } = session;
     const owner = ownerOf(session);
     const previousOwner = getState().session.owner;
@@ -86,7 +88,7 @@ export const interruptSession =
 
     // Another tab of the browser may have saved a newer session, and this tab or another may have signed out.
     const { value: saved } = await readSavedSession();
-    if (saved && saved.token !== session.token) return;
+    if (saved && saved.token !== session.token) return dispatch(enterSession(saved));
     const hasSignedOut = !saved || !getState().session.owner;
     // The way back is stored before the session is deleted, so that a restart finds at least one of them.
     if (!hasSignedOut) await succeeds(interruptedSession.write({ version: 1, reason, ...wayBack }));

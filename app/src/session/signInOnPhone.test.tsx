@@ -16,6 +16,7 @@ import {
   seeApps,
   type,
 } from '../../testing/signInHelpers';
+import { issuedBy, saveSession } from '../services/savedSession';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ getLinkingURL: jest.fn(() => null), clearInitialURL: jest.fn() }));
@@ -171,6 +172,24 @@ describe('the code screen', () => {
     await waitFor(() => expect([...keychain.keys()]).toEqual(['lateCancels']));
     await leaveAndComeBack();
     await waitFor(() => expect([count(api, 'cancelChallenge'), keychain.size]).toEqual([2, 0]));
+  });
+
+  test('sends a Cancel again when the app was closed before its answer', async () => {
+    const app = await challenged();
+    app.api.holdNext('cancelChallenge');
+    await press('Cancel');
+    await waitFor(() => expect([...keychain.keys()]).toEqual(['lateCancels']));
+    await restart(app);
+    await waitFor(() => expect([count(app.api, 'cancelChallenge'), keychain.size]).toEqual([2, 0]));
+  });
+
+  test('does not cancel a sign-in that another tab finished, and enters it when next shown', async () => {
+    const { api, store } = await challenged();
+    await saveSession(issuedBy(store.getState().session.backendUrl, api.signIns.submitCode(account.code)));
+    await press('Cancel');
+    await leaveAndComeBack();
+    await seeApps();
+    expect(count(api, 'cancelChallenge')).toBe(0);
   });
 
   test('stops saying that the backend is out of reach once it is back', async () => {

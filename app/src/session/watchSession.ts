@@ -4,7 +4,7 @@ import { onLinkOpened } from '../services/links';
 import type { DeviceStore } from './store';
 import { finishInBrowser } from './browserThunks';
 import { sendLateSignOuts } from './endedSessions';
-import { retryLockedStore } from './restoreSession';
+import { rereadSavedSession } from './restoreSession';
 import { currentSession, interruptSession } from './sessionThunks';
 
 const LATE_SIGN_OUT_RETRY_MS = 15_000;
@@ -37,7 +37,7 @@ export function watchSession({ dispatch, getState, subscribe }: DeviceStore, bac
     }),
     onForegroundChange((inForeground) => {
       if (!inForeground) return;
-      void dispatch(retryLockedStore());
+      void dispatch(rereadSavedSession());
       void dispatch(sendLateSignOuts());
     }),
     backends.onOutcome(({ connection, failure }) => {
