@@ -8,17 +8,13 @@ import {
   test,
 } from './support/fixtures.ts';
 import { ConsolePage } from './console/consolePage.ts';
-import { readSecrets } from './support/signInSteps.ts';
+import { addAuthenticator, readSecrets } from './support/signInSteps.ts';
 
 const lockScreen = (page) => page.getByRole('dialog', { name: 'App lock' });
 
 /** Signs in by a host name, which WebAuthn needs, and takes the offer with Chromium's virtual authenticator. */
 async function turnOnLock({ page, link, sandbox }, path) {
-  const cdp = await page.context().newCDPSession(page);
-  await cdp.send('WebAuthn.enable');
-  const { authenticatorId } = await cdp.send('WebAuthn.addVirtualAuthenticator', {
-    options: { protocol: 'ctap2', transport: 'internal', hasUserVerification: true, isUserVerified: true },
-  });
+  const { cdp, authenticatorId } = await addAuthenticator(page);
   await page.goto(link.url.replace('127.0.0.1', 'localhost') + path);
   await enterApiKey(page, sandbox.accounts.twoFactor.apiKey);
   await button(page, 'Turn on').click();
@@ -31,9 +27,25 @@ test('the lock asks at launch, and signing in again is the way back when its pas
   link,
   sandbox,
 }) => {
+  await page.clock.install();
   const authenticator = await turnOnLock({ page, link, sandbox }, '/');
   await page.reload();
   await appCard(page, sandbox.apps.crashing).first().click();
+
+  await authenticator('setResponseOverrideBits', { isBadUV: true });
+  await page
+    .getByRole('button', { name: /^Restart/ })
+    .first()
+    .click();
+  await button(page, 'Confirm restart').waitFor();
+  await setInForeground(page, false);
+  await page.clock.setSystemTime(Date.now() + 6 * 60_000);
+  await setInForeground(page, true);
+  await button(page, 'Unlock').press('Escape');
+  await authenticator('setResponseOverrideBits');
+  await button(page, 'Unlock').click();
+  // Escape did not reach the question beneath the lock, so it is still there to cancel.
+  await button(page, 'Cancel').click();
 
   await authenticator('setResponseOverrideBits', { isBadUV: true });
   await page.reload();

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { CDPSession, Locator, Page } from '@playwright/test';
 import type { Account } from '../../sandbox/src/index.ts';
 import { button } from './actions.ts';
 
@@ -29,6 +29,16 @@ export async function signOut(page: Page): Promise<void> {
   await page.goto('/settings');
   await button(page, 'Sign out').click();
   await page.getByRole('tab', { name: 'API key' }).waitFor();
+}
+
+/** Gives the page Chromium's virtual authenticator, which passes every check until told otherwise. */
+export async function addAuthenticator(page: Page): Promise<{ cdp: CDPSession; authenticatorId: string }> {
+  const cdp = await page.context().newCDPSession(page);
+  await cdp.send('WebAuthn.enable');
+  const { authenticatorId } = await cdp.send('WebAuthn.addVirtualAuthenticator', {
+    options: { protocol: 'ctap2', transport: 'internal', hasUserVerification: true, isUserVerified: true },
+  });
+  return { cdp, authenticatorId };
 }
 
 /** What the secure store holds, decrypted as only the page's own scripts can, and as it lies on disk. */

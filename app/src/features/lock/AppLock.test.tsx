@@ -2,7 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import { disableAppSwitcherProtectionAsync, enableAppSwitcherProtectionAsync } from 'expo-screen-capture';
 import { press, renderApp } from '../../../testing/renderApp';
-import { keychain } from '../../../testing/secureStoreMock';
+import { getItemAsync, keychain } from '../../../testing/secureStoreMock';
 import { enterKey, forgetListeners, restart, seeApps, setAppState } from '../../../testing/signInHelpers';
 
 const LOCKED = 'Heroku Management is locked';
@@ -135,6 +135,36 @@ test('a lock whose record is damaged stays shut', async () => {
   keychain.set('appLock', '{"vers');
   await renderApp();
   await screen.findByText(LOCKED);
+});
+
+describe('a store that refuses reads, on a device with no lock,', () => {
+  const readItem = getItemAsync.getMockImplementation();
+  const mend = () => getItemAsync.mockImplementation(readItem);
+  beforeEach(() => {
+    deviceSays(false);
+    getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.NONE);
+    getItemAsync.mockImplementation((key) =>
+      key === 'appLock' ? Promise.reject(new Error('Connection lost')) : readItem(key),
+    );
+  });
+  afterEach(mend);
+
+  test('does not lock out someone who has signed in', async () => {
+    await renderApp({ signedIn: false });
+    await enterKey();
+    const row = await seeApps();
+    await beAway('background', 60, 60);
+    expect(row).toBeVisible();
+  });
+
+  test('locks a saved session only until it can be read', async () => {
+    await renderApp();
+    await screen.findByText(LOCKED);
+    await act(async () => {});
+    mend();
+    await press('Unlock');
+    expect(await seeApps()).toBeVisible();
+  });
 });
 
 test('signing in again ends the old session, leads back to the screen and offers the lock afresh', async () => {

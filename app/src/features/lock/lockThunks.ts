@@ -16,18 +16,24 @@ const storedLock = storedSecret(
   z.object({ version: z.literal(1), credentialId: z.string().optional() }),
 );
 
-/** A record that cannot be read counts as on, so that a storage fault opens nothing. */
+/**
+ * A record that cannot be read counts as on, so that a storage fault opens no saved session. For someone who has
+ * just signed in, a store that refuses all reads changes nothing, since it would make a lock that no one can pass.
+ */
 export const loadLock =
   (phase: LockPhase): DeviceThunk =>
   async (dispatch) => {
     const { value, fault } = await storedLock.read();
+    if (fault === 'locked' && phase === 'open') return void dispatch(unlocked());
     dispatch(value || fault ? lockTurnedOn({ credentialId: value?.credentialId, phase }) : lockTurnedOff());
   };
 
-/** Another tab of the browser may have turned the lock on or off while this one was hidden. */
+/** Another tab of the browser may have turned the lock on or off, or an earlier read may have failed. */
 const reloadChangedLock = (): DeviceThunk => async (dispatch, getState) => {
   const { value, fault } = await storedLock.read();
-  if (!fault && value?.credentialId !== getState().lock.credentialId) await dispatch(loadLock('locked'));
+  const { isOn, credentialId } = getState().lock;
+  const hasChanged = Boolean(value) !== isOn || value?.credentialId !== credentialId;
+  if (!fault && hasChanged) await dispatch(loadLock('locked'));
 };
 
 export const forgetLock = (): DeviceThunk => async (dispatch) => {
@@ -39,6 +45,7 @@ export const forgetLock = (): DeviceThunk => async (dispatch) => {
 export const unlock = (): DeviceThunk<Promise<boolean>> => async (dispatch, getState) => {
   const isPassed = await verifyUser(getState().lock.credentialId);
   if (isPassed) dispatch(unlocked());
+  else await dispatch(reloadChangedLock());
   return isPassed;
 };
 
