@@ -3,6 +3,7 @@ import path from 'node:path';
 import { turnOnOAuth } from '../tests/support/oauth.ts';
 import { appCard, button, enterApiKey, expect, shownText, test } from './support/fixtures.ts';
 import {
+  addAuthenticator,
   enterPassword,
   field,
   readSecrets,
@@ -164,8 +165,9 @@ test.describe('a planted password, key and token', () => {
     async function look(words) {
       await expect(page.getByText(words)).toBeVisible();
       for (const [name, { text, raw }] of Object.entries(await readSecrets(page))) {
-        // Only these two records may hold a secret, even once they are decrypted.
-        if (name !== 'session' && name !== 'pendingSignIn') seen.push(`${name} ${text}`);
+        // Even decrypted, only these two records may hold a secret, and a late Cancel only its challenge.
+        const rest = name === 'lateCancels' ? text.replace(/"challenge":"[^"]*"/, '') : text;
+        if (name !== 'session' && name !== 'pendingSignIn') seen.push(`${name} ${rest}`);
         const { token, step } = JSON.parse(text);
         for (const secret of [token, step?.challenge, step?.verifier]) if (secret) secrets.add(secret);
         expect(text).not.toMatch(/planted-(password|key)/);
@@ -189,6 +191,12 @@ test.describe('a planted password, key and token', () => {
     await enterPassword(page, account);
     await field(page, 'Code').fill(account.wrongCode());
     await look('4 tries left');
+    await page.route('**/session/2fa/cancel', (route) => route.abort(), { times: 1 });
+    await button(page, 'Cancel').click();
+    await expect.poll(() => readSecrets(page)).toHaveProperty('lateCancels');
+    await look('Sign in with your Heroku account');
+    await enterPassword(page, account);
+    await look('Two-factor check');
     await field(page, 'Code').fill(account.currentCode());
     await look(SIGNED_IN);
     await signOut(page);
@@ -210,9 +218,17 @@ test.describe('a planted password, key and token', () => {
     await expect.poll(() => readSecrets(page)).not.toHaveProperty('session');
     await look('Session expired');
 
+    // WebAuthn needs a host name.
+    await addAuthenticator(page);
+    await page.goto(page.url().replace('127.0.0.1', 'localhost'));
+    await enterApiKey(page, account.apiKey);
+    await button(page, 'Turn on').click();
+    await expect.poll(() => readSecrets(page)).toHaveProperty('appLock');
+    await look(SIGNED_IN);
+
     const everything = [...(await Promise.all(seen)), stack.backend.output()].join('\n');
-    // Four planted, a challenge, three session tokens, and four of Heroku's.
-    expect(secrets.size).toBe(12);
+    // Four planted, two challenges, four session tokens, and four of Heroku's.
+    expect(secrets.size).toBe(14);
     for (const proof of [
       'session:',
       'wrong_credentials',
@@ -221,6 +237,8 @@ test.describe('a planted password, key and token', () => {
       'devices:',
       'interruptedSession {',
       'orphans {',
+      'lateCancels {',
+      'appLock {',
     ])
       expect(everything).toContain(proof);
     for (const secret of secrets) expect(everything.includes(secret), secret).toBe(false);
