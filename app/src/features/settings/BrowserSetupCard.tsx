@@ -47,7 +47,7 @@ export function BrowserSetupCard(): ReactNode {
           <Text selectable>
             3. Give the backend the client’s ID as HEROKU_OAUTH_ID, and its secret as HEROKU_OAUTH_SECRET. On
             Heroku these are config vars, under the app’s Settings. The backend must restart, which ends open
-            consoles.
+            consoles. On Heroku it also signs everyone out, unless REDIS_URL is set.
           </Text>
           <Button
             label="Open Heroku’s Dashboard"
