@@ -202,12 +202,15 @@ export class Sessions {
     await this.#endings.announce(record.id, 'signed_out');
 
     let grant = marked;
+    let isStillUsed = false;
     try {
       // Stopping a console may have refreshed the tokens.
       grant = (await record.take()) ?? marked;
-      await this.#devicesOf(grant.account).remove([record.id]);
+      const { devices } = await this.#devicesOf(grant.account).remove([record.id]);
+      // Heroku may give two browser sign-ins one authorization, which then goes with the last of them.
+      isStillUsed = devices.some(({ authorizationId }) => authorizationId === grant.authorizationId);
     } finally {
-      await this.revoker.revokeOwn(grant.account.id, grant);
+      if (!isStillUsed) await this.revoker.revokeOwn(grant.account.id, grant);
     }
   }
 
