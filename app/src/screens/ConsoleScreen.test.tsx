@@ -267,6 +267,19 @@ describe('a start whose answer is lost', () => {
     expect(await api.client.listConsoles()).toEqual([]);
   });
 
+  test('is shown and not stopped, if it is found long after the user cancelled it', async () => {
+    const { promise: held, resolve: release } = Promise.withResolvers();
+    const { api } = await startWith('rake backfill', 'Start console', (backend) =>
+      backend.scriptNext('startConsole', (work) => held.then(() => loseAnswer(work))),
+    );
+    await press('Cancel');
+    const { now } = Date;
+    jest.spyOn(Date, 'now').mockImplementation(() => now() + 3_600_000);
+    await act(async () => release());
+    await screen.findByText('Connected');
+    expect(api.calls).not.toContain('stopConsole');
+  });
+
   test('is still looked for after the app was closed, and a detached run then opens its log', async () => {
     const { api, view } = await startWith('rake backfill', 'Run detached', (backend) => {
       backend.scriptNext('runDetached', loseAnswer);

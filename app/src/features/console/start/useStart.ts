@@ -7,7 +7,7 @@ import { useIsActive } from '../../../account/useRead';
 import { useConfirm } from '../../../components/Confirm';
 import { describeFailure, RATE_LIMIT_REST_MS } from '../../../services/api/failure';
 import { useObserved } from '../../../services/Observable';
-import { useIsWithin } from '../../../services/time';
+import { isWithin, useIsWithin } from '../../../services/time';
 import { toastFailure, toastSuccess } from '../../../services/toast';
 import { useOfflineLabel } from '../../../session/store';
 import { useOpenApp } from '../../apps/OpenApp';
@@ -16,6 +16,9 @@ import { checkStart, finishStart, sendStart, type StartResult } from './api';
 import { costAccepted, sshKeyAllowed } from './slices';
 
 const RECHECK_MS = 2000;
+
+/** A cancelled start that is found later than this may be in the middle of its job, so the user decides again. */
+const CANCEL_HOLDS_MS = 30_000;
 
 export interface Starter {
   startConsole(request: DetachedRunRequest): Promise<void>;
@@ -61,7 +64,7 @@ export function useStart(controller: ConsoleController): Starter {
   const settled = useEffectEvent((result: StartResult) => {
     if (result.outcome === 'attached') controller.open(result.session);
     else controller.close();
-    if (pending?.isCancelled) void controller.end();
+    if (pending?.isCancelled && isWithin(CANCEL_HOLDS_MS, pending.sentAt)) void controller.end();
     show(result);
     dispatch(finishStart(app.id));
   });
