@@ -124,3 +124,11 @@ test('a key that a killed backend left is removed, with older leftovers and noth
   await ended(client, VAULT);
   expect([oneOffs.running(), oneOffs.keys.of(EMAIL)]).toEqual([[], kept]);
 });
+
+test('a key whose first removal fails is removed while the console stays open', async () => {
+  const { sandbox, oneOffs, client } = await setUp();
+  sandbox.faults.add({ method: 'DELETE', path: '/account/keys/*', kind: 'reset', times: 2 });
+  await openAtPrompt(client, 'irb', VAULT);
+  await expect.poll(() => oneOffs.keys.of(sandbox.accounts.twoFactor.email)).toEqual([]);
+  expect(oneOffs.running()).toHaveLength(1);
+});

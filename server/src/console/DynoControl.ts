@@ -81,7 +81,7 @@ export class DynoControl {
     this.#attaching = opening
       .then(() => {
         this.#learn({ wasAttached: true });
-        return this.#removeKey();
+        void this.ensureKeyRemoved();
       })
       .catch(() => {});
     return opening;
