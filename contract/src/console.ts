@@ -80,11 +80,14 @@ export const CURSOR_QUERY = '\x1b[6n';
 /** Only Return and Ctrl-C are sure to leave the program's line empty. */
 export const leavesLineInUse = (keys: string): boolean => !['\r', '\n', '\x03'].includes(keys.slice(-1));
 
+const LAUNCH_WORDS = /^((\w+=\S*|env|exec|launcher|bundle)\s+)*(\S*\/)?/;
+const INTERACTIVE_PROGRAM =
+  /^((irb|pry)(\s+-\S+)*|psql(\s.*)?|rails\s+(c|console|db|dbconsole)(\s+-.*)?|console|bash|sh|node|python3?)$/;
+const RUNS_A_JOB = /[<|;&`\n]|\$\(|\b(pry|psql)\s(.*\s)?(-[a-zA-Z]*[cefl]|--(command|exec|file|list))/;
+
 /** Whether a command is known to show a prompt before it does anything else. */
 export const isInteractiveCommand = (command: string): boolean =>
-  /(^|[\s/])((irb|pry|psql)(\s(?!.*(-[cef]\b|[<|;&])).*)?|rails (c|console|db|dbconsole)(\s+-[^<|;&]*)?|console|bash|sh|node|python3?)$/.test(
-    command,
-  );
+  INTERACTIVE_PROGRAM.test(command.replace(LAUNCH_WORDS, '')) && !RUNS_A_JOB.test(command);
 
 export const ConsoleQuery = z.object({ from: z.coerce.number().int().min(0).default(0) });
 

@@ -1,6 +1,15 @@
 import { test } from 'vitest';
 import { startStack } from '../support/stack.ts';
-import { answerCursorQueries, consolesOn, openConsole, outputOf, PATH, seen, type } from './support.ts';
+import {
+  answerCursorQueries,
+  consolesOn,
+  openConsole,
+  outputOf,
+  PATH,
+  seen,
+  setUp,
+  type,
+} from './support.ts';
 import type { Client } from '../support/client.ts';
 
 const jobs = {
@@ -59,3 +68,18 @@ test.concurrent.for(irbs)(
     expect(outputOf(late)).toContain('FINISHED');
   },
 );
+
+test('irb 1.4 runs the rest of a paste with no terminal attached, and is idle only after it', async ({
+  skip,
+  expect,
+}) => {
+  skip(!process.env.OLD_IRB, 'OLD_IRB does not name an irb 1.4');
+  const { client } = await setUp({ program: 'pty', env: { CONSOLE_GRACE_SECONDS: '1' } });
+  const { session, socket } = await openConsole(client, process.env.OLD_IRB);
+  answerCursorQueries(socket);
+  await seen(socket, 'irb(main):001');
+  type(socket, 'sleep 0.5\rsleep 1.5\rputs 6 * 7000\r');
+  await socket.close();
+  await expect.poll(async () => (await client.get(PATH)).status, { timeout: 20_000 }).toBe(404);
+  await seen(await client.socket(session.attachUrl), '42000');
+});

@@ -98,6 +98,19 @@ const programs = [
   ],
   ['node', process.execPath, nodeSteps],
   ['psql', psql && `${psql} '${database}'`, psqlSteps],
+  [
+    'a task before a console',
+    `ruby -e 'print "Backfilling => "; sleep' && rails console`,
+    [['', /=> $/, RUNS]],
+  ],
+  [
+    'a paste into sh',
+    'sh',
+    [
+      ['', /[$#] $/, WAITS],
+      ['cd /tmp\rsleep 600\r', /600[^]*[$#] $/, RUNS],
+    ],
+  ],
   ['a task with a progress bar', `rails runner 'print "Migrating [=====> "; sleep'`, [['', /> $/, RUNS]]],
   [
     'a task that asks through a line editor',

@@ -75,6 +75,7 @@ export class PromptWatcher {
   #awaitsCursor = false;
   #atPrompt = false;
   #lineInUse = false;
+  #typedAhead = false;
   /** Set once the prompt is certain, so that typing and redrawing do not hide it. */
   #staysAtPrompt = false;
 
@@ -84,7 +85,14 @@ export class PromptWatcher {
 
   /** No command is running. A half-typed line or an unfinished statement counts as a prompt. */
   get atPrompt(): boolean {
-    return this.#atPrompt;
+    // With no line editor, lines are echoed as they arrive, so the prompt before a silent one looks like the last.
+    const hasEditor = this.#pasteMode || this.#usesReline || this.#bannerPrompt !== undefined;
+    return this.#atPrompt && (hasEditor || !this.#typedAhead);
+  }
+
+  /** Lines were sent that the program may not have read yet, as in a paste. */
+  get typedAhead(): boolean {
+    return this.#typedAhead;
   }
 
   get lineInUse(): boolean {
@@ -123,6 +131,8 @@ export class PromptWatcher {
     const keys = input.replace(TERMINAL_REPLY, '');
     if (keys !== '') this.#lineInUse = leavesLineInUse(keys);
     if (LEAVES_PROMPT.test(keys)) {
+      // Ctrl-C makes the terminal discard the input that is waiting.
+      this.#typedAhead = !keys.endsWith('\x03') && (!this.#atPrompt || /[\r\n]./s.test(keys));
       this.#row = '';
       this.#atPrompt = this.#staysAtPrompt = this.#learnsPrompt = false;
     } else if (keys !== '' && this.#atPrompt && !this.#awaitsCursor) {

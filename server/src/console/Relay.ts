@@ -14,6 +14,8 @@ const INPUT_UNREAD = new ApiError('too_large', 'The dyno is not reading its inpu
 /** A terminal takes XON as "go on with the output" and hands it to no program, unless that program is in raw mode. */
 const XON = '\x11';
 
+const CURSOR_AT_TOP = '\x1b[1;1R';
+
 export interface RelayTimes {
   /** How long a console waits at a prompt with no socket. */
   graceMs: number;
@@ -190,6 +192,10 @@ export class Relay {
     this.#stallTimer = keepTimer(this.#stallTimer, behind, this.#times.stallMs, () =>
       this.#removeViewer((socket) => socket.drop()),
     );
+
+    // irb 1.4 asks for the cursor between the statements of a paste, and runs no more of them until it is answered.
+    if (this.#dyno && !this.#viewer && this.#prompt.awaitsCursor && this.#prompt.typedAhead)
+      this.#input(CURSOR_AT_TOP, undefined);
 
     const unwatched = this.isOpen && !this.#viewer && this.#prompt.atPrompt;
     this.#graceTimer = keepTimer(this.#graceTimer, unwatched, this.#times.graceMs, this.#onAbandoned);
