@@ -24,7 +24,12 @@ const asOf = z.number().optional();
 
 /** What a log socket sends, besides the end frame of every socket. */
 export const LogFrame = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('ready'), history: z.boolean() }),
+  z.object({
+    type: z.literal('ready'),
+    history: z.boolean(),
+    /** The backend's time in Unix milliseconds, since a phone's clock can be minutes away from Heroku's stamps. */
+    now: z.number().optional(),
+  }),
   z.object({ type: z.literal('lines'), lines: z.array(z.string()), cursor: z.string(), asOf }),
   // A gap that the backend made for a slow link has all of these fields, and any other gap has none.
   z.object({

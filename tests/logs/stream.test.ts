@@ -48,7 +48,7 @@ test.each(['sse', 'plain'])('starts from the last 100 lines and goes on live, in
   const socket = await open();
   logs.emit(CEDAR, ['  no shape, 注文 🚚 ', 'a\rb']);
   await expectShown(socket, [...numbered(201, 100), '  no shape, 注文 🚚 ', 'a\rb']);
-  expect(socket.frames[0]).toEqual({ type: 'ready', history: true });
+  expect(socket.frames[0]).toEqual({ type: 'ready', history: true, now: expect.any(Number) });
   expect(lastCursor(socket.frames)).toMatch(/^[\d.]+$/);
 
   await socket.close();
@@ -318,7 +318,7 @@ describe('Heroku’s stream', () => {
   test('shows a gap after any break on Fir', async () => {
     const { logs, apps, open } = await start();
     const socket = await open(apps.fir);
-    expect(socket.frames).toEqual([{ type: 'ready', history: false }]);
+    expect(socket.frames).toEqual([{ type: 'ready', history: false, now: expect.any(Number) }]);
     logs.emit(apps.fir, ['one']);
     await expectShown(socket, ['one']);
     logs.cut(apps.fir);

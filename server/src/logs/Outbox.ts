@@ -46,7 +46,7 @@ export class Outbox {
   constructor(socket: LogSocket, timing: LogTiming, history: boolean) {
     this.#socket = socket;
     this.#timing = timing;
-    socket.send({ type: 'ready', history });
+    socket.send({ type: 'ready', history, now: Date.now() });
     this.#window = new SendWindow(socket, {
       queueMs: timing.linkQueueMs,
       smallestBytes: OPENING_BYTES,

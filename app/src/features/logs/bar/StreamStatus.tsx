@@ -48,7 +48,7 @@ function quietAge({ buffer }: LogState, now: number): string | undefined {
 export const StreamStatus = memo(function StreamStatus({ pausedAt }: StreamStatusProps): ReactNode {
   const now = useNow(10_000);
   const status = useLog((log) => log.status);
-  const age = useLog((log) => quietAge(log, now));
+  const age = useLog((log) => quietAge(log, now + log.clockOffsetMs));
   const received = useReadable(useLog((log) => (pausedAt === undefined ? 0 : log.buffer.received)));
 
   const palette = usePalette();

@@ -228,6 +228,19 @@ describe('the all-clear', () => {
     return opened;
   }
 
+  test.each([300_000, -300_000])('goes by the backend’s clock, when that is %i ms ahead', (aheadMs) => {
+    const { stream, push, write } = openStream();
+    const now = Date.now() + aheadMs;
+    const ago = (seconds, fields) =>
+      router(fields).replace(/\S+/, new Date(now - seconds * 1000).toISOString());
+    const served = (seconds) => Array(5).fill(ago(seconds, 'at=info status=200'));
+    push({ ...READY, now });
+    write([ago(60, 'at=error code=H12 status=503'), ...served(50)], 1);
+    expect(stream.summarise().allClear.quietMs).toBeLessThan(62_000);
+    write([ago(5, 'at=error code=H12 status=503'), ...served(3), ...served(2), ...served(1)], 2);
+    expect(stream.summarise().allClear).toBeUndefined();
+  });
+
   test.each([
     ['a gap', ({ push }) => push({ type: 'gap' })],
     ['skipped errors', ({ push }) => push({ type: 'gap', dropped: 3, errors: 1, requests: 0 })],

@@ -14,6 +14,8 @@ export interface LogState {
   history: boolean;
   /** The history before the first line is still on its way. */
   awaitsEarlier: boolean;
+  /** Adding this to a time on the device's clock gives one that can be compared with Heroku's stamps. */
+  clockOffsetMs: number;
   buffer: LogBuffer;
 }
 
@@ -23,6 +25,7 @@ export const unopenedLog: LogState = {
   endedAt: undefined,
   history: true,
   awaitsEarlier: true,
+  clockOffsetMs: 0,
   buffer: emptyBuffer,
 };
 
@@ -117,7 +120,11 @@ export class LogStream {
 
   /** `marks` are what the log may not show: the current release, and the user's own actions. */
   summarise(marks: readonly Mark[] = []): Summary {
-    return this.progress.analysis.summarise({ now: Date.now(), live: this.state.status === 'live', marks });
+    return this.progress.analysis.summarise({ now: this.now(), live: this.state.status === 'live', marks });
+  }
+
+  private now(): number {
+    return Date.now() + this.state.clockOffsetMs;
   }
 
   private connect(): void {
@@ -159,7 +166,7 @@ export class LogStream {
         this.readyAt = performance.now();
         this.reachesHeroku = true;
         this.isBehind = true;
-        return this.update({ history: frame.history });
+        return this.update({ history: frame.history, clockOffsetMs: frame.now ? frame.now - Date.now() : 0 });
       case 'link':
         this.reachesHeroku = frame.up;
         return this.setBehind(this.isBehind);
@@ -177,7 +184,7 @@ export class LogStream {
 
   private addLines(texts: string[], cursor: string): void {
     const { progress } = this;
-    const now = Date.now();
+    const now = this.now();
     const lines = texts.map((text) => parseLine(text, progress.nextId++, now));
     progress.cursor = cursor;
     progress.linesPassed += lines.length;
@@ -190,7 +197,7 @@ export class LogStream {
   private addGap({ dropped, errors, requests, cursor }: Extract<LogFrame, { type: 'gap' }>): void {
     const { progress, state } = this;
     const id = progress.nextId++;
-    const gap: LogGap = { kind: 'gap', id, receivedAt: Date.now(), dropped, errors, requests };
+    const gap: LogGap = { kind: 'gap', id, receivedAt: this.now(), dropped, errors, requests };
     progress.cursor = cursor ?? progress.cursor;
     progress.linesPassed += dropped ?? 0;
     progress.analysis.add([gap]);
@@ -203,7 +210,7 @@ export class LogStream {
   private addEarlier(texts: string[], done: boolean): void {
     this.earlierLines.push(...texts);
     if (!done || !this.state.awaitsEarlier) return;
-    const now = Date.now();
+    const now = this.now();
     const lines = this.earlierLines
       .splice(0)
       .map((text, index, all) => parseLine(text, index - all.length, now));

@@ -23,6 +23,7 @@ export function useLogSummary(): LiveSummary {
   const isLive = useLog(({ status }) => status === 'live');
   const awaitsEarlier = useLog((log) => log.history && log.awaitsEarlier);
   const hasLines = useLog(({ buffer }) => buffer.entries.length > 0);
+  const clockOffsetMs = useLog((log) => log.clockOffsetMs);
   const release = useDetail(id, { skip: true }).value?.currentRelease;
   const changes = useChanges(id);
   const now = useNow(SECOND);
@@ -31,7 +32,7 @@ export function useLogSummary(): LiveSummary {
 
   return useMemo(() => {
     const marks = changes.filter(wasMade).map(({ sentAt, intent }): Mark => ({
-      at: sentAt,
+      at: sentAt + clockOffsetMs,
       kind: 'action',
       name: `you ${describeIntent(intent).did}`,
     }));
@@ -39,5 +40,5 @@ export function useLogSummary(): LiveSummary {
       marks.push({ at: Date.parse(release.createdAt), kind: 'release', name: `v${release.version}` });
     return { ...stream.summarise(marks), isLive, awaitsEarlier };
     // eslint-disable-next-line react-hooks/exhaustive-deps -- The tallies change in place, and `readAt` and `hasLines` say when to read them.
-  }, [stream, changes, release, isLive, awaitsEarlier, hasLines, readAt]);
+  }, [stream, changes, clockOffsetMs, release, isLive, awaitsEarlier, hasLines, readAt]);
 }
