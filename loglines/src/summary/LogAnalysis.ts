@@ -1,13 +1,14 @@
 import { allClearOf, type AllClear } from './allClear.ts';
 import { marksGap, timeOf, type LogEntry, type LogEvent } from '../entries.ts';
 import { EventGrouper } from '../events/EventGrouper.ts';
-import { findingOf, rankFindings, type Finding, type FindingContext } from './findings.ts';
+import { countOf, findingOf, rankFindings, type Finding, type FindingContext } from './findings.ts';
 import { MINUTE, SECOND } from '../numbers.ts';
 import {
   countEvent,
   newestSamples,
   stateKey,
   Tallies,
+  TALLY_MS,
   type EventTally,
   type Mark,
   type Memory,
@@ -24,7 +25,7 @@ export interface Summary {
   findings: Finding[];
   /** The likeliest cause of what is wrong now. */
   leading: Finding | undefined;
-  /** How many failures the recent findings count. */
+  /** How many failures the last 30 minutes had. An older crash counts as one while its dyno is down. */
   errors: number;
   allClear: AllClear | undefined;
   /** It is absent if the router logged no request in the last 30 minutes. */
@@ -126,11 +127,13 @@ export class LogAnalysis {
 
     const allClear = live ? allClearOf(findings, { ...context, minutes, states, lastOutput }) : undefined;
     const recent = findings.filter(({ isRecent, severity }) => isRecent && severity === 'error');
+    const recentCount = ({ tallies }: Finding): number =>
+      Math.max(1, countOf(tallies.filter(({ to }) => now - to <= TALLY_MS)));
     const fullness = ({ usedMb, quotaMb }: Memory): number => usedMb / (quotaMb ?? Infinity);
     return {
       ...{ now, period, hasGap: gaps.length > 0, findings, allClear },
       leading: recent.find(({ lastAt }) => !allClear || lastAt > now - allClear.quietMs),
-      errors: recent.reduce((sum, { count }) => sum + count, 0),
+      errors: recent.reduce((sum, finding) => sum + recentCount(finding), 0),
       traffic: trafficOf(minutes, now),
       memory: [...this.tallies.memory.values()].sort((a, b) => fullness(b) - fullness(a)),
       marks: [...context.marks],
@@ -151,7 +154,8 @@ export class LogAnalysis {
         this.unendedBreak = entry.dropped === undefined ? this.gaps.at(-1) : undefined;
         continue;
       }
-      if (this.unendedBreak && timeOf(entry) > this.unendedBreak.from) {
+      // Platform lines include those of add-ons, whose stamps can be from inside the break.
+      if (this.unendedBreak && entry.source !== 'platform' && timeOf(entry) > this.unendedBreak.from) {
         this.unendedBreak.to = Math.min(this.unendedBreak.to, timeOf(entry));
         this.unendedBreak = undefined;
       }

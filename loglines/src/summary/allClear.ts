@@ -1,5 +1,12 @@
 import { isOneOff, processType } from '../entries.ts';
-import { countOf, meanPause, rankFindings, type Finding, type FindingContext } from './findings.ts';
+import {
+  countOf,
+  meanPause,
+  rankFindings,
+  shortName,
+  type Finding,
+  type FindingContext,
+} from './findings.ts';
 import { MINUTE, SECOND } from '../numbers.ts';
 import { stateKey, TALLY_MS, type Mark, type Minute } from './Tallies.ts';
 import { countRequests } from './traffic.ts';
@@ -39,13 +46,14 @@ export function allClearOf(findings: readonly Finding[], context: AllClearContex
 
   const unbrokenFrom = Math.max(context.from, ...gaps.map(({ to }) => to));
   const quietFrom = Math.max(unbrokenFrom, finding?.lastAt ?? 0, action?.at ?? 0);
+  const name = finding && shortName(finding);
   // Good news about one failure would mislead while a dyno is down, or while another failure has taken its place.
   const isReplaced = errors.some(
     (other) =>
       other.isStillDown ||
       (other !== finding &&
         other.lastAt > quietFrom &&
-        (other.crashed || other.firstAt >= (action?.at ?? quietFrom))),
+        (other.crashed || other.firstAt >= (action?.at ?? quietFrom) || shortName(other) === name)),
   );
   const run = finding?.tallies.filter(({ from }) => from >= finding.firstAt);
   // Heroku's pauses between restarts of a crashed dyno say nothing about the app.
@@ -54,8 +62,10 @@ export function allClearOf(findings: readonly Finding[], context: AllClearContex
   if (isReplaced || quietMs < Math.max(SHORTEST_QUIET_MS, USUAL_PAUSES * usualPauseMs)) return undefined;
 
   const calm = { from: quietFrom + 1, to: Infinity };
+  // "No 5xx" is false after a single failed request.
+  const allowedShare = finding?.kind === 'request' ? 0 : MOST_FAILING_SHARE;
   const isFailing =
-    countRequests(minutes, 'failed', calm) > MOST_FAILING_SHARE * countRequests(minutes, 'requests', calm);
+    countRequests(minutes, 'failed', calm) > allowedShare * countRequests(minutes, 'requests', calm);
   if (isFailing || mayHaveCrashedDyno(context, quietFrom)) return undefined;
 
   // Silence is no proof: the process that failed must have done work since.

@@ -75,9 +75,11 @@ export function findingOf(samples: LogEvent[], tallies: EventTally[], context: F
   );
   const after = markBefore(firstAt, context.marks);
   const calmMs = firstAt - unbrokenFrom;
+  // A burst shortens the mean pause of a failure that used to be rare, so its first pause counts too.
+  const firstPauseMs = run[1] ? run[1].from - run[0]!.to : 0;
   const wasSeenToBegin =
     (after !== undefined && after.at >= unbrokenFrom) ||
-    calmMs > Math.max(SHORTEST_CALM_MS, 2 * meanPause(run));
+    calmMs > Math.max(SHORTEST_CALM_MS, 2 * meanPause(run), 2 * firstPauseMs);
 
   return {
     ...{ key, kind, title, code: cause.code, severity },
@@ -91,6 +93,14 @@ export function findingOf(samples: LogEvent[], tallies: EventTally[], context: F
     ...{ dynos, crashed, isStillDown, isRecent: isStillDown || context.now - lastAt <= TALLY_MS },
     ...{ tallies, samples },
   };
+}
+
+/** Such as "H12" or "KeyError". Several findings can share it. */
+export function shortName({ kind, code, title, crashed }: Finding): string {
+  if (code) return code;
+  if (kind === 'exception') return title.split(': ')[0]!;
+  if (crashed) return 'crash';
+  return kind === 'request' ? '5xx' : `“${title.length > 40 ? `${title.slice(0, 40).trimEnd()}…` : title}”`;
 }
 
 export const countOf = (tallies: readonly EventTally[]): number =>

@@ -43,6 +43,7 @@ describe('findings', () => {
     ['begin with it', [timeout(600), timeout(601)]],
     ['begin a moment before it', [request(595), timeout(600), timeout(601)]],
     ['begin in one of its usual pauses', [request(570), timeout(600), timeout(660)]],
+    ['begin in a pause before its burst', [request(480), timeout(520), ...each(640, 700, timeout)]],
     ['have a gap just before it', [request(5), gap(599), timeout(600), timeout(601)]],
   ])('do not say when a failure began if the lines %s', (_, entries) => {
     const { leading, now } = summaryAt(700, entries, { marks: [{ at: START, kind: 'release', name: 'v9' }] });
@@ -68,6 +69,11 @@ describe('findings', () => {
     const history = [...each(3000, 3100, request), ...each(3100, 3600, timeout)];
     const { leading, now } = summaryAt(3600, [request(0), gap(3600), ...history]);
     expect(describeOnset(leading, now)).toMatch(/^began at \d\d:\d\d:40$/);
+  });
+
+  test('the count of errors covers 30 minutes of a failure that has gone on for longer', () => {
+    const { leading, errors } = summaryAt(3000, [timeout(0), timeout(1500), timeout(3000)]);
+    expect([leading.count, errors]).toEqual([3, 2]);
   });
 
   test('a crash keeps its name after hundreds of failures that never repeat', () => {
@@ -121,6 +127,11 @@ describe('the all-clear', () => {
         ...calm(171, 180),
       ],
     ],
+    [
+      'over a gap that an add-on’s late line follows',
+      180,
+      [...calm(60, 100), gap(170), lineAt(110, 'heroku-postgres', 'sample#tables=4'), ...calm(170, 180)],
+    ],
     ['while the stream is not live', 180, calm(60, 180), { live: false }],
     ['while no request is served', 180, []],
     ['while another failure has taken its place', 180, [...calm(60, 180), request(179, { status: 500 })]],
@@ -147,6 +158,19 @@ describe('the all-clear', () => {
   test('is not given while an older failure goes on failing many requests', () => {
     const failing = each(59, 180, (second) => [request(second), request(second, { status: 500 })]);
     expect(allClearAt(180, [...incident, ...failing])).toBeUndefined();
+  });
+
+  test.each([
+    ['5xx', (second) => request(second, { status: 500 }), timeout],
+    [
+      'KeyError',
+      (second) => lineAt(second, 'web.1', 'KeyError: no cart'),
+      (second) => lineAt(second, 'worker.1', 'KeyError: no order'),
+    ],
+  ])('does not say "No %s" while another finding makes that false', (name, fail, other) => {
+    const entries = [other(-10), ...each(0, 60, fail, 5), ...calm(60, 180)];
+    expect(allClearAt(180, entries)).toContain(`No ${name}`);
+    expect(allClearAt(180, [...entries, other(179)])).toBeUndefined();
   });
 
   test('is not given in a usual pause of a rare failure', () => {

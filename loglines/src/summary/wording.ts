@@ -1,5 +1,5 @@
 import type { AllClear } from './allClear.ts';
-import type { Finding } from './findings.ts';
+import { shortName, type Finding } from './findings.ts';
 import type { Summary } from './LogAnalysis.ts';
 import { describeDuration, describeMinute, describeShare, describeTime } from '../numbers.ts';
 
@@ -34,11 +34,4 @@ export function describeImpact({ traffic, findings, now }: Summary): string | un
 export function describeAllClear({ finding, quietMs, since }: AllClear): string {
   const quiet = `No ${finding ? shortName(finding) : 'errors'} for ${describeDuration(quietMs)}`;
   return since ? `${quiet} since ${since.name}` : quiet;
-}
-
-function shortName({ kind, code, title, crashed }: Finding): string {
-  if (code) return code;
-  if (kind === 'exception') return title.split(': ')[0]!;
-  if (crashed) return 'crash';
-  return kind === 'request' ? '5xx' : `“${title.length > 40 ? `${title.slice(0, 40).trimEnd()}…` : title}”`;
 }

@@ -25,10 +25,12 @@ import type { LiveSummary } from './useLogSummary';
 const SHARED_FINDINGS = 3;
 const LISTED_MARKS = 3;
 
-/** Says in one sentence how the app is doing. Only the all-clear is green. */
+/** Says in one sentence how the app is doing. Only an all-clear with no other error since is green. */
 export function describeState(summary: LiveSummary): { tone?: Tone; words: string } {
-  const { isLive, awaitsEarlier, allClear, errors, findings, hasGap } = summary;
+  const { isLive, awaitsEarlier, allClear, leading, errors, findings, hasGap } = summary;
   if (!isLive) return { tone: 'caution', words: 'The log is not live, so newer errors may be missing' };
+  if (allClear && leading)
+    return { tone: 'caution', words: `${describeAllClear(allClear)}, but there are other errors` };
   if (allClear) return { tone: 'healthy', words: describeAllClear(allClear) };
   const impact = describeImpact(summary);
   if (impact || errors > 0) return { tone: 'danger', words: impact ?? counted(errors, 'recent error') };
