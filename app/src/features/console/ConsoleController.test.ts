@@ -143,7 +143,7 @@ test('only the first list opens a console, so that one started later on another 
 });
 
 test('an ended console whose replay is cut short is known to be incomplete, until the rest is loaded', async () => {
-  const { controller, start, push, drop, endElsewhere, fromPage } = await setUp();
+  const { api, controller, start, push, drop, endElsewhere, fromPage } = await setUp();
   function copyAll() {
     const copying = controller.readTranscript();
     fromPage({ type: 'transcript', text: 'irb>\n' });
@@ -159,6 +159,11 @@ test('an ended console whose replay is cut short is known to be incomplete, unti
   await settle();
   expect(controller.state).toMatchObject({ phase: 'ended', hasAllOutput: true, failure: undefined });
   expect(await copyAll()).toBe('irb>\n');
+
+  await api.client.dismissConsole({ app: 'shop', params: { consoleId: controller.state.session.id } });
+  controller.attach();
+  await settle();
+  expect(await copyAll()).toContain('may be missing');
 });
 
 test('an ended console whose socket is refused is not taken for one with no output', async () => {

@@ -170,10 +170,10 @@ export class ConsoleController extends Observable<ConsoleState> {
     this.update(NO_CONSOLE);
   }
 
-  /** Gives the terminal's text, with a mark at its end if the backend may hold more. */
+  /** Gives the terminal's text, with a mark at its end if the console may have printed more. */
   async readTranscript(): Promise<string> {
-    const { phase, isReplaying, hasAllOutput } = this.state;
-    const isWhole = hasAllOutput || (phase === 'connected' && !isReplaying);
+    const { phase, isReplaying, hasAllOutput, failure } = this.state;
+    const isWhole = hasAllOutput ? failure?.kind !== 'not_found' : phase === 'connected' && !isReplaying;
     this.feed.postGathered();
     return (await this.terminal.readTranscript()) + (isWhole ? '' : '[Later output may be missing here]\n');
   }
