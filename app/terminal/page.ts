@@ -4,6 +4,7 @@ import { Unicode11Addon } from '@xterm/addon-unicode11';
 import { Terminal, type ITheme } from '@xterm/xterm';
 import { transcript } from './bufferText';
 import type { TerminalLook, TerminalSize, ToPage } from './messages';
+import { ScrollUpRewriter } from './ScrollUpRewriter';
 import { FONT_FAMILY, LINE_HEIGHT, scaleToFit, sizeFor, type Cell } from './sizing';
 import { TextLayer } from './TextLayer';
 import { PADDING, Viewport } from './Viewport';
@@ -34,6 +35,7 @@ terminal.parser.registerCsiHandler({ final: 'J' }, ([what]) => what === 3);
 terminal.loadAddon(new Unicode11Addon());
 terminal.unicode.activeVersion = '11';
 
+const scrollUps = new ScrollUpRewriter();
 const textLayer = new TextLayer(element('text'), terminal, () => viewport.firstVisibleRow);
 const viewport: Viewport = new Viewport(
   { scroller, content: element('content'), screen: element('screen') },
@@ -89,7 +91,7 @@ function applyLook({ fontSize, colors }: TerminalLook): void {
 function write(data: string, replay: boolean, written?: () => void): void {
   // Writes are parsed later and in order, so the switch has to wait in the same queue.
   terminal.write('', () => (answersQueries = !replay));
-  terminal.write(data, written);
+  terminal.write(scrollUps.rewrite(data), written);
 }
 
 function open({ cols, rows, fontSize }: TerminalSize): void {

@@ -50,7 +50,7 @@ export class DynoConsole {
     this.identity = identity;
     this.#isRestored = inherited !== undefined;
     this.#relay = new Relay(
-      identity.command,
+      identity,
       {
         graceMs: config.consoleGraceMs,
         stallMs: tuning.consoleStallMs,

@@ -14,8 +14,6 @@ const INPUT_UNREAD = new ApiError('too_large', 'The dyno is not reading its inpu
 /** A terminal takes XON as "go on with the output" and hands it to no program, unless that program is in raw mode. */
 const XON = '\x11';
 
-const CURSOR_AT_TOP = '\x1b[1;1R';
-
 export interface RelayTimes {
   /** How long a console waits at a prompt with no socket. */
   graceMs: number;
@@ -37,6 +35,8 @@ export class Relay {
   readonly #onAbandoned: () => void;
   readonly #backlog = new Backlog();
   readonly #prompt: PromptWatcher;
+  /** A line editor that is told this scrolls for each new row, and so overwrites no output. */
+  readonly #cursorAtBottom: string;
   #status: ConsoleStatus = 'connecting';
   #error: unknown;
   #dyno: Duplex | undefined;
@@ -49,7 +49,12 @@ export class Relay {
   #stallTimer: NodeJS.Timeout | undefined;
   #keepActiveTimer: NodeJS.Timeout | undefined;
 
-  constructor(command: string, times: RelayTimes, onAbandoned: () => void) {
+  constructor(
+    { command, rows }: { command: string; rows: number },
+    times: RelayTimes,
+    onAbandoned: () => void,
+  ) {
+    this.#cursorAtBottom = `\x1b[${rows};1R`;
     this.#prompt = new PromptWatcher(command);
     this.#times = times;
     this.#onAbandoned = onAbandoned;
@@ -195,7 +200,7 @@ export class Relay {
 
     // irb 1.4 asks for the cursor between the statements of a paste, and runs no more of them until it is answered.
     if (this.#dyno && !this.#viewer && this.#prompt.awaitsCursor && this.#prompt.typedAhead)
-      this.#input(CURSOR_AT_TOP, undefined);
+      this.#input(this.#cursorAtBottom, undefined);
 
     const unwatched = this.isOpen && !this.#viewer && this.#prompt.atPrompt;
     this.#graceTimer = keepTimer(this.#graceTimer, unwatched, this.#times.graceMs, this.#onAbandoned);
