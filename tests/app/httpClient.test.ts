@@ -80,7 +80,7 @@ test('a socket keeps the token out of its address, and passes over frames of oth
 
   for (const type of ['ping', 'next_year', 'gap', 'end']) peer.send(JSON.stringify({ type }));
   await expect.poll(() => ends).toEqual([undefined]);
-  expect(frames).toEqual([{ type: 'gap' }]);
+  expect(frames).toEqual([{ type: 'ping' }, { type: 'gap' }]);
 });
 
 test.each(['{"type":"lines","lines":[1]}', '{"type":"lin'])(
