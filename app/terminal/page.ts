@@ -1,10 +1,9 @@
 // This import comes first, so that its listener is ahead of xterm.js's.
 import { listen, post } from './bridge';
 import { Unicode11Addon } from '@xterm/addon-unicode11';
-import { Terminal, type ITheme } from '@xterm/xterm';
+import { Terminal, type IBufferCell, type ITheme } from '@xterm/xterm';
 import { transcript } from './bufferText';
 import type { TerminalLook, TerminalSize, ToPage } from './messages';
-import { ScrollUpRewriter } from './ScrollUpRewriter';
 import { FONT_FAMILY, LINE_HEIGHT, scaleToFit, sizeFor, type Cell } from './sizing';
 import { TextLayer } from './TextLayer';
 import { PADDING, Viewport } from './Viewport';
@@ -31,11 +30,18 @@ const terminal = new Terminal({
 });
 // A program may clear the screen, but not the scrollback, which may hold the only copy of a result.
 terminal.parser.registerCsiHandler({ final: 'J' }, ([what]) => what === 3);
+// irb 1.4 scrolls with this sequence, for which xterm.js would delete the top rows. Only its private core can move
+// them into the scrollback.
+terminal.parser.registerCsiHandler({ final: 'S' }, ([count]) => {
+  const { _core: core } = terminal as unknown as { _core: { scroll(blank: IBufferCell): void } };
+  for (let left = Math.min(Number(count) || 1, terminal.rows); left > 0; left--)
+    core.scroll(terminal.buffer.active.getNullCell());
+  return true;
+});
 // Ruby's line editor counts an emoji as two columns, and xterm.js's default tables as one.
 terminal.loadAddon(new Unicode11Addon());
 terminal.unicode.activeVersion = '11';
 
-const scrollUps = new ScrollUpRewriter();
 const textLayer = new TextLayer(element('text'), terminal, () => viewport.firstVisibleRow);
 const viewport: Viewport = new Viewport(
   { scroller, content: element('content'), screen: element('screen') },
@@ -91,7 +97,7 @@ function applyLook({ fontSize, colors }: TerminalLook): void {
 function write(data: string, replay: boolean, written?: () => void): void {
   // Writes are parsed later and in order, so the switch has to wait in the same queue.
   terminal.write('', () => (answersQueries = !replay));
-  terminal.write(scrollUps.rewrite(data), written);
+  terminal.write(data, written);
 }
 
 function open({ cols, rows, fontSize }: TerminalSize): void {

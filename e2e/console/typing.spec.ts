@@ -130,10 +130,11 @@ onBothIrbs(
     expect(terminal.typed()).toBe(isOld ? `${lines}\r` : `\x1b[200~${lines}\x1b[201~\r`);
     await terminal.run('total_of', `=> ${378 + (isOld ? 4 : 3)}`);
 
-    // Each Return on the bottom row pushes a row into the scrollback, and none may be lost.
+    // Each Return on the bottom row pushes a row into the scrollback, and none may be lost or overwritten.
     await terminal.run('puts [*101..170]', '170\n=> nil');
     await terminal.run('6 * 7', '=> 42');
-    await terminal.expectText(Array.from({ length: 70 }, (_, index) => 101 + index).join('\n'));
+    const numbers = Array.from({ length: 70 }, (_, index) => 101 + index).join('\n');
+    expect(await terminal.text()).toMatch(new RegExp(`${numbers}\n=> nil\nirb\\S+ 6 \\* 7\n=> 42\n`));
 
     await terminal.paste(method);
     await expect(terminal.script).toHaveValue(shown);
