@@ -24,7 +24,7 @@ const DEFAULT_COMMAND = 'rails console';
 function noteOnBlankTerminal({ phase, hasOutput, hasAllOutput }: ConsoleState): string | undefined {
   if (hasOutput) return undefined;
   if (phase === 'connected') return 'The command is running, and has printed nothing yet.';
-  return hasAllOutput ? 'There is no output.' : undefined;
+  return hasAllOutput ? 'There is no output to show.' : undefined;
 }
 
 export function ConsoleScreen(): ReactNode {
