@@ -197,6 +197,15 @@ describe('figures', () => {
     expect(traffic.buckets.reduce((sum, { requests }) => sum + requests, 0)).toBe(40);
   });
 
+  test('a path has no total once a slow link has skipped requests that did not fail', () => {
+    const worst = (...entries) => summaryAt(5, [timeout(0), ...entries]).traffic.worstPaths[0];
+    expect(worst()).toMatchObject({ failed: 1, requests: 1 });
+    expect(worst(gap(1, { dropped: 9, errors: 0, requests: 9 }))).toMatchObject({
+      failed: 1,
+      requests: undefined,
+    });
+  });
+
   test('memory comes from samples and from R14’s line, and is forgotten at a restart', () => {
     const sample = (dyno, mb) =>
       lineAt(0, `H ${dyno}`, `source=${dyno} sample#memory_total=${mb}MB sample#memory_quota=512.00MB`);

@@ -4,7 +4,8 @@ import { increase, TALLY_MS, type Minute, type PathTally, type Period } from './
 export interface PathFigures {
   /** The method and the path, with `:id` in place of a record's id. */
   route: string;
-  requests: number;
+  /** It is absent if a slow link left out requests, since their paths are unknown. */
+  requests: number | undefined;
   failed: number;
   meanMs: number;
 }
@@ -67,7 +68,7 @@ export function trafficOf(all: readonly Minute[], now: number): Traffic | undefi
     recentShare: recent > 0 ? countRequests(minutes, 'failed', lastMinute) / recent : undefined,
     // A slow link keeps the lines of failed requests, which are no fair sample of the times.
     p95Ms: skipped > total.requests / 20 ? undefined : p95Of(minutes),
-    worstPaths: worstPathsOf(minutes),
+    worstPaths: worstPathsOf(minutes, skipped === 0),
     buckets,
     bucketMs,
   };
@@ -97,7 +98,7 @@ function p95Of(minutes: readonly Minute[]): number | undefined {
   return [...counts].sort(([a], [b]) => a - b).find(([, count]) => (rank -= count) <= 0)?.[0];
 }
 
-function worstPathsOf(minutes: readonly Minute[]): PathFigures[] {
+function worstPathsOf(minutes: readonly Minute[], hasEveryRequest: boolean): PathFigures[] {
   const sums = new Map<string, PathTally>();
   for (const { traffic } of minutes) {
     traffic?.paths.forEach(({ requests, failed, totalMs }, route) => {
@@ -111,7 +112,7 @@ function worstPathsOf(minutes: readonly Minute[]): PathFigures[] {
   return [...sums]
     .map(([route, { requests, failed, totalMs }]) => ({
       route,
-      requests,
+      requests: hasEveryRequest ? requests : undefined,
       failed,
       meanMs: totalMs / requests,
     }))

@@ -65,7 +65,9 @@ export function figuresOf({ requests, failed, p95Ms, from, to }: Traffic): [labe
 }
 
 export const describePath = ({ failed, requests, meanMs }: PathFigures): string =>
-  failed > 0 ? `${failed} of ${requests} failed` : `${describeServiceTime(meanMs)} on average`;
+  failed > 0
+    ? `${failed}${requests ? ` of ${requests}` : ''} failed`
+    : `${describeServiceTime(meanMs)} on average`;
 
 export const describeMemory = ({ usedMb, quotaMb }: Memory): string =>
   `${Math.round(usedMb)} MB${quotaMb ? `, ${Math.round((100 * usedMb) / quotaMb)}% of quota` : ''}`;
