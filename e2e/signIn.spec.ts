@@ -39,7 +39,7 @@ test('acceptance 2: an account with no apps says so', async ({ page, sandbox, op
 
 test('acceptance 11: a revoked token leads back to Sign-in', async ({ page, sandbox, openSignedIn }) => {
   await openSignedIn();
-  await expect(appCard(page, sandbox.apps.crashing)).toBeVisible();
+  await expect(appCard(page, sandbox.apps.crashing)).toContainText(/production.*crashed/);
 
   sandbox.authorizations.revoke(sandbox.accounts.twoFactor.email);
   await button(page, 'Refresh apps').click();

@@ -41,6 +41,8 @@ export const test = base.extend<Fixtures>({
   baseURL: ({ link }, use) => use(link.url),
 
   async page({ page }, use) {
+    // The headless shell does not report going offline through this API. Without it, the app listens as in Safari.
+    await page.addInitScript('delete Navigator.prototype.connection');
     const faults: string[] = [];
     page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
     page.on(

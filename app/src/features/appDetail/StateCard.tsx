@@ -127,7 +127,7 @@ function Evidence({ detail, summary, age, action }: EvidenceProps): ReactNode {
           {describeFinding(leading, summary.now)}
           {isPast && ` · last ${describeLastSeen(leading, summary.now)}`}
         </Text>
-        <Text variant="caption" color={allClear ? 'healthy' : 'text'} numberOfLines={leading.code ? 2 : 1}>
+        <Text variant="caption" numberOfLines={leading.code ? 2 : 1}>
           {progress ?? background}
         </Text>
       </View>

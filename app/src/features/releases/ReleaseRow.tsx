@@ -42,6 +42,8 @@ export function ReleaseRow({
   const subject = useCommitSubject(release, isInView);
   const tone = statusTones.get(status);
   const whyNot = whyNoRollback(release);
+  const commit = subject && description.replace(/^Deploy /, '');
+  const mark = rolledBackTo !== undefined && `Rolled back to v${rolledBackTo}`;
   const byline = `${formatMoment(release.createdAt)} · ${userEmail}`;
   const action =
     status === 'failed' && release.hasOutput
@@ -63,10 +65,10 @@ export function ReleaseRow({
             ) : (
               <Pill label="Was current" />
             ))}
-          {rolledBackTo && <Pill label={`Rolled back to v${rolledBackTo}`} tone="caution" />}
-          {subject && (
+          {mark && <Pill label={mark} tone="caution" />}
+          {commit && (
             <Text variant="caption" color="muted" numberOfLines={1} style={styles.commit}>
-              {description.replace(/^Deploy /, '')}
+              {commit}
             </Text>
           )}
         </Row>
@@ -82,7 +84,7 @@ export function ReleaseRow({
   );
 
   if (!action) return row;
-  const label = [`v${version}`, status, description, subject, rolledBackTo && 'rolled back from', byline];
+  const label = [`v${version}`, status, mark, commit, subject ?? description, byline];
   return (
     <Touchable aria-label={`${label.filter(Boolean).join(', ')}. ${action.label}`} onPress={action.onPress}>
       {row}
