@@ -1,17 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
-import { selectIsLocked } from '../features/lock/lockSlice';
-import { useDeviceSelector } from '../session/store';
 
-/** Handles the Escape key for as long as the caller is mounted, except beneath the app lock. */
+/** Handles the Escape key for as long as the caller is mounted, except while the app lock makes its sheet inert. */
 export function useDismissKey(onDismiss: () => void): void {
-  const isLocked = useDeviceSelector(selectIsLocked);
   const dismiss = useEffectEvent(onDismiss);
   useEffect(() => {
-    if (isLocked) return undefined;
     const onKeyDown = (event: KeyboardEvent): void => {
-      if (event.key === 'Escape') dismiss();
+      if (event.key === 'Escape' && !document.querySelector('[inert] [role=dialog]')) dismiss();
     };
     document.addEventListener('keydown', onKeyDown);
     return () => document.removeEventListener('keydown', onKeyDown);
-  }, [isLocked]);
+  }, []);
 }

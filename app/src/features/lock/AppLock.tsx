@@ -9,7 +9,6 @@ import { interruptSession } from '../../session/sessionThunks';
 import { useDeviceDispatch, useDeviceSelector } from '../../session/store';
 import { makeStyles, space } from '../../theme';
 import { hideInAppSwitcher } from './appSwitcher';
-import { selectIsLocked } from './lockSlice';
 import { unlock } from './lockThunks';
 
 /** Covers its children while the app is locked. They stay mounted, so a console or a log stream goes on. */
@@ -17,7 +16,7 @@ export function AppLock({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const isActive = useDeviceSelector(({ lock, session }) => lock.isOn && session.status === 'signedIn');
   const { phase, timesLocked } = useDeviceSelector((state) => state.lock);
-  const isLocked = useDeviceSelector(selectIsLocked);
+  const isLocked = isActive && phase === 'locked';
   useEffect(() => (isActive ? hideInAppSwitcher() : undefined), [isActive]);
 
   return (

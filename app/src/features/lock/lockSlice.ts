@@ -1,5 +1,4 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { DeviceState } from '../../session/store';
 
 /** While the app is in the background its screens are `hidden`, so that they do not flash up before it locks. */
 export type LockPhase = 'open' | 'hidden' | 'locked';
@@ -39,6 +38,3 @@ export const lockSlice = createSlice({
 });
 
 export const { lockTurnedOn, lockTurnedOff, appLeft, appReturned, unlocked } = lockSlice.actions;
-
-export const selectIsLocked = ({ lock, session }: DeviceState): boolean =>
-  lock.phase === 'locked' && session.status === 'signedIn';
