@@ -1,15 +1,15 @@
-import { readFileSync, statSync } from 'node:fs';
+import { cpSync, globSync, readFileSync, statSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import * as z from 'zod';
 import appJson from '../../app.json' with { type: 'json' };
 import { INSTALL_PATH } from '../../contract/src/index.ts';
 import { startSandbox } from '../../sandbox/src/index.ts';
-import { offlineEnv } from '../../scripts/lib/bootstrap.js';
+import { offlineEnv, root } from '../../scripts/lib/bootstrap.js';
 import { HEROKU_HOST, throughHerokuRouter } from '../support/herokuRouter.ts';
 import { scratchFolder } from '../support/scratch.ts';
 import { sandboxSettings } from '../support/stack.ts';
-import { copySources, expectWholeProduct, INSTALL_MS, LISTENING } from './installed.ts';
+import { CLEAN_INSTALLS, copySources, expectWholeProduct, INSTALL_MS, LISTENING } from './installed.ts';
 import { run, startUntil, userEnv } from './processes.ts';
 
 /** Heroku refuses a slug of over 500 MB. Node, which the buildpack adds, is about 60 MB of one. */
@@ -42,10 +42,16 @@ test(
     onTestFinished(() => sandbox.close().then(scratch.remove));
     const cwd = path.join(scratch.path, 'app');
     await copySources(cwd);
+    if (!CLEAN_INSTALLS) {
+      symlinkSync(path.join(root, 'node_modules'), path.join(cwd, 'node_modules'));
+      for (const built of globSync('dist/web{,.hash}', { cwd: root }))
+        cpSync(path.join(root, built), path.join(cwd, built), { recursive: true });
+    }
 
     // These are the steps of heroku/nodejs, in its order. Config vars are visible to a build.
     const configVars = { ALLOWED_ACCOUNTS: '@example.com', NODE_ENV: 'production' };
     for (const step of ['ci --production=false', 'run heroku-postbuild', 'prune', 'run heroku-cleanup']) {
+      if (!CLEAN_INSTALLS && !step.startsWith('run')) continue;
       const env = { ...userEnv, ...offlineEnv, ...configVars, npm_config_prefer_offline: 'true' };
       await run('npm', step.split(' '), { cwd, env });
     }

@@ -45,3 +45,6 @@ export async function expectWholeProduct(visitor: Client, sandbox: Sandbox): Pro
     expect((await fetch(client.url + file, { method: 'HEAD' })).status, file).toBe(200);
   }
 }
+
+/** `npm test -- installs` sets this, for the tests that download every package into a clean copy. */
+export const CLEAN_INSTALLS = Boolean(process.env.CLEAN_INSTALLS);

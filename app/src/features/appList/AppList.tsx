@@ -15,7 +15,7 @@ import { useHeldUnderFinger } from '../../components/useHeldUnderFinger';
 import { useNow } from '../../services/time';
 import { counted } from '../../services/words';
 import { MissingAppsHint } from '../../session/MissingAppsHint';
-import { space } from '../../theme';
+import { space, useLayout } from '../../theme';
 import { appList, useStages } from '../apps/api';
 import { listScrolled, reviewAppsToggled, searchChanged } from './appListSlice';
 import { AppRow } from './AppRow';
@@ -38,7 +38,8 @@ interface AppListProps {
 export function AppList({ chosenApp, onOpen }: AppListProps): ReactNode {
   const dispatch = useAccountDispatch();
   const list = useRef<FlatList>(null);
-  const { fontScale, height } = useWindowDimensions();
+  const { fontScale, width, height } = useWindowDimensions();
+  const isNarrow = useLayout().regular || width < 360;
   const search = useAccountSelector((state) => state.appList.search);
   const showsReviewApps = useAccountSelector((state) => state.appList.showsReviewApps);
   const topRow = useAccountSelector((state) => state.appList.topRow);
@@ -112,7 +113,13 @@ export function AppList({ chosenApp, onOpen }: AppListProps): ReactNode {
       return (
         <ListCell isFirst={isEdge(index - 1)} isLast={isEdge(index + 1)} style={size}>
           {item.kind === 'app' ? (
-            <AppRow app={item.app} stage={stages[item.key]} chosen={item.key === chosenApp} onOpen={onOpen} />
+            <AppRow
+              app={item.app}
+              stage={stages[item.key]}
+              chosen={item.key === chosenApp}
+              isNarrow={isNarrow}
+              onOpen={onOpen}
+            />
           ) : (
             <RowButton
               title={counted(item.count, 'review app')}
@@ -124,7 +131,7 @@ export function AppList({ chosenApp, onOpen }: AppListProps): ReactNode {
         </ListCell>
       );
     },
-    [tops, rows, stages, chosenApp, onOpen, showsReviewApps, dispatch],
+    [tops, rows, stages, chosenApp, isNarrow, onOpen, showsReviewApps, dispatch],
   );
 
   if (!read.value) return <NothingLoaded read={read} subject="your apps" />;
@@ -166,10 +173,10 @@ export function AppList({ chosenApp, onOpen }: AppListProps): ReactNode {
           scrollEventThrottle={50}
           initialNumToRender={14}
           // Small batches of new rows each fit in a frame.
-          maxToRenderPerBatch={3}
+          maxToRenderPerBatch={2}
           updateCellsBatchingPeriod={16}
           strictMode
-          windowSize={5}
+          windowSize={4}
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"

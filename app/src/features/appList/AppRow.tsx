@@ -1,6 +1,6 @@
 import type { App } from '@heroku-management/contract';
-import { memo, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { memo, useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useAccountSelector } from '../../account/store';
 import { OneLine } from '../../components/OneLine';
 import { Pill } from '../../components/Pill';
@@ -11,7 +11,7 @@ import { Touchable } from '../../components/Touchable';
 import { formatMoment, useIsWithin } from '../../services/time';
 import { counted } from '../../services/words';
 import { useOfflineLabel } from '../../session/store';
-import { makeStyles, radius, space, useLayout, type Tone } from '../../theme';
+import { makeStyles, radius, space, type Tone } from '../../theme';
 import { appDetail } from '../apps/api';
 import { healthOf, isOneOff } from '../apps/health';
 import { troubleOf } from './listRows';
@@ -39,17 +39,16 @@ interface AppRowProps {
   app: App;
   stage: string | undefined;
   chosen: boolean;
+  isNarrow: boolean;
   onOpen: (app: App) => void;
 }
 
-export const AppRow = memo(function AppRow({ app, stage, chosen, onOpen }: AppRowProps): ReactNode {
+export const AppRow = memo(function AppRow({ app, stage, chosen, isNarrow, onOpen }: AppRowProps): ReactNode {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
-  const isNarrow = useLayout().regular || width < 360;
   const { words, tone, isTrouble } = useStatus(app.id, stage);
+  const selectDetail = useMemo(() => appDetail.select({ app: app.id }), [app.id]);
   const dynos = useAccountSelector(
-    (state) =>
-      (state.checks[app.id]?.found ?? appDetail.select({ app: app.id })(state as never).data?.value)?.dynos,
+    (state) => (state.checks[app.id]?.found ?? selectDetail(state as never).data?.value)?.dynos,
   );
   const count = dynos?.filter((dyno) => !isOneOff(dyno)).length;
   const facts = isTrouble ? [] : [count && counted(count, 'dyno'), app.region, app.stack].filter(Boolean);
