@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { InMemoryBackend } from '../testing/inMemoryBackend';
+import { refuse } from '../testing/inMemoryData';
 import { press, renderApp } from '../testing/renderApp';
 import { type } from '../testing/signInHelpers';
 
@@ -55,6 +56,17 @@ test('each remedy works in the native app, whose sheets are drawn outside their 
   await press('Back');
   await press('Hand over');
   expect(await screen.findByText(/restarted web.1.*rolled back to v9.*changed POOL/)).toBeTruthy();
+});
+
+test('a wrong 404 does not settle a write whose outcome is unknown', async () => {
+  const { api } = await renderApp({ path: '/app/shop' });
+  await press('Restart');
+  api.failNext('restart', 'platform_unavailable', 'The link broke.', { outcome: 'unknown' });
+  api.intercept = (name, work) => (name === 'getApp' ? refuse('not_found', 'Gone.') : work());
+  await press('Confirm restart');
+  expect(await screen.findByText(/no clear answer, and Heroku does not find the app/)).toBeTruthy();
+  await press('Dismiss');
+  expect(screen.queryByText('Outcome unknown on shop')).toBeNull();
 });
 
 test('a pull refreshes the list', async () => {

@@ -26,13 +26,18 @@ function UnsettledChange({ change }: { change: Change }): ReactNode {
   const appIsGone = isGone(read);
 
   useEffect(() => {
-    if (appIsGone) dispatch(changeUpdated({ id: change.id, outcome: 'not_done' }));
+    // A missing app has no release to follow, but it says nothing about whether a write was made.
+    if (appIsGone && change.outcome === 'releasing')
+      dispatch(changeUpdated({ id: change.id, outcome: 'done' }));
     else if (isCurrent && detail && readAt) dispatch(settleChange(change, detail, readAt));
   }, [dispatch, change, detail, readAt, isCurrent, appIsGone]);
 
   if (!isUnknown) return null;
-  const isStuck = isUnknowable(change, detail);
-  const next = isStuck ? 'and this sign-in may not read the releases to check' : 'so the app is checking';
+  const isStuck = appIsGone || isUnknowable(change, detail);
+  const obstacle = appIsGone
+    ? 'Heroku does not find the app'
+    : 'this sign-in may not read the releases to check';
+  const next = isStuck ? `and ${obstacle}` : 'so the app is checking';
   const dismiss = (): unknown => dispatch(changeUpdated({ id: change.id, outcome: 'unknowable' }));
   return (
     <Banner
