@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { QueryStatus } from '@reduxjs/toolkit/query';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { RATE_LIMIT_REST_MS, type Failure } from '../services/api/failure';
+import { isUnanswered, RATE_LIMIT_REST_MS, type Failure } from '../services/api/failure';
 import { useInForeground } from '../services/foreground';
 import { isWithin, useIsWithin } from '../services/time';
 import { useOfflineLabel } from '../session/store';
@@ -112,7 +112,7 @@ export function useRead<Argument, Value>(
   const nextPauseMs = useEffectEvent((): number | undefined => {
     if (!last || owesRead.current || (everyMs !== undefined && isOvertaken(last))) return 0;
     if (isPaused) return undefined;
-    if (failed?.failure.kind === 'unreachable' || failed?.failure.kind === 'timeout') return LINK_RETRY_MS;
+    if (isUnanswered(failed?.failure)) return LINK_RETRY_MS;
     if (failed) return everyMs ?? RETRY_MS;
     if (everyMs === undefined) return undefined;
     const changes = [writtenAt, reading && changingSince?.(reading.value)];

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useAccountDispatch, useAccountSelector, type AccountThunk } from '../../account/store';
 import { selectIsSparingCalls, useIsActive } from '../../account/useRead';
-import { failureOf, type Failure } from '../../services/api/failure';
+import { failureOf, isUnanswered, type Failure } from '../../services/api/failure';
 import { onForegroundChange } from '../../services/foreground';
 import { isWithin } from '../../services/time';
 import { checksAsked, checksEnded } from './appListSlice';
@@ -27,8 +27,7 @@ const checkApps =
       if (selectIsSparingCalls(getState()) && (start > 0 || !askedByUser)) return;
       const ids = wanted.slice(start, start + MAX_CHECKED_APPS).filter((id) => {
         const { askedAt, failure } = getState().checks[id] ?? {};
-        const isPassing = failure && ['unreachable', 'timeout'].includes(failure.kind);
-        return !isWithin(isPassing ? Math.min(RETRY_MS, dueAfterMs) : dueAfterMs, askedAt);
+        return !isWithin(isUnanswered(failure) ? Math.min(RETRY_MS, dueAfterMs) : dueAfterMs, askedAt);
       });
       if (ids.length === 0) continue;
 

@@ -35,6 +35,8 @@ export type Intent = z.infer<typeof Intent>;
 
 export type RestartTarget = Pick<Intent & { kind: 'restart' }, 'dyno' | 'type'>;
 
+export const sameSize = (a: string, b: string): boolean => a.toLowerCase() === b.toLowerCase();
+
 /** As in "web to 2 × Standard-1X". */
 export const describeSteps = (steps: ScaleStep[], app: Pick<App, 'inShieldSpace'>, joiner = ' to '): string =>
   steps
@@ -131,7 +133,7 @@ export function isShownBy(intent: Intent, detail: AppDetail): boolean {
     case 'scale':
       return withIntent(detail, intent).formation.every(({ quantity, size }, index) => {
         const shown = detail.formation[index]!;
-        return shown.quantity === quantity && shown.size.toLowerCase() === size.toLowerCase();
+        return shown.quantity === quantity && sameSize(shown.size, size);
       });
     case 'rollback':
     case 'config':

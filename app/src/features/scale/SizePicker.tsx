@@ -10,7 +10,8 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { INPUT_FONT_SIZE, makeStyles, radius, space, TOUCH_TARGET } from '../../theme';
 import { useOpenApp } from '../apps/OpenApp';
-import { formatDollars, sameSize } from './scalePlan';
+import { sameSize } from '../changes/intents';
+import { formatDollars } from './scalePlan';
 import { useSizes } from './useScaling';
 
 interface SizePickerProps {

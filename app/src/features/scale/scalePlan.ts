@@ -9,7 +9,7 @@ import {
 import type { Question } from '../../components/Confirm';
 import { DAY_MS, isWithin } from '../../services/time';
 import { wasMade, type Change } from '../changes/changesSlice';
-import { describeSteps, type ScaleStep } from '../changes/intents';
+import { describeSteps, sameSize, type ScaleStep } from '../changes/intents';
 
 /** What the user has touched for one process type. The quantity is as typed. */
 export interface Edit {
@@ -22,8 +22,6 @@ export type Edits = ReadonlyMap<string, Edit>;
 
 /** A change that adds more than this many dollars a month is asked about first. */
 const UNASKED_DOLLARS = 250;
-
-export const sameSize = (a: string, b: string): boolean => a.toLowerCase() === b.toLowerCase();
 
 export function parseQuantity(typed: string): number | undefined {
   const digits = typed.normalize('NFKC').trim();

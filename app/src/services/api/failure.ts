@@ -26,6 +26,10 @@ export function failureOf(error: unknown): Failure {
   throw error;
 }
 
+/** Whether no answer came. That may soon pass, because a phone's signal comes and goes. */
+export const isUnanswered = (failure?: Failure): boolean =>
+  failure?.kind === 'unreachable' || failure?.kind === 'timeout';
+
 /** Whether a write that failed in this way was, or may have been, carried out. */
 export const mayHaveHappened = ({ outcome }: Failure): boolean => outcome !== undefined;
 
